@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tutor.views import ReportView, TutorView
+
+urlpatterns = [
+    path("tutor", TutorView.as_view()),
+    path("tutor/reports", ReportView.as_view()),
+]

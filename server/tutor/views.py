@@ -1,0 +1,118 @@
+import logging
+import traceback
+
+from django.conf import settings
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.exceptions import APIException
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from config.errors import ErrorSerializer
+from installs.authentication import get_install_id
+from installs.throttling import AddressThrottle
+from tutor.answering import answer_question
+from tutor.quota import get_count, get_quota_date, get_reset_time
+from tutor.reply import Language
+from tutor.reports import record_report
+from tutor.serializers import (
+    AnswerSerializer,
+    LimitErrorSerializer,
+    QuestionSerializer,
+    QuotaSerializer,
+    ReportSerializer,
+)
+from tutor.throttling import DailyLimitReachedError, DailyQuestionThrottle
+
+logger = logging.getLogger(__name__)
+
+COMMON_ERRORS = dict.fromkeys((401, 429, 503), ErrorSerializer)
+BODY_ERRORS = dict.fromkeys((400, 413, 415), ErrorSerializer)
+
+
+class AnswerFailedError(APIException):
+    default_code = "server_error"
+    default_detail = "The tutor failed to answer. The question was not counted."
+
+
+def log_answer_failure(error: Exception) -> None:
+    """Log the type and stack of `error` without its message, which may quote the question."""
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    logger.error("The tutor failed with %s:\n%s", type(error).__name__, stack)
+
+
+class TutorView(APIView):
+    throttle_classes = (AddressThrottle,)
+
+    @extend_schema(
+        operation_id="getTutorQuota",
+        responses={200: QuotaSerializer, 403: ErrorSerializer, **COMMON_ERRORS},
+    )
+    def get(self, request: Request) -> Response:
+        quota_date = get_quota_date()
+        count = get_count(key=str(get_install_id(request)), quota_date=quota_date)
+        quota = {
+            "remaining": max(settings.TUTOR_DAILY_QUESTION_LIMIT - count, 0),
+            "resetsAt": get_reset_time(quota_date),
+        }
+        return Response(QuotaSerializer(quota).data)
+
+    @extend_schema(
+        operation_id="askTutor",
+        request=QuestionSerializer,
+        responses={
+            200: AnswerSerializer,
+            **BODY_ERRORS,
+            **COMMON_ERRORS,
+            403: ErrorSerializer,
+            429: LimitErrorSerializer,
+            500: ErrorSerializer,
+        },
+    )
+    def post(self, request: Request) -> Response:
+        serializer = QuestionSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+
+        # In `throttle_classes` it would also count invalid and address-throttled requests.
+        throttle = DailyQuestionThrottle()
+        if not throttle.allow_request(request, self):
+            raise DailyLimitReachedError(throttle)
+
+        data = serializer.validated_data
+        try:
+            reply = answer_question(data["question"], Language(data["lang"]))
+        except Exception as error:
+            log_answer_failure(error)
+            reply = None
+        # Outside the except block, so that no later exception has `error` as its context.
+        if reply is None:
+            throttle.refund_request(request)
+            raise AnswerFailedError
+
+        return Response(
+            {
+                "answer": reply.answer,
+                "remaining": throttle.remaining_count,
+                "kind": reply.kind,
+                "tenseId": reply.tense_id,
+                "verdict": reply.verdict,
+                "followUps": reply.follow_ups,
+                "sourceId": reply.source_id,
+            }
+        )
+
+
+class ReportView(APIView):
+    throttle_classes = (AddressThrottle,)
+
+    @extend_schema(
+        operation_id="reportTutorReply",
+        request=ReportSerializer,
+        responses={204: None, **BODY_ERRORS, **COMMON_ERRORS},
+    )
+    def post(self, request: Request) -> Response:
+        serializer = ReportSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        record_report(**serializer.validated_data)
+        return Response(status=status.HTTP_204_NO_CONTENT)
