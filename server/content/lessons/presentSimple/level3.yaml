@@ -316,15 +316,12 @@
     zh: "at the moment 表示正在發生，用現在進行式。"
 
 - id: 25
-  type: choice
-  sentence: "Look at the picture and count carefully. An octopus [has] eight arms."
+  type: blank
+  sentence: "Here is a fun fact about the sea. An octopus [has] eight arms."
   subject: An octopus
   person: he
   verb: have
-  distractors:
-    - is having
-    - have
-    - are having
+  contrast: presentContinuous
   reason:
     en: "This is always true of an octopus, so say “has”."
     zh: "八爪魚一向有八條腕足，所以用 has。"
