@@ -1,0 +1,67 @@
+import { useSyncExternalStore } from 'react';
+
+const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'];
+
+export function DeveloperPanel({ preview }) {
+  const { subscribe, getSettings, updateSettings, billing } = preview;
+  const settings = useSyncExternalStore(subscribe, getSettings);
+
+  const renderCheckbox = (name, label) => (
+    <label>
+      {label}
+      <input
+        type="checkbox"
+        checked={settings[name]}
+        onChange={({ target }) => updateSettings({ [name]: target.checked })}
+      />
+    </label>
+  );
+
+  async function eraseDevice() {
+    preview.disk.entries.clear();
+    await preview.disk.saveChanges();
+    localStorage.clear();
+    window.location.reload();
+  }
+
+  return (
+    <>
+      <h1>Developer panel</h1>
+      {renderCheckbox('isOffline', 'Offline')}
+      {renderCheckbox('usesFakeServer', 'Use the fake server')}
+      <label>
+        Shift the clock (days)
+        <input
+          type="number"
+          defaultValue={settings.clockOffsetDays}
+          onChange={({ target }) =>
+            updateSettings({ clockOffsetDays: Number(target.value) })
+          }
+        />
+      </label>
+      <label>
+        Purchase outcome
+        <select
+          value={settings.purchaseOutcome}
+          onChange={({ target }) =>
+            updateSettings({ purchaseOutcome: target.value })
+          }
+        >
+          {PURCHASE_OUTCOMES.map(outcome => (
+            <option key={outcome}>{outcome}</option>
+          ))}
+        </select>
+      </label>
+      {renderCheckbox('areProductsAvailable', 'The store has prices')}
+      {renderCheckbox('arePaymentsBlocked', 'Parental controls block payments')}
+      <button onClick={() => billing.approvePendingPurchase()}>
+        Approve the pending purchase
+      </button>
+      <button onClick={() => billing.addPurchaseFromOtherInstall('yearly')}>
+        Add a purchase to restore
+      </button>
+      <button onClick={() => window.location.reload()}>Restart the app</button>
+      <button onClick={eraseDevice}>Erase the device</button>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const selectIsOnline = state => state.network.isOnline;

@@ -1,0 +1,2 @@
+/** @returns {'ok' | 'readFailed' | 'writeFailed'} */
+export const selectStorageStatus = state => state.storageStatus;
