@@ -9,3 +9,4 @@ from config.settings import *  # noqa: E402, F403
 
 SECURE_SSL_REDIRECT = False
 ADDRESS_REQUESTS_PER_MINUTE = None
+RECEIPT_VERIFIER = "dev.receipts.verify_receipt"
