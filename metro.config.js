@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const escapeRegExp = text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Metro would otherwise crawl and watch the Python environment and the audio files.
+const blockList = ['build', 'server'].map(
+  name => new RegExp(`^${escapeRegExp(path.join(__dirname, name, path.sep))}`),
+);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList },
+});

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">時態跳跳</string>
+</resources>
