@@ -1,0 +1,104 @@
+"""Predicts the wrong responses to a question and pairs each with its feedback."""
+
+from collections.abc import Iterator
+
+from grammar.conjugation import NEGATIVE_CONTRACTIONS, get_finite_forms
+from grammar.inflection import SpellingRule, inflect_verb, spell_regular_past
+from grammar.tenses import Form, Person, Tense, Time, get_tense
+from packs.building.answers import conjugate_question, list_accepted_answers, normalize_answer
+from packs.building.diagnosis import diagnose_response
+from packs.building.main_verb import find_suffix_rule
+from packs.building.messages import Feedback
+from packs.building.responses import ParsedResponse, parse_response
+from packs.content.schema import Question, QuestionType
+
+
+def build_mistakes(question: Question) -> dict[str, Feedback]:
+    """Map each distractor and likely typed error, normalized, to its feedback."""
+    responses = list(question.distractors)
+    if question.type is QuestionType.BLANK:
+        responses += _predict_typed_errors(question)
+    accepted = {normalize_answer(answer) for answer in list_accepted_answers(question)}
+    return {
+        response: diagnose_response(question, response)
+        for response in dict.fromkeys(map(normalize_answer, responses))
+        if response not in accepted
+    }
+
+
+def _predict_typed_errors(question: Question) -> Iterator[str]:
+    expected = parse_response(question, question.answer)
+    for person in Person:
+        yield from conjugate_question(question, person=person).verb_groups[:2]
+    for tense in _list_confusable_tenses(question):
+        yield from conjugate_question(question, tense=tense).verb_groups[:2]
+    for verbs in _list_faulty_chains(question, expected):
+        yield from _write_verb_group(question, verbs)
+    chain = " ".join(expected.verbs)
+    if question.form is Form.QUESTION:
+        yield from (chain, f"{question.subject} {chain}")
+    if question.form is Form.NEGATIVE:
+        yield from (chain, f"not {expected.main_verb}", question.answer.replace("'", ""))
+
+
+def _list_confusable_tenses(question: Question) -> list[Tense]:
+    """Return the contrast, the Present Simple and the tenses that differ in one feature."""
+    tense = question.tense
+    is_perfect, is_continuous = tense.is_perfect, tense.is_continuous
+    other_time = Time.PAST if tense.time is Time.PRESENT else Time.PRESENT
+    return [
+        question.contrast or tense,
+        Tense.PRESENT_SIMPLE,
+        get_tense(other_time, is_perfect=is_perfect, is_continuous=is_continuous),
+        get_tense(tense.time, is_perfect=is_perfect, is_continuous=not is_continuous),
+        get_tense(tense.time, is_perfect=False, is_continuous=is_continuous),
+    ]
+
+
+def _list_faulty_chains(question: Question, expected: ParsedResponse) -> Iterator[list[str]]:
+    """Yield the answer's verbs with one fault: the main verb, or a missing or extra auxiliary."""
+    forms = inflect_verb(question.verb)
+    auxiliaries, main_verb = list(expected.auxiliaries), expected.main_verb
+    wrong_forms = [forms.base, forms.past[0]]
+    if not question.tense.is_continuous:
+        wrong_forms += [
+            forms.third_person[0],
+            forms.past_participle[0],
+            forms.present_participle[0],
+        ]
+    if suffix_rule := find_suffix_rule(question, expected):
+        wrong_forms += _misspell_verb(question.verb, *suffix_rule)
+    for word in wrong_forms:
+        yield [*auxiliaries, word]
+    if question.form is Form.STATEMENT:
+        yield [main_verb]
+    if len(auxiliaries) > 1:
+        yield [*auxiliaries[:-1], main_verb]
+    if question.verb != "be" and question.tense in {Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE}:
+        yield [get_finite_forms("be", question.person, question.tense.time)[0], forms.base]
+
+
+def _misspell_verb(base: str, suffix: str, rule: SpellingRule) -> list[str]:
+    """Return the spellings of a learner who skips the right rule or applies another one."""
+    spellings = [base + suffix]
+    if rule is SpellingRule.IRREGULAR and suffix == "ed":
+        return [*spell_regular_past(base)[0], base.removesuffix("e") + suffix]
+    if rule is SpellingRule.ADD_SUFFIX and base.endswith("y"):
+        spellings.append(base[:-1] + {"s": "ies", "ed": "ied", "ing": "ing"}[suffix])
+    if rule is SpellingRule.Y_TO_I and suffix == "s":
+        spellings.append(base + "es")
+    if rule is SpellingRule.DROP_E and base[-3:-2] in "aeiou":
+        spellings.append(base[:-1] + base[-2] + suffix)
+    return spellings
+
+
+def _write_verb_group(question: Question, verbs: list[str]) -> Iterator[str]:
+    operator, *rest = verbs
+    adverbs = [question.adverb] if question.adverb else []
+    heads: list[str | None] = {
+        Form.STATEMENT: [operator],
+        Form.NEGATIVE: [f"{operator} not", NEGATIVE_CONTRACTIONS.get(operator)],
+        Form.QUESTION: [f"{operator} {question.subject}"],
+    }[question.form]
+    for head in filter(None, heads):
+        yield " ".join([head, *adverbs, *rest] if rest else [*adverbs, head])
