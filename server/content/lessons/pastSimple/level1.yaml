@@ -135,7 +135,7 @@
   person: he
   verb: chew
   distractors:
-    - chewing
+    - is chewing
     - chews
   reason:
     en: "“Yesterday” is over, so add ed: “chewed”."
@@ -357,7 +357,7 @@
   verb: dance
   distractors:
     - dance
-    - dancing
+    - are dancing
   reason:
     en: "The party was “yesterday”. “Dance” ends in e, so just add d."
     zh: "派對在昨天舉行；dance 只要加 d。"

@@ -66,7 +66,7 @@
 
 - id: 6
   type: blank
-  sentence: "My brother hated carrots last year, but now he [likes] them."
+  sentence: "My brother hated carrots last year. He is bigger now, and he [likes] them."
   subject: he
   person: he
   verb: like
@@ -133,15 +133,15 @@
 
 - id: 11
   type: blank
-  sentence: "Ben is hungry now because he [didn't eat] his lunch three hours ago."
+  sentence: "Ben is very hungry this morning because he [didn't eat] much dinner last night."
   subject: he
   person: he
   verb: eat
   form: negative
   contrast: presentContinuous
   reason:
-    en: "Lunch was “three hours ago”, so say “didn't eat”."
-    zh: "午餐是三小時前的事，用 didn't eat。"
+    en: "Dinner was “last night”, so say “didn't eat”."
+    zh: "晚飯是昨晚的事，所以用 didn't eat。"
 
 - id: 12
   type: choice
@@ -302,7 +302,7 @@
 
 - id: 24
   type: choice
-  sentence: "Amy was shy last year, but now she [talks] to everyone every day."
+  sentence: "Amy is not shy any more. These days, she [talks] to everyone at recess."
   subject: she
   person: he
   verb: talk
@@ -312,8 +312,8 @@
     - talk
     - talking
   reason:
-    en: "“Now” and “every day” show her habit today, so say “talks”."
-    zh: "now 和 every day 表示現在的習慣，用 talks。"
+    en: "“These days” shows her habit now, so say “talks”."
+    zh: "These days 表示現在的習慣，用 talks。"
 
 - id: 25
   type: blank

@@ -161,7 +161,7 @@
   person: he
   verb: read
   distractors:
-    - is read
+    - reading
     - am reading
   reason:
     en: "“She” goes with “is”, and “read” needs ing."
@@ -169,7 +169,7 @@
 
 - id: 14
   type: choice
-  sentence: "Wait for me! I [am looking] for my shoes."
+  sentence: "Wait! I [am looking] for my shoes."
   subject: I
   person: I
   verb: look

@@ -126,8 +126,8 @@
 
 - id: 11
   type: choice
-  sentence: "A cat [is sitting] on my homework!"
-  subject: A cat
+  sentence: "Our cat [is sitting] on my homework again."
+  subject: Our cat
   person: he
   verb: sit
   distractors:

@@ -92,14 +92,14 @@
 
 - id: 8
   type: blank
-  sentence: "You can't use the bathroom yet because Mum [is washing] the dog in there now."
+  sentence: "You can't use the bathroom yet because Mum [is washing] the dog right now."
   subject: Mum
   person: he
   verb: wash
   contrast: presentSimple
   reason:
-    en: "Mum is busy in there “now”, so say “is washing”."
-    zh: "now 表示媽媽正在替狗洗澡，用 is washing。"
+    en: "Mum is busy in there “right now”, so say “is washing”."
+    zh: "right now 表示媽媽正在替狗洗澡，用 is washing。"
 
 - id: 9
   type: choice
@@ -238,15 +238,14 @@
 
 - id: 19
   type: blank
-  sentence: "Grandpa can't hear you. He [isn't wearing] his hearing aid at the moment."
-  subject: He
+  sentence: "Grandpa can't hear you. Look, he [is listening] to opera on his headphones right now."
+  subject: he
   person: he
-  verb: wear
-  form: negative
+  verb: listen
   contrast: presentSimple
   reason:
-    en: "“At the moment” is about right now, so say “isn't wearing”."
-    zh: "at the moment 指此刻，用 isn't wearing。"
+    en: "“Look” and “right now” show it is happening: “is listening”."
+    zh: "right now 表示正在發生，用 is listening。"
 
 - id: 20
   type: choice
@@ -357,7 +356,7 @@
 
 - id: 28
   type: blank
-  sentence: "A dragon under your bed? That is silly, and I [don't believe] a word of it!"
+  sentence: "A dragon under your bed? That is silly, Tom! I [don't believe] in dragons."
   subject: I
   person: I
   verb: believe
@@ -375,7 +374,7 @@
   person: I
   verb: ride
   distractors:
-    - ride
+    - riding
     - am rideing
     - is riding
   reason:

@@ -96,7 +96,7 @@
   person: he
   verb: read
   distractors:
-    - read
+    - are reading
     - reading
   reason:
     en: "Grandpa is a “he”, so add s: “reads”."
@@ -136,7 +136,7 @@
   verb: live
   distractors:
     - lives
-    - are live
+    - living
   reason:
     en: "“My cousins” are “they”, so “live” needs no s."
     zh: "My cousins 即是 they，live 不用加 s。"

@@ -186,15 +186,14 @@
 
 - id: 15
   type: blank
-  sentence: "Tom says that his hamster can talk, but I [don't believe] him."
-  subject: I
-  person: I
+  sentence: "Tom often tells us that his hamster can talk, but nobody [believes] him."
+  subject: nobody
+  person: he
   verb: believe
-  form: negative
   contrast: presentContinuous
   reason:
-    en: "Believing is not an action, so say “don't believe”."
-    zh: "believe 表示想法，所以用 don't believe。"
+    en: "Believing is not an action we can watch, so say “believes”."
+    zh: "believe 表示想法，不是動作，用 believes。"
 
 - id: 16
   type: choice
@@ -252,8 +251,8 @@
 
 - id: 20
   type: blank
-  sentence: "Remember this for your science test. Water always [freezes] at zero degrees."
-  subject: Water
+  sentence: "Remember this for your science test. Pure water [freezes] at zero degrees."
+  subject: Pure water
   person: he
   verb: freeze
   contrast: presentContinuous
