@@ -40,8 +40,8 @@
 
 - id: 4
   type: blank
-  sentence: "Dad [won't be driving] to work next week."
-  subject: Dad
+  sentence: "My uncle [won't be driving] his taxi next week."
+  subject: My uncle
   person: he
   verb: drive
   form: negative

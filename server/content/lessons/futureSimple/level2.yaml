@@ -52,7 +52,7 @@
 
 - id: 5
   type: choice
-  sentence: "When [will the next train arrive]?"
+  sentence: "When [will the next train arrive] at this station?"
   subject: the next train
   person: he
   verb: arrive

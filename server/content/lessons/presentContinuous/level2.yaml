@@ -140,7 +140,7 @@
 
 - id: 12
   type: blank
-  sentence: "Why [is the baby laughing]?"
+  sentence: "Why [is the baby laughing] at Grandpa?"
   subject: the baby
   person: he
   verb: laugh
@@ -176,7 +176,7 @@
 
 - id: 15
   type: choice
-  sentence: "Where [are those ants going]?"
+  sentence: "Where [are those ants going] with my biscuit?"
   subject: those ants
   person: they
   verb: go
@@ -315,7 +315,7 @@
 
 - id: 26
   type: blank
-  sentence: "What [are the children painting]?"
+  sentence: "What [are the children painting] on the wall?"
   subject: the children
   person: they
   verb: paint

@@ -99,18 +99,18 @@
 
 - id: 9
   type: choice
-  sentence: "Where [does Miss Lee live]?"
+  sentence: "Where [does Miss Lee keep] her stickers?"
   subject: Miss Lee
   person: he
-  verb: live
+  verb: keep
   form: question
   distractors:
-    - do Miss Lee live
-    - does Miss Lee lives
-    - is Miss Lee live
+    - do Miss Lee keep
+    - does Miss Lee keeps
+    - is Miss Lee keep
   reason:
-    en: "Miss Lee is a “she”, so use “does”. Then “live” needs no s."
-    zh: "Miss Lee 配 does，後面的 live 不加 s。"
+    en: "Miss Lee is a “she”, so use “does”. Then “keep” needs no s."
+    zh: "Miss Lee 配 does，後面的 keep 不加 s。"
 
 - id: 10
   type: blank
@@ -163,7 +163,7 @@
 
 - id: 14
   type: blank
-  sentence: "What [do pandas eat]?"
+  sentence: "What [do pandas eat] for breakfast?"
   subject: pandas
   person: they
   verb: eat
@@ -262,7 +262,7 @@
 
 - id: 22
   type: blank
-  sentence: "When [does the library open]?"
+  sentence: "When [does the library open] on Saturdays?"
   subject: the library
   person: he
   verb: open
