@@ -4,10 +4,14 @@ from django.db import models
 class DailyCounter(models.Model):
     """Uses of a daily quota. `key` is an install ID, or MODEL_CALL_KEY for model calls."""
 
-    pk = models.CompositePrimaryKey("date", "key")
     date = models.DateField()
     key = models.CharField(max_length=36)
     count = models.PositiveIntegerField()
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(fields=("date", "key"), name="unique_daily_counter"),
+        )
 
     def __str__(self) -> str:
         return f"{self.date} {self.key}: {self.count}"

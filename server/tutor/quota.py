@@ -15,7 +15,7 @@ MODEL_CALL_KEY = "model-calls"
 CONDITIONAL_INCREMENT = """
     INSERT INTO tutor_dailycounter AS counter (date, key, count) VALUES (%s, %s, 1)
     ON CONFLICT (date, key) DO UPDATE SET count = counter.count + 1 WHERE counter.count < %s
-    RETURNING date, key, count
+    RETURNING id, count
 """
 
 
