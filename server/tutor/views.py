@@ -12,6 +12,7 @@ from rest_framework.views import APIView
 from config.errors import ErrorSerializer
 from installs.authentication import get_install_id
 from installs.throttling import AddressThrottle
+from subscriptions.permissions import HasEntitlement
 from tutor.answering import answer_question
 from tutor.quota import get_count, get_quota_date, get_reset_time
 from tutor.reply import Language
@@ -43,6 +44,7 @@ def log_answer_failure(error: Exception) -> None:
 
 
 class TutorView(APIView):
+    permission_classes = (HasEntitlement,)
     throttle_classes = (AddressThrottle,)
 
     @extend_schema(
