@@ -59,7 +59,7 @@
   subject: Amy
   person: he
   verb: paint
-  distractors: [has paint, is paint]
+  distractors: [has painting, is paint]
   reason:
     en: After has, paint changes to painted.
     zh: 在 has 後面，paint 要變成 painted。
@@ -103,7 +103,7 @@
   subject: You
   person: you
   verb: answer
-  distractors: [has answered, has answer, have answer]
+  distractors: [has answered, has answering, have answering]
   reason:
     en: '"You" goes with have, and answer changes to answered.'
     zh: You 配 have，再加 answered。
@@ -147,7 +147,7 @@
   subject: Tom and Mia
   person: they
   verb: visit
-  distractors: [has visited, are visit]
+  distractors: [has visited, have visiting]
   reason:
     en: Tom and Mia are two people, so use have visited.
     zh: Tom 和 Mia 是兩個人，用 have visited。
@@ -224,7 +224,7 @@
   subject: He
   person: he
   verb: kick
-  distractors: [has kick, have kick]
+  distractors: [has kicking, have kicking]
   reason:
     en: '"He" goes with has, and kick changes to kicked.'
     zh: He 配 has，kick 要變成 kicked。
@@ -257,7 +257,7 @@
   subject: You
   person: you
   verb: help
-  distractors: [has helped, are help]
+  distractors: [has helped, have helping]
   reason:
     en: '"You" goes with have, and help changes to helped.'
     zh: You 配 have，help 要變成 helped。

@@ -83,7 +83,7 @@
 
 - id: 8
   type: choice
-  sentence: Where [have the ants gone]?
+  sentence: Where [have the ants gone] with the cake crumbs?
   subject: the ants
   person: they
   verb: go

@@ -121,7 +121,7 @@
   subject: she
   person: he
   verb: lose
-  distractors: [was losing, will lose]
+  distractors: [was losing, have lost]
   reason:
     en: 'The key went missing before now and is still missing: has lost.'
     zh: 鑰匙之前不見了，現在還未找到，用 has lost。
@@ -179,7 +179,7 @@
   subject: you
   person: you
   verb: finish
-  distractors: [were finishing, has finished]
+  distractors: [are finish, has finished]
   reason:
     en: The vegetables are gone now. "You" goes with have finished.
     zh: 蔬菜現在已吃完；you 配 have finished。
@@ -231,15 +231,15 @@
 
 - id: 21
   type: blank
-  sentence: Miss Lee says that the sun [rises] in the east every morning.
-  subject: the sun
+  sentence: Right now, Amy [wants] noodles for lunch, but she may change her mind.
+  subject: Amy
   person: he
-  verb: rise
+  verb: want
   tense: presentSimple
   contrast: presentPerfect
   reason:
-    en: '"Every morning" tells us this is always true, so use rises.'
-    zh: every morning 表示一向如此，用 rises。
+    en: '"Right now" tells us how Amy feels now, so use wants.'
+    zh: Right now 說的是現在的想法，用 wants。
 
 - id: 22
   type: blank
