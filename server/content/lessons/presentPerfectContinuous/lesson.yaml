@@ -55,7 +55,7 @@ examples:
     illustration: violin
   - text: '{Grandma|s} {has been|a} {making|v} dumplings all morning.'
     verb: make
-    zh: 嫲嫲整個早上一直在包餃子。
+    zh: 奶奶整個早上一直在包餃子。
     illustration: dumpling
   - text: '{Tom|s} {has not been|a} {sleeping|v} well lately.'
     verb: sleep

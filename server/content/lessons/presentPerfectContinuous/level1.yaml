@@ -15,7 +15,7 @@
   subject: I
   person: I
   verb: wait
-  distractors: [has been waiting, am been waiting]
+  distractors: [has been waiting, has being waiting]
   reason:
     en: '"I" goes with have been, then waiting.'
     zh: I 配 have been，再加 waiting。
@@ -26,7 +26,7 @@
   subject: The dog
   person: he
   verb: bark
-  distractors: [has been bark, is been barking]
+  distractors: [has been bark, have been bark]
   reason:
     en: One dog, so use has been. Bark changes to barking.
     zh: 狗只有一隻，用 has been，再加 barking。
@@ -37,7 +37,7 @@
   subject: We
   person: we
   verb: walk
-  distractors: [has been walking, has been walk, have been walk]
+  distractors: [has been walking, has being walking, have being walking]
   reason:
     en: '"We" goes with have been, and walk changes to walking.'
     zh: We 配 have been，walk 要變成 walking。
@@ -59,7 +59,7 @@
   subject: The birds
   person: they
   verb: sing
-  distractors: [has been singing, are been singing]
+  distractors: [has been singing, has singing]
   reason:
     en: There are many birds, so use have been singing.
     zh: 小鳥不止一隻，用 have been singing。
@@ -70,7 +70,7 @@
   subject: It
   person: he
   verb: snow
-  distractors: [have been snowing, has being snowing]
+  distractors: [have been snowing, have being snowing]
   reason:
     en: '"It" goes with has been, then snowing.'
     zh: It 配 has been，再加 snowing。
@@ -81,7 +81,7 @@
   subject: You
   person: you
   verb: watch
-  distractors: [have been watch, has been watch]
+  distractors: [have been watch, have being watching]
   reason:
     en: '"You" goes with have been, and watch changes to watching.'
     zh: You 配 have been，再加 watching。
@@ -103,7 +103,7 @@
   subject: They
   person: they
   verb: build
-  distractors: [have building, have being building]
+  distractors: [have being building, having been building]
   reason:
     en: Put been between have and building.
     zh: have 和 building 中間要加 been。
@@ -114,7 +114,7 @@
   subject: Grandpa
   person: he
   verb: fish
-  distractors: [is been fishing, have been fishing]
+  distractors: [is been fishing, is been fish]
   reason:
     en: Grandpa is one person, so use has been fishing.
     zh: Grandpa 配 has been，再加 fishing。
@@ -125,7 +125,7 @@
   subject: My tummy
   person: he
   verb: hurt
-  distractors: [has been hurts, have been hurts]
+  distractors: [has been hurts, have been hurting]
   reason:
     en: My tummy is "it", so use has been, then hurting.
     zh: My tummy 即是 it，用 has been hurting。
@@ -158,7 +158,7 @@
   subject: The frogs
   person: they
   verb: jump
-  distractors: [has been jumping, has been jumps]
+  distractors: [has being jumping, have being jumping]
   reason:
     en: There are many frogs, so use have been jumping.
     zh: 青蛙不止一隻，用 have been jumping。
@@ -180,7 +180,7 @@
   subject: I
   person: I
   verb: think
-  distractors: [have thinking, has thinking, has been thinking]
+  distractors: [has been thinking, has being thinking, have being thinking]
   reason:
     en: '"I" goes with have. Put been before thinking.'
     zh: I 配 have；thinking 前面還要有 been。
@@ -202,7 +202,7 @@
   subject: The baby
   person: he
   verb: cry
-  distractors: [have been crying, has been cry]
+  distractors: [have been crying, have been cry]
   reason:
     en: There is one baby, so use has been, then crying.
     zh: 寶寶只有一個，用 has been crying。
@@ -224,7 +224,7 @@
   subject: The panda
   person: he
   verb: eat
-  distractors: [has been eat, have been eat]
+  distractors: [has been eat, have been eating]
   reason:
     en: One panda, so use has been. Eat changes to eating.
     zh: 熊貓只有一隻，用 has been，再加 eating。
@@ -257,7 +257,7 @@
   subject: The twins
   person: they
   verb: laugh
-  distractors: [has been laughing, have been laugh]
+  distractors: [has been laughing, has been laugh]
   reason:
     en: Twins are two people, so use have been laughing.
     zh: 雙胞胎是兩個人，用 have been laughing。
@@ -268,7 +268,7 @@
   subject: He
   person: he
   verb: fly
-  distractors: [has flying, has being flying]
+  distractors: [have been flying, has being flying]
   reason:
     en: Put been between has and flying.
     zh: has 和 flying 中間要加 been。
@@ -279,7 +279,7 @@
   subject: You
   person: you
   verb: work
-  distractors: [has been working, has been work]
+  distractors: [has been working, have being working]
   reason:
     en: '"You" goes with have been, and work changes to working.'
     zh: You 配 have been，再加 working。
@@ -301,7 +301,7 @@
   subject: They
   person: they
   verb: sell
-  distractors: [are been selling, have been sell]
+  distractors: [are been selling, having been selling]
   reason:
     en: '"They" goes with have been, then selling.'
     zh: They 配 have been，再加 selling。

@@ -4,7 +4,7 @@
   subject: We
   person: we
   verb: sit
-  distractors: [are sitting, has been sitting]
+  distractors: [are sitting, have being sitting]
   reason:
     en: '"Since six o''clock" means up to now. "We" goes with have been.'
     zh: since 表示從六時到現在；We 配 have been。
@@ -38,7 +38,7 @@
   subject: It
   person: he
   verb: ring
-  distractors: [rings, is been ringing]
+  distractors: [rings, have been ringing]
   reason:
     en: '"For the last five minutes" means up to now: has been ringing.'
     zh: 最近五分鐘一直在響，用 has been ringing。
@@ -61,7 +61,7 @@
   subject: it
   person: he
   verb: pour
-  distractors: [is pouring, will pour]
+  distractors: [is pouring, have been pouring]
   reason:
     en: '"Since early this morning" means up to now: has been pouring.'
     zh: since 表示從清早到現在，用 has been pouring。
@@ -96,7 +96,7 @@
   subject: You
   person: you
   verb: splash
-  distractors: [are splashing, have been splashed]
+  distractors: [are splashing, has been splashing]
   reason:
     en: 'Ben started at seven and is still going: have been splashing.'
     zh: 從七時玩水到現在，用 have been splashing。
@@ -143,10 +143,10 @@
   person: you
   verb: lick
   form: question
-  distractors: [Will you lick, Have you been licked]
+  distractors: [Are you been licking, Have you been licked]
   reason:
     en: 'The cream shows what was going on just now: Have you been licking.'
-    zh: 忌廉顯示剛才一直在舔，用 have been 加 licking。
+    zh: 臉上有忌廉，可見剛才一直在舔，用 licking。
 
 - id: 14
   type: choice
@@ -165,7 +165,7 @@
   subject: I
   person: I
   verb: carry
-  distractors: [will carry, has been carrying]
+  distractors: [will carry, have being carrying]
   reason:
     en: '"For the past half hour" means up to now. "I" goes with have been.'
     zh: 過去半小時一直在拿；I 配 have been carrying。
@@ -313,7 +313,7 @@
   person: you
   verb: read
   form: question
-  contrast: presentContinuous
+  contrast: futureSimple
   reason:
     en: '"Since I last saw you" asks about the time up to now.'
     zh: since 問從上次見面到現在一直在看甚麼。
