@@ -16,12 +16,12 @@ const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 const isFramed =
   new URLSearchParams(window.location.search).get('frame') !== 'none' &&
   window.innerWidth >= MINIMUM_FRAMED_WIDTH;
-document.body.classList.toggle('framed', isFramed);
+document.documentElement.classList.toggle('framed', isFramed);
 
 const settings = createPreviewSettings();
 const { services, fakes } = await createPreviewServices(settings);
-// A phone has its fonts before the first layout.
-await Promise.all(Array.from(document.fonts, font => font.load()));
+// A phone has its fonts before the first layout. Noto Sans CJK is optional.
+await Promise.allSettled(Array.from(document.fonts, font => font.load()));
 
 // The hook through which e2e/support/preview.js controls the preview.
 window.preview = { ...settings, ...fakes };
@@ -35,6 +35,17 @@ const initialMetrics = {
       ? NOTCHED_PHONE_INSETS
       : SMALL_PHONE_INSETS,
 };
+
+function applyDisplaySettings() {
+  const { textScalePercent, keyboardHeight } = settings.getSettings();
+  const { style } = document.documentElement;
+  style.setProperty('--text-scale', textScalePercent / 100);
+  style.setProperty('--keyboard-height', `${keyboardHeight}px`);
+}
+
+applyDisplaySettings();
+settings.subscribe(applyDisplaySettings);
+
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   rootTag,

@@ -182,6 +182,7 @@ export function buildSamplePack(tenseId, version = 1) {
       })),
     ),
     irregularVerbs: tenseId === 'pastSimple' ? [eat] : [],
+    contrastTenses: [],
     illustrations: { circle: ILLUSTRATION },
   };
 }

@@ -17,6 +17,21 @@ export function DeveloperPanel({ preview }) {
     </label>
   );
 
+  const renderNumberField = (name, label, range) => (
+    <label>
+      {label}
+      <input
+        {...range}
+        type="number"
+        defaultValue={settings[name]}
+        onChange={({ target }) =>
+          target.validity.valid &&
+          updateSettings({ [name]: Number(target.value) })
+        }
+      />
+    </label>
+  );
+
   async function eraseDevice() {
     preview.disk.entries.clear();
     await preview.disk.saveChanges();
@@ -29,16 +44,17 @@ export function DeveloperPanel({ preview }) {
       <h1>Developer panel</h1>
       {renderCheckbox('isOffline', 'Offline')}
       {renderCheckbox('usesFakeServer', 'Use the fake server')}
-      <label>
-        Shift the clock (days)
-        <input
-          type="number"
-          defaultValue={settings.clockOffsetDays}
-          onChange={({ target }) =>
-            updateSettings({ clockOffsetDays: Number(target.value) })
-          }
-        />
-      </label>
+      {renderNumberField('clockOffsetDays', 'Shift the clock (days)')}
+      {renderNumberField('textScalePercent', 'Text size (%)', {
+        min: 100,
+        max: 200,
+        step: 25,
+      })}
+      {renderNumberField('keyboardHeight', 'Keyboard height (px)', {
+        min: 0,
+        max: 400,
+        step: 100,
+      })}
       <label>
         Purchase outcome
         <select

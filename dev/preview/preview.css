@@ -1,42 +1,45 @@
-/* Each family has one weight, so the range stops the browser faking bold. */
-@font-face {
-  font-family: Nunito-SemiBold;
-  font-weight: 100 900;
-  src: url('../../src/assets/fonts/Nunito-SemiBold.ttf');
+@import './fonts.css';
+
+html {
+  height: 100%;
+  background: #c9cdd6;
 }
 
-@font-face {
-  font-family: Nunito-Bold;
-  font-weight: 100 900;
-  src: url('../../src/assets/fonts/Nunito-Bold.ttf');
-}
-
-@font-face {
-  font-family: Nunito-ExtraBold;
-  font-weight: 100 900;
-  src: url('../../src/assets/fonts/Nunito-ExtraBold.ttf');
-}
-
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
-html,
+/* The body is the phone's screen. */
 body {
+  position: relative;
   height: 100%;
   margin: 0;
 }
 
-#app {
-  position: relative;
-  display: flex;
-  height: 100%;
-  overflow: hidden;
+body * {
+  scrollbar-width: none;
 }
 
-#app * {
-  scrollbar-width: none;
+/* The app, and the portals that Modal appends. The transform makes each the
+   containing block of its fixed descendants. */
+#app,
+body > div {
+  position: absolute;
+  inset: 0 0 var(--keyboard-height, 0);
+  display: flex;
+  overflow: hidden;
+  border-radius: inherit;
+  transform: translateZ(0);
+}
+
+body > div {
+  pointer-events: none;
+}
+
+body > div > * {
+  pointer-events: auto;
+}
+
+/* Text and TextInput, apart from icons. Unlike a phone, zoom also scales their
+   own padding and ignores maxFontSizeMultiplier. */
+[dir='auto']:not([style*='MaterialDesignIcons']) {
+  zoom: var(--text-scale);
 }
 
 #panel {
@@ -44,25 +47,23 @@ body {
 }
 
 .framed {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  gap: 48px;
+  display: grid;
+  place-items: center;
   background: #e9ecf2;
 }
 
-.framed #app {
-  flex: none;
+.framed body {
+  right: 170px;
   width: 390px;
-  height: min(844px, 100% - 48px);
-  border: 12px solid #1c1f26;
-  border-radius: 56px;
-  background: #fff;
+  height: min(844px, 100vh - 48px);
+  border-radius: 44px;
+  background: #c9cdd6;
+  box-shadow: 0 0 0 12px #1c1f26;
 }
 
 /* The camera cut-out and the home indicator. */
-.framed #app::before,
-.framed #app::after {
+.framed body::before,
+.framed body::after {
   position: absolute;
   left: 50%;
   z-index: 1;
@@ -73,22 +74,25 @@ body {
   transform: translateX(-50%);
 }
 
-.framed #app::before {
+.framed body::before {
   top: 10px;
   width: 110px;
   height: 28px;
 }
 
-.framed #app::after {
+.framed body::after {
   bottom: 8px;
   width: 134px;
   height: 5px;
 }
 
 .framed #panel {
+  position: absolute;
+  top: 50%;
+  left: calc(100% + 48px);
   display: grid;
   gap: 14px;
-  width: 280px;
+  width: 260px;
   padding: 24px;
   border-radius: 16px;
   background: #fff;
@@ -96,6 +100,7 @@ body {
   font:
     14px system-ui,
     sans-serif;
+  transform: translateY(-50%);
 }
 
 #panel h1 {

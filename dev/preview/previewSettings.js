@@ -1,4 +1,4 @@
-export const SETTINGS_KEY = 'preview:settings';
+const SETTINGS_KEY = 'preview:settings';
 
 const DEFAULT_SETTINGS = {
   isOffline: false,
@@ -8,6 +8,8 @@ const DEFAULT_SETTINGS = {
   arePaymentsBlocked: false,
   areProductsAvailable: true,
   usesFakeServer: false,
+  textScalePercent: 100,
+  keyboardHeight: 0,
 };
 
 /** The developer panel's settings, which survive a reload. */

@@ -181,6 +181,11 @@ export const playPackAudio =
     return 'missing';
   };
 
+export const stopAudio =
+  () =>
+  (dispatch, getState, { audio }) =>
+    audio.stop();
+
 /**
  * Makes the state agree with the disk. They differ after a kill between a file
  * operation and its state write, and after a restore from a device backup.
