@@ -24,6 +24,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The dependency scan does not see the import that the JSX plugin adds.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: { '.js': 'jsx' },
@@ -41,5 +43,7 @@ export default defineConfig(({ mode }) => ({
     outDir: '../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 3000,
+    // The libraries' 'use client' directives mean nothing without a React server.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));

@@ -36,12 +36,11 @@ const packsSlice = createSlice({
   initialState,
   reducers: {
     catalogReceived(state, { payload: packs }) {
-      state.catalog = Object.fromEntries(
-        packs.map(({ tenseId, version, sizeBytes }) => [
-          tenseId,
-          { version, sizeBytes },
-        ]),
-      );
+      for (const { tenseId, version, sizeBytes } of packs) {
+        // Assigning equal fields keeps the entry's identity for the selectors.
+        state.catalog[tenseId] ??= {};
+        Object.assign(state.catalog[tenseId], { version, sizeBytes });
+      }
     },
     downloadQueued(state, { payload: tenseId }) {
       state.progress[tenseId] = 0;
