@@ -1,0 +1,17 @@
+import { colors } from '../config/theme';
+import useContentLanguage from '../hooks/useContentLanguage';
+import { AppText } from './shared';
+
+export default function TenseName({ tenseId, variant = 'heading' }) {
+  const { title, subtitle } = useContentLanguage().getTenseTitles(tenseId);
+  return (
+    <>
+      <AppText variant={variant}>{title}</AppText>
+      {subtitle && (
+        <AppText variant="caption" color={colors.textSecondary}>
+          {subtitle}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { startPackMaintenance } from '../state/packThunks';
+import { ensureInstallId } from '../state/settingsThunks';
+
+/** Starts the work that runs for as long as the app does. Call after rehydration. */
+export default function useBackgroundTasks() {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    dispatch(ensureInstallId());
+    return dispatch(startPackMaintenance());
+  }, [dispatch]);
+}

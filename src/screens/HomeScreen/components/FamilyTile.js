@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import FamilyGlyph from '../../../components/FamilyGlyph';
+import FamilyGradient from '../../../components/FamilyGradient';
+import { AppText, RaisedPressable, Row } from '../../../components/shared';
+import { FAMILY_PALETTES, getFamilyTenses } from '../../../config/tenses';
+import { colors, radii, spacing } from '../../../config/theme';
+import { selectMasteredTenseIds } from '../../../state/selectors/progress';
+
+export default function FamilyTile({ familyId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const masteredTenseIds = useSelector(selectMasteredTenseIds);
+  const palette = FAMILY_PALETTES[familyId];
+  const title = t(`families.${familyId}.title`);
+  const masteryFlags = getFamilyTenses(familyId).map(tense =>
+    masteredTenseIds.includes(tense.id),
+  );
+  const masteredCount = masteryFlags.filter(Boolean).length;
+
+  return (
+    <RaisedPressable
+      label={t('home.familyTile', { title, masteredCount })}
+      faceColor={palette.fill}
+      edgeColor={palette.edge}
+      style={styles.tile}
+      faceStyle={styles.face}
+      onPress={() => navigation.navigate('TenseList', { familyId })}
+    >
+      <FamilyGradient familyId={familyId} />
+      <FamilyGlyph familyId={familyId} width={92} />
+      <View style={styles.footer}>
+        <AppText
+          variant="heading"
+          color={colors.textOnFill}
+          maxFontSizeMultiplier={1.15}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <Row gap={spacing.xs}>
+          {masteryFlags.map((isMastered, index) => (
+            <View
+              key={index}
+              style={[styles.segment, isMastered && styles.masteredSegment]}
+            />
+          ))}
+        </Row>
+      </View>
+    </RaisedPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '45%' },
+  face: {
+    minHeight: 136,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderWidth: 0,
+    overflow: 'hidden',
+  },
+  footer: { gap: spacing.xs + 2 },
+  title: { lineHeight: 24 },
+  segment: {
+    flex: 1,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.trackOnFill,
+  },
+  masteredSegment: { backgroundColor: colors.spokenWord },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Badge,
+  Button,
+  Row,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '../../../components/shared';
+import StatusMessage from '../../../components/StatusMessage';
+import { TENSES } from '../../../config/tenses';
+import { palettes, spacing } from '../../../config/theme';
+
+/** `round` is null while it loads. */
+export default function ReviewIntroduction({ round, onStart }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const header = <ScreenHeader title={t('review.title')} />;
+
+  if (round === null) {
+    return (
+      <Screen header={header}>
+        <Skeleton heights={[160, 60, 60]} />
+      </Screen>
+    );
+  }
+  if (round.questions.length === 0) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button
+            icon="book-open-variant"
+            label={t('review.empty.action')}
+            onPress={() => navigation.popToTop()}
+          />
+        }
+      >
+        <StatusMessage
+          pose="think"
+          title={t('review.empty.title')}
+          message={t('review.empty.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const tenses = TENSES.filter(({ id }) =>
+    round.questions.some(question => question.tenseId === id),
+  );
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          icon="play"
+          label={t('common.start')}
+          palette={palettes.correct}
+          onPress={onStart}
+        />
+      }
+    >
+      <StatusMessage
+        pose={round.kind === 'due' ? 'wave' : 'cheer'}
+        title={t(`review.${round.kind}.title`)}
+        message={t(`review.${round.kind}.message`, {
+          count: round.questions.length,
+        })}
+      >
+        <Row canWrap gap={spacing.sm} style={styles.tenses}>
+          {tenses.map(({ id, palette }) => (
+            <Badge key={id} label={t(`tenses.${id}`)} palette={palette} />
+          ))}
+        </Row>
+      </StatusMessage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tenses: { justifyContent: 'center' },
+});

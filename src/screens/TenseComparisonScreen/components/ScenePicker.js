@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import Illustration from '../../../components/Illustration';
+import { Row } from '../../../components/shared';
+import { SCENE_ILLUSTRATIONS } from '../../../config/tenses';
+import { spacing } from '../../../config/theme';
+import OptionTile from './OptionTile';
+
+export default function ScenePicker({ value, palette, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row role="radiogroup" aria-label={t('comparison.scene')} gap={spacing.sm}>
+      {Object.entries(SCENE_ILLUSTRATIONS).map(([sceneId, illustration]) => (
+        <OptionTile
+          key={sceneId}
+          label={t(`comparison.scenes.${sceneId}`)}
+          isSelected={sceneId === value}
+          palette={palette}
+          onPress={() => onChange(sceneId)}
+        >
+          <Illustration name={illustration} size={38} />
+        </OptionTile>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
+import Mascot from '../../../components/Mascot';
+import { SegmentedControl } from '../../../components/shared';
+import { TIME_ICONS, TIMES } from '../../../config/tenses';
+import useAnimatedValue from '../../../hooks/useAnimatedValue';
+
+const HOP_HEIGHT = 22;
+
+/** Past, now and future, with the mascot hopping to the selected one. */
+export default function TimePicker({ value, palette, onChange }) {
+  const { t } = useTranslation();
+  const position = useAnimatedValue(TIMES.indexOf(value), { durationMs: 450 });
+  const transform = [
+    {
+      translateX: position.interpolate({
+        inputRange: [0, 2],
+        outputRange: ['0%', '200%'],
+      }),
+    },
+    {
+      translateY: position.interpolate({
+        inputRange: [0, 0.5, 1, 1.5, 2],
+        outputRange: [0, -HOP_HEIGHT, 0, -HOP_HEIGHT, 0],
+      }),
+    },
+  ];
+
+  return (
+    <View>
+      <Animated.View style={[styles.mascotSlot, { transform }]}>
+        <Mascot width={58} />
+      </Animated.View>
+      <SegmentedControl
+        label={t('comparison.time')}
+        options={TIMES.map(time => ({
+          value: time,
+          label: t(`times.${time}`),
+          icon: TIME_ICONS[time],
+        }))}
+        value={value}
+        palette={palette}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mascotSlot: { width: `${100 / TIMES.length}%`, alignItems: 'center' },
+});

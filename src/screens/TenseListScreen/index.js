@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FamilyGlyph from '../../components/FamilyGlyph';
+import FamilyGradient from '../../components/FamilyGradient';
+import { AppText, Row, Screen, ScreenHeader } from '../../components/shared';
+import { FAMILY_PALETTES, getFamilyTenses } from '../../config/tenses';
+import { colors, contentColumn, radii, spacing } from '../../config/theme';
+import TenseCard from './components/TenseCard';
+
+export default function TenseListScreen({ route }) {
+  const { familyId } = route.params;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const backgroundColor = FAMILY_PALETTES[familyId].fill;
+
+  const header = (
+    <View style={[styles.header, { backgroundColor, paddingTop: insets.top }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <FamilyGradient familyId={familyId} />
+      <ScreenHeader
+        title={t(`families.${familyId}.title`)}
+        color={colors.textOnFill}
+      />
+      <Row style={styles.summary}>
+        <AppText
+          variant="label"
+          color={colors.textOnFill}
+          maxFontSizeMultiplier={1.2}
+          style={styles.description}
+        >
+          {t(`families.${familyId}.description`)}
+        </AppText>
+        <FamilyGlyph familyId={familyId} />
+      </Row>
+    </View>
+  );
+
+  return (
+    <Screen hasTopInset={false} header={header} contentStyle={styles.content}>
+      {getFamilyTenses(familyId).map(tense => (
+        <TenseCard key={tense.id} tense={tense} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    borderBottomLeftRadius: radii.xl,
+    borderBottomRightRadius: radii.xl,
+    overflow: 'hidden',
+  },
+  summary: { ...contentColumn, paddingBottom: spacing.lg },
+  description: { flex: 1 },
+  content: { paddingTop: spacing.lg },
+});

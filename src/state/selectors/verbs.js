@@ -1,0 +1,1 @@
+export const selectStarredVerbs = state => state.verbs.starredVerbs;
