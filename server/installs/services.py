@@ -14,7 +14,7 @@ def register_install(*, install_id: UUID, now: datetime) -> Install:
     return install
 
 
-def record_activity(*, install_id: UUID, last_seen_at: datetime, now: datetime) -> None:
+def record_activity(*, install: Install, now: datetime) -> None:
     """Advance `last_seen_at`, with at most one write per LAST_SEEN_RESOLUTION."""
-    if now - last_seen_at >= LAST_SEEN_RESOLUTION:
-        Install.objects.filter(id=install_id).update(last_seen_at=now)
+    if now - install.last_seen_at >= LAST_SEEN_RESOLUTION:
+        Install.objects.filter(id=install.id).update(last_seen_at=now)

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,6 +15,16 @@ from subscriptions.models import State
 
 TRIAL_DURATION = timedelta(days=10)
 UNCONFIRMED_RENEWAL_EXTENSION = timedelta(days=1)
+
+# One row per linked subscription, or one row with null PaidPeriod columns if there is none.
+# A raw query, because compiling the equivalent QuerySet costs more than running it.
+INSTALL_PERIODS_SQL = """
+    SELECT install.*, plan, state, expires_at, will_renew
+    FROM installs_install install
+    LEFT JOIN subscriptions_subscription_installs link ON link.install_id = install.id
+    LEFT JOIN subscriptions_subscription subscription ON subscription.id = link.subscription_id
+    WHERE install.id = %s
+"""
 
 
 class Status(models.TextChoices):
@@ -37,6 +48,9 @@ class PaidPeriod(NamedTuple):
     state: str
     expires_at: datetime
     will_renew: bool
+
+
+get_period_columns = attrgetter(*PaidPeriod._fields)
 
 
 def calculate_access_end(period: PaidPeriod, now: datetime) -> datetime:
@@ -77,17 +91,9 @@ def calculate_entitlement(
 def resolve_entitlement(*, install_id: UUID) -> Entitlement:
     """Return the install's entitlement, usually with one query. The first call starts the trial."""
     now = timezone.now()
-    rows = list(
-        Install.objects.filter(id=install_id).values_list(
-            "created_at",
-            "last_seen_at",
-            *(f"subscriptions__{field}" for field in PaidPeriod._fields),
-        )
-    )
-    if not rows:
-        install = register_install(install_id=install_id, now=now)
-        return calculate_entitlement(created_at=install.created_at, periods=[], now=now)
-    created_at, last_seen_at = rows[0][:2]
-    record_activity(install_id=install_id, last_seen_at=last_seen_at, now=now)
-    periods = [PaidPeriod(*row[2:]) for row in rows if row[4] is not None]
-    return calculate_entitlement(created_at=created_at, periods=periods, now=now)
+    rows = list(Install.objects.raw(INSTALL_PERIODS_SQL, [install_id]))
+    install = rows[0] if rows else register_install(install_id=install_id, now=now)
+    record_activity(install=install, now=now)
+    periods = [PaidPeriod(*get_period_columns(row)) for row in rows]
+    paid_periods = [period for period in periods if period.expires_at is not None]
+    return calculate_entitlement(created_at=install.created_at, periods=paid_periods, now=now)

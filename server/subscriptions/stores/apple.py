@@ -23,7 +23,7 @@ from subscriptions.stores.apple_payloads import (
     StatusResponse,
     Transaction,
 )
-from subscriptions.stores.transport import parse_response, send_request
+from subscriptions.stores.transport import load_private_key, parse_response, send_request
 
 API_TOKEN_LIFETIME_SECONDS = 300
 TRANSACTION_NOT_FOUND_ERROR_CODE = 4040010
@@ -155,8 +155,7 @@ def verify_last_transaction(item: LastTransaction, observed_at: datetime) -> Sta
 
 
 def create_api_token() -> str:
-    if not settings.APPLE_PRIVATE_KEY:
-        raise StoreUnavailableError("APPLE_PRIVATE_KEY is not set.")
+    key = load_private_key("APPLE_PRIVATE_KEY", "ES256")
     issued_at = int(time.time())
     claims = {
         "iss": settings.APPLE_ISSUER_ID,
@@ -165,5 +164,4 @@ def create_api_token() -> str:
         "aud": "appstoreconnect-v1",
         "bid": settings.APP_BUNDLE_ID,
     }
-    headers = {"kid": settings.APPLE_KEY_ID}
-    return jwt.encode(claims, settings.APPLE_PRIVATE_KEY, algorithm="ES256", headers=headers)
+    return jwt.encode(claims, key, headers={"kid": settings.APPLE_KEY_ID})

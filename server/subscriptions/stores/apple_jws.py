@@ -3,7 +3,7 @@
 from base64 import b64decode
 from datetime import datetime
 from hashlib import sha256
-from typing import TypeVar
+from typing import TypeVar, cast
 
 import jwt
 from cryptography import x509
@@ -33,7 +33,8 @@ def verify_jws(jws: str, model: type[PayloadT]) -> PayloadT:
     """Return the payload of `jws` as `model`, or raise InvalidReceiptError."""
     try:
         chain = verify_chain(jwt.get_unverified_header(jws).get("x5c"))
-        claims = jwt.decode(jws, get_signing_key(chain[0]), algorithms=["ES256"])
+        leaf_key = cast(EllipticCurvePublicKey, chain[0].public_key())
+        claims = jwt.decode(jws, jwt.Key.load(leaf_key, "ES256"))
         payload = model.model_validate(claims)
     except (jwt.PyJWTError, RecursionError):
         raise InvalidReceiptError("The value is not a JWS with a valid ES256 signature.") from None
@@ -63,13 +64,6 @@ def verify_chain(x5c: object) -> list[x509.Certificate]:
     except CERTIFICATE_ERRORS:
         raise InvalidReceiptError("x5c is not an App Store certificate chain.") from None
     return [leaf, intermediate, root]
-
-
-def get_signing_key(leaf: x509.Certificate) -> EllipticCurvePublicKey:
-    key = leaf.public_key()
-    if not isinstance(key, EllipticCurvePublicKey):
-        raise InvalidReceiptError("The x5c leaf certificate has no elliptic curve key.")
-    return key
 
 
 def is_valid_at(certificate: x509.Certificate, time: datetime) -> bool:

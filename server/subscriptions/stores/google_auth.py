@@ -6,8 +6,12 @@ import jwt
 from django.conf import settings
 from django.core.cache import cache
 
-from subscriptions.errors import StoreUnavailableError
-from subscriptions.stores.transport import StoreModel, parse_response, send_request
+from subscriptions.stores.transport import (
+    StoreModel,
+    load_private_key,
+    parse_response,
+    send_request,
+)
 
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 ASSERTION_LIFETIME_SECONDS = 3600
@@ -35,8 +39,7 @@ def get_access_token() -> str:
 
 
 def create_assertion() -> str:
-    if not settings.GOOGLE_PRIVATE_KEY:
-        raise StoreUnavailableError("GOOGLE_PRIVATE_KEY is not set.")
+    key = load_private_key("GOOGLE_PRIVATE_KEY", "RS256")
     issued_at = int(time.time())
     claims = {
         "iss": settings.GOOGLE_CLIENT_EMAIL,
@@ -45,4 +48,4 @@ def create_assertion() -> str:
         "iat": issued_at,
         "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
     }
-    return jwt.encode(claims, settings.GOOGLE_PRIVATE_KEY, algorithm="RS256")
+    return jwt.encode(claims, key)

@@ -1,10 +1,11 @@
-"""HTTP and JSON handling that both store clients use."""
+"""The keys, HTTP requests and JSON parsing of both store clients."""
 
 import logging
 from collections.abc import Collection
 from typing import Any, TypeVar
 
 import httpx
+import jwt
 from django.conf import settings
 from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
@@ -22,6 +23,13 @@ class StoreModel(BaseModel):
 
 
 ModelT = TypeVar("ModelT", bound=StoreModel)
+
+
+def load_private_key(setting_name: str, algorithm: str) -> jwt.Key:
+    try:
+        return jwt.Key.load(getattr(settings, setting_name), algorithm)
+    except jwt.InvalidKeyError:
+        raise StoreUnavailableError(f"{setting_name} is not a PEM key for {algorithm}.") from None
 
 
 def send_request(
