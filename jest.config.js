@@ -24,5 +24,6 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 30_000,
+  // With an empty cache, the first render also transforms React Native.
+  testTimeout: 90_000,
 };

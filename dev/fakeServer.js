@@ -53,6 +53,7 @@ export function createFakeServer({ clock, computeSha256 }) {
       status: subscription?.expiresAt > clock.now() ? 'active' : unpaidStatus,
       plan: subscription?.plan ?? null,
       expiresAt: subscription && formatTime(subscription.expiresAt),
+      willRenew: subscription?.expiresAt > clock.now(),
       trialEndsAt: formatTime(trialEndsAt),
       serverTime: formatTime(clock.now()),
     };
@@ -87,7 +88,10 @@ export function createFakeServer({ clock, computeSha256 }) {
     }
     const expiresAt = clock.now() + PLAN_DAY_COUNTS[plan] * DAY_MS;
     subscription = { plan, expiresAt };
-    return { status: 200, body: getEntitlement() };
+    return {
+      status: 200,
+      body: { ...getEntitlement(), purchaseStatus: 'active' },
+    };
   }
 
   const routes = [

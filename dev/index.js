@@ -39,6 +39,8 @@ const initialMetrics = {
 function applyDisplaySettings() {
   const { textScalePercent, keyboardHeight } = settings.getSettings();
   const { style } = document.documentElement;
+  style.setProperty('--inset-top', `${initialMetrics.insets.top}px`);
+  style.setProperty('--inset-bottom', `${initialMetrics.insets.bottom}px`);
   style.setProperty('--text-scale', textScalePercent / 100);
   style.setProperty('--keyboard-height', `${keyboardHeight}px`);
 }

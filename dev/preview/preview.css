@@ -36,6 +36,15 @@ body > div > * {
   pointer-events: auto;
 }
 
+/* SafeAreaProvider measures padding set to env(safe-area-inset-*), which a
+   desktop browser reports as zero. */
+body > div[style*='safe-area-inset'] {
+  padding-top: calc(var(--frame-margin, 0px) + var(--inset-top)) !important;
+  padding-bottom: calc(
+    var(--frame-margin, 0px) + var(--inset-bottom)
+  ) !important;
+}
+
 /* Text and TextInput, apart from icons. Unlike a phone, zoom also scales their
    own padding and ignores maxFontSizeMultiplier. */
 [dir='auto']:not([style*='MaterialDesignIcons']) {
@@ -53,9 +62,10 @@ body > div > * {
 }
 
 .framed body {
+  --frame-margin: max(24px, (100vh - 844px) / 2);
   right: 170px;
   width: 390px;
-  height: min(844px, 100vh - 48px);
+  height: calc(100vh - 2 * var(--frame-margin));
   border-radius: 44px;
   background: #c9cdd6;
   box-shadow: 0 0 0 12px #1c1f26;

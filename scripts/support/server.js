@@ -49,10 +49,12 @@ function checkPrerequisites(env) {
   }
 }
 
+/** TENSE_IDS, a comma-separated list, limits the import to those packs. */
 function prepareServer(env) {
+  const tenseIds = env.TENSE_IDS?.split(',') ?? [];
   checkPrerequisites(env);
   runPython(['manage.py', 'migrate', '--verbosity', '0'], env);
-  runPython(['manage.py', 'import_packs'], env);
+  runPython(['manage.py', 'import_packs', ...tenseIds], env);
 }
 
 module.exports = {

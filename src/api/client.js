@@ -73,17 +73,17 @@ export function createApiClient({ baseUrl, adapter }) {
         isDownload: true,
       }),
 
-    /** @returns {Promise<Schemas['TutorQuota']>} */
+    /** @returns {Promise<Schemas['Quota']>} */
     getTutorQuota: () => sendRequest({ url: '/tutor' }),
 
     /**
-     * @param {Schemas['TutorQuestionRequest']} data
-     * @returns {Promise<Schemas['TutorAnswer']>}
+     * @param {Schemas['QuestionRequest']} data
+     * @returns {Promise<Schemas['Answer']>}
      */
     askTutor: data => sendRequest({ method: 'post', url: '/tutor', data }),
 
     /**
-     * @param {Schemas['TutorReportRequest']} data
+     * @param {Schemas['ReportRequest']} data
      * @returns {Promise<null>}
      */
     reportTutorAnswer: data =>
@@ -99,7 +99,7 @@ export function createApiClient({ baseUrl, adapter }) {
 
     /**
      * @param {Schemas['PurchaseRequest']} data
-     * @returns {Promise<Schemas['Entitlement']>}
+     * @returns {Promise<Schemas['PurchaseResult']>}
      */
     submitPurchase: data =>
       sendRequest({ method: 'post', url: '/purchases', data }),

@@ -59,6 +59,10 @@ export function validatePack(pack, { tenseId, version }) {
     isList(pack.signalWords, ({ textEn }) => isText(textEn)),
   );
   checkField('commonMistake', isText(pack.commonMistake?.right));
+  checkField(
+    'contrastTenses',
+    isList(pack.contrastTenses, ({ patterns }) => Array.isArray(patterns)),
+  );
   checkField('illustrations', Boolean(pack.illustrations));
   checkField('sentences', isList(pack.sentences, isSentence));
   checkField('scenes', isList(pack.scenes, isSentence));
