@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { startPackMaintenance } from '../state/packThunks';
 import { ensureInstallId } from '../state/settingsThunks';
+import useSubscriptionSync from './useSubscriptionSync';
 
 /** Starts the work that runs for as long as the app does. Call after rehydration. */
 export default function useBackgroundTasks() {
@@ -11,4 +12,6 @@ export default function useBackgroundTasks() {
     dispatch(ensureInstallId());
     return dispatch(startPackMaintenance());
   }, [dispatch]);
+
+  useSubscriptionSync();
 }

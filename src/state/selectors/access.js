@@ -1,6 +1,5 @@
 import { getAccess } from '../../utils/access';
-
-export const selectEntitlementStatus = () => 'trial';
+import { selectEntitlementStatus } from './entitlement';
 
 export const selectAccess = (state, resource) =>
   getAccess(selectEntitlementStatus(state), resource);
