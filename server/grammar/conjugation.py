@@ -5,6 +5,8 @@ from dataclasses import dataclass
 
 from grammar.inflection import inflect_verb
 from grammar.tenses import Form, Person, Tense, Time
+from grammar.words import split_words
+from grammar.words.irregular_verbs import AMERICAN_SPELLINGS
 
 NEGATIVE_CONTRACTIONS = {
     "will": "won't",
@@ -12,7 +14,7 @@ NEGATIVE_CONTRACTIONS = {
     "can": "can't",
     **{
         auxiliary: auxiliary + "n't"
-        for auxiliary in "is are was were do does did have has had could should would must".split()
+        for auxiliary in split_words("is are was were do does did have has had could should would must")
     },
 }
 CLITICS = {
@@ -51,7 +53,11 @@ def conjugate_verb(
     adverb: str | None = None,
 ) -> Conjugation:
     """Conjugate the base form `verb`. `subject` is copied as given, and nothing is capitalised."""
-    chains = build_verb_chains(person, verb, tense, needs_operator=form is not Form.STATEMENT)
+    chains = [
+        chain
+        for spelling in dict.fromkeys([verb, AMERICAN_SPELLINGS.get(verb, verb)])
+        for chain in build_verb_chains(person, spelling, tense, needs_operator=form is not Form.STATEMENT)
+    ]
     is_first_person = person in {Person.FIRST_SINGULAR, Person.WE}
     if tense.time is Time.FUTURE and is_first_person and form is not Form.QUESTION:
         chains += [["shall", *chain[1:]] for chain in chains]

@@ -53,6 +53,8 @@ class Rule(StrEnum):
     NEGATION = "negation"  # I not like, I no like -> do not like
     QUESTION_ORDER = "questionOrder"  # Where you are going? -> are you going
     THERE_BE = "thereBe"  # There have two cats -> are
+    MISSING_PREPOSITION = "missingPreposition"  # [listen] music -> to music
+    MISSING_ARTICLE = "missingArticle"  # I am student -> a student
     ARTICLE_SOUND = "articleSound"  # a [apple] -> an
     PLURAL_NOUN = "pluralNoun"  # [two] cat -> cats
     SINGULAR_NOUN = "singularNoun"  # [every] days -> day
@@ -111,13 +113,17 @@ class Check(StrEnum):
 
 @dataclass(frozen=True)
 class CheckResult:
-    """`verb_groups` describe `corrected` when the verdict is INCORRECT, else the input."""
+    """`verb_groups` describe `corrected` when the verdict is INCORRECT, else the input.
+
+    `corrected` fixes `mistakes`. Unless `is_correction_verified`, it may hold other mistakes.
+    """
 
     verdict: Verdict
     corrected: str | None = None
     mistakes: tuple[Mistake, ...] = ()
     checks: tuple[Check, ...] = ()
     verb_groups: tuple[VerbGroup, ...] = ()
+    is_correction_verified: bool = False
 
 
 @dataclass(frozen=True)
@@ -138,6 +144,8 @@ class BlankReason(StrEnum):
     OTHER_CLAUSE = "otherClause"  # She ___ (cook) when I [came] home
     TIME_CLAUSE = "timeClause"  # [If] it ___ (rain), we will stay
     AFTER_WORD = "afterWord"  # [can] ___, [did] not ___, [has] ___, [to] ___, [enjoy] ___
+    GENERAL_TRUTH = "generalTruth"  # Water ___ (boil) at 100 degrees
+    IMPERATIVE = "imperative"  # Please ___ (close) the door
     REQUESTED_TENSE = "requestedTense"
     ONLY_OPTION = "onlyOption"  # every other option breaks a rule
     AMBIGUOUS = "ambiguous"  # the context does not fix the tense
@@ -145,7 +153,7 @@ class BlankReason(StrEnum):
 
 @dataclass(frozen=True)
 class BlankAnswer:
-    """For AMBIGUOUS, `text` is one possibility and `alternatives` holds the others."""
+    """`alternatives` are also possible. `text` is the expected answer, unless AMBIGUOUS."""
 
     text: str
     reason: BlankReason

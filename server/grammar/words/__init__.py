@@ -1,0 +1,5 @@
+"""Word lists. They hold no logic."""
+
+
+def split_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())

@@ -4,6 +4,8 @@ lemminflect's own irregular forms mix archaic and wrong ones with the standard o
 "ski'd", no "got" participle), so this table replaces them.
 """
 
+from grammar.words import split_words
+
 # Entries are "base past participle". Slashes separate variants, British first.
 _TABLE = """
 arise arose arisen, awake awoke awoken, babysit babysat babysat, be was/were been,
@@ -79,22 +81,31 @@ def _parse_tables() -> dict[str, tuple[tuple[str, ...], tuple[str, ...]]]:
 IRREGULAR_VERBS = _parse_tables()
 
 # Verbs that are missing from lemminflect.
-ADDITIONAL_VERBS = frozenset(
+ADDITIONAL_VERBS = split_words(
     """
     text email blog vlog message tweet skateboard snowboard rollerblade barbecue download upload
     livestream microwave photocopy unfriend recycle unplug sunbathe snorkel kayak practise colour
     tidy bully video hoover vacuum queue revise memorise apologise realise recognise organise
-    """.split()
+    """
 )
 
+AMERICAN_SPELLINGS = {
+    "practise": "practice",
+    "colour": "color",
+    **{
+        stem + "ise": stem + "ize"
+        for stem in ("apolog", "real", "recogn", "organ", "memor", "summar", "critic")
+    },
+}
+
 # Verbs of several syllables that double the final consonant in both British and American English.
-DOUBLING_VERBS = frozenset(
+DOUBLING_VERBS = split_words(
     """
     admit babysit begin commit compel control deter dispel distil emit enrol equip excel expel
     forbid forget format fulfil handicap impel input instil kidnap occur omit output patrol permit
     prefer program propel rebel recur refer regret repel resit submit transfer transmit unplug
     unwrap unzip upset zigzag
-    """.split()
+    """
 )
 
 # The final consonant is never doubled in the standard spelling, although lemminflect allows it.

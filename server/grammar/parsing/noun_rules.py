@@ -1,0 +1,110 @@
+"""Checks inside a noun phrase: articles, number and pronoun case."""
+
+from collections.abc import Iterator
+
+from grammar.lexicon import Tag
+from grammar.noun_forms import choose_article, pluralize_noun
+from grammar.parsing.context import Context
+from grammar.parsing.syntax import (
+    DOUBT_COST,
+    IMPLAUSIBLE_COST,
+    MISTAKE_COST,
+    Finding,
+    NounPhrase,
+)
+from grammar.results import Rule
+from grammar.words import nouns
+from grammar.words.function_words import (
+    OBJECT_CASE,
+    PLURAL_QUANTIFIERS,
+    SINGULAR_DETERMINERS,
+    SUBJECT_CASE,
+)
+from grammar.words.verb_classes import COMMON_VERBS
+
+
+def is_mass_noun(word: str) -> bool:
+    is_listed = word in nouns.MASS_NOUNS or word in nouns.INVARIANT_NOUNS
+    return is_listed or word.endswith(nouns.ABSTRACT_SUFFIXES)
+
+
+def check_determiner(
+    context: Context, start: int, modifier_start: int, head: int, tag: Tag
+) -> Iterator[Finding]:
+    """Check the determiners in `start:modifier_start` against the noun at `head`."""
+    word = context.words[head]
+    if word in nouns.MISFORMED_PLURALS:
+        yield Finding(head, head + 1, Rule.IRREGULAR_PLURAL, nouns.MISFORMED_PLURALS[word])
+    if modifier_start == start:
+        return
+    last = modifier_start - 1
+    determiner, trigger = context.words[last], context.tokens[last].text
+    if determiner in {"a", "an"} and not context.tokens[modifier_start].text.isupper():
+        article = choose_article(context.words[modifier_start])
+        if article not in {None, determiner}:
+            following = context.tokens[modifier_start].text
+            yield Finding(last, last + 1, Rule.ARTICLE_SOUND, article or "", following)
+    is_number = Tag.NUMBER in context.tokens[last].tags
+    needs_singular = determiner in SINGULAR_DETERMINERS or (
+        determiner in {"one", "1"} and Tag.NUMBER not in context.tokens[last - 1].tags
+    )
+    if tag is Tag.PLURAL and (needs_singular or determiner == "much"):
+        singular = context.tokens[head].entry.singular
+        is_certain = determiner in {"a", "an", "one", "every", "each"} and head == modifier_start
+        if is_certain and word not in nouns.PLURAL_NOUNS:
+            yield Finding(head, head + 1, Rule.SINGULAR_NOUN, singular, trigger)
+        else:
+            yield Finding(start, head + 1)
+    elif tag is Tag.NOUN and not needs_singular and word not in nouns.INVARIANT_NOUNS:
+        if is_number or determiner in PLURAL_QUANTIFIERS:
+            is_label = is_number and (last > start or not determiner.isalpha())
+            is_countable = word in nouns.COUNT_NOUNS or word in nouns.MEASURE_NOUNS
+            plurals = pluralize_noun(word)
+            if plurals and (is_countable or not (is_mass_noun(word) or is_label)):
+                yield Finding(head, head + 1, Rule.PLURAL_NOUN, plurals[0], trigger)
+            else:
+                yield Finding(start, head + 1)
+        elif determiner in {"much", "more", "most"} and not is_mass_noun(word):
+            yield Finding(start, head + 1)
+    elif determiner in {"a", "an"} and word in nouns.STRICT_MASS_NOUNS:
+        yield Finding(start, head + 1)
+
+
+def add_finding(phrase: NounPhrase, finding: Finding, cost: float) -> NounPhrase:
+    return phrase._replace(cost=phrase.cost + cost, findings=(*phrase.findings, finding))
+
+
+def check_subject(context: Context, phrase: NounPhrase) -> NounPhrase:
+    word = context.words[phrase.start]
+    if phrase.end == phrase.start + 1 and word in SUBJECT_CASE:
+        pronoun = "I" if word == "me" else SUBJECT_CASE[word]
+        finding = Finding(phrase.start, phrase.end, Rule.SUBJECT_PRONOUN, pronoun)
+        return add_finding(phrase, finding, IMPLAUSIBLE_COST)
+    return _check_bare_singular(context, phrase)
+
+
+def check_object(context: Context, phrase: NounPhrase, governor: str) -> NounPhrase:
+    """Check `phrase` as the object of the verb or preposition `governor`."""
+    word, head_word = context.words[phrase.start], context.words[phrase.head]
+    if phrase.end == phrase.start + 1 and word in OBJECT_CASE:
+        if governor in {"be", "than", "as", "and", "or", ","}:
+            return add_finding(phrase, Finding(phrase.start, phrase.end), IMPLAUSIBLE_COST)
+        trigger = context.tokens[phrase.start - 1].text
+        finding = Finding(phrase.start, phrase.end, Rule.OBJECT_PRONOUN, OBJECT_CASE[word], trigger)
+        return add_finding(phrase, finding, IMPLAUSIBLE_COST + 1)
+    article = choose_article(word)
+    needs_article = phrase.is_bare_singular and head_word in nouns.COUNT_NOUNS
+    if needs_article and article and governor in {"be", "have", "buy", "want", "need"}:
+        text = context.get_text(phrase.start, phrase.head + 1)
+        finding = Finding(phrase.start, phrase.head + 1, Rule.MISSING_ARTICLE, f"{article} {text}")
+        return add_finding(phrase, finding, MISTAKE_COST)
+    return _check_bare_singular(context, phrase)
+
+
+def _check_bare_singular(context: Context, phrase: NounPhrase) -> NounPhrase:
+    if not phrase.is_bare_singular:
+        return phrase
+    head = context.tokens[phrase.head]
+    is_verb = head.entry.is_mainly_verb or head.word in COMMON_VERBS
+    cost = IMPLAUSIBLE_COST if is_verb else DOUBT_COST
+    return add_finding(phrase, Finding(phrase.start, phrase.end), cost)

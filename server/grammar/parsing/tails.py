@@ -1,0 +1,159 @@
+"""The tail of a clause: objects, complements and adverbials after the main verb."""
+
+from collections.abc import Iterator
+
+from grammar.lexicon import SECONDARY_COST, Slot, Tag
+from grammar.parsing.context import Context, keep_cheapest, memoize
+from grammar.parsing.modifiers import parse_adjective_phrases, parse_adverbials
+from grammar.parsing.non_finite import parse_non_finite_verbs
+from grammar.parsing.noun_phrases import parse_noun_phrases
+from grammar.parsing.noun_rules import add_finding, check_object
+from grammar.parsing.syntax import (
+    DOUBT_COST,
+    IMPLAUSIBLE_COST,
+    MISTAKE_COST,
+    PREFERENCE_COST,
+    Complement,
+    Finding,
+    NounPhrase,
+    Phrase,
+    Tail,
+)
+from grammar.results import Rule
+from grammar.words import verb_classes as verbs
+from grammar.words.function_words import PARTICLES, PREPOSITIONS
+from grammar.words.nouns import DESTINATIONS
+
+MAX_TAIL_COST = 12.0
+BEAM_WIDTH = 4
+# An `object_count` that admits no further object.
+CLOSED = 2
+
+
+@memoize
+def parse_tails(context: Context, start: int, verb: str, slot: Slot | None) -> list[Tail]:
+    """Parse the tails of `verb`. `slot` is its form when it is non-finite."""
+    pending = {start: [Tail(start, verb, slot)]}
+    tails: list[Tail] = []
+    while pending:
+        candidates = keep_cheapest(
+            pending.pop(min(pending)),
+            lambda tail: (tail.verb, tail.object_count, tail.complement),
+        )
+        for tail in sorted(candidates, key=lambda tail: tail.cost)[:BEAM_WIDTH]:
+            tails.append(tail)
+            context.count_steps(2)
+            for longer in _extend_tail(context, tail):
+                if longer.cost <= MAX_TAIL_COST:
+                    pending.setdefault(longer.end, []).append(longer)
+    return keep_cheapest(tails, lambda tail: (tail.end, tail.complement))
+
+
+def _extend_tail(context: Context, tail: Tail) -> Iterator[Tail]:
+    if context.words[tail.end] in {"", ".", "?", "!"}:
+        return
+    yield from _parse_objects(context, tail)
+    yield from _parse_adjectives(context, tail)
+    yield from _parse_adverbials(context, tail)
+    yield from parse_non_finite_verbs(context, tail)
+    if context.words[tail.end] in {"and", "or", "but", ","}:
+        yield from _parse_conjuncts(context, tail)
+
+
+def _append_phrase(
+    tail: Tail, phrase: Phrase | NounPhrase, object_count: int, complement: Complement
+) -> Tail:
+    is_first = tail.complement is Complement.NONE
+    return Tail(
+        phrase.end,
+        tail.verb,
+        tail.slot,
+        tail.cost + phrase.cost,
+        tail.findings + phrase.findings,
+        object_count,
+        complement if is_first else tail.complement,
+        phrase if is_first and isinstance(phrase, NounPhrase) else tail.first_object,
+        tail.non_finite_start,
+    )
+
+
+def _parse_objects(context: Context, tail: Tail) -> Iterator[Tail]:
+    if tail.object_count == CLOSED:
+        return
+    for unchecked in parse_noun_phrases(context, tail.end):
+        phrase = check_object(context, unchecked, tail.verb)
+        doubt = Finding(phrase.start, phrase.end)
+        is_intransitive = tail.verb in verbs.INTRANSITIVE_VERBS
+        if tail.object_count == 1 and tail.verb not in verbs.DITRANSITIVE_VERBS:
+            phrase = add_finding(phrase, doubt, IMPLAUSIBLE_COST)
+        elif is_intransitive and tail.verb not in verbs.OCCASIONALLY_TRANSITIVE_VERBS:
+            phrase = _check_missing_preposition(context, tail.verb, unchecked)
+        elif tail.verb == "be" and _is_probable_verb(context, phrase):
+            phrase = add_finding(phrase, doubt, IMPLAUSIBLE_COST)
+        phrase = phrase._replace(cost=phrase.cost + PREFERENCE_COST * (1 + 2 * tail.object_count))
+        yield _append_phrase(tail, phrase, tail.object_count + 1, Complement.OBJECT)
+
+
+def _is_probable_verb(context: Context, phrase: NounPhrase) -> bool:
+    word = context.words[phrase.start]
+    is_weather = word in verbs.WEATHER_VERBS and context.words[phrase.start - 2] == "it"
+    return phrase.end == phrase.start + 1 and (word in verbs.COMMON_VERBS or is_weather)
+
+
+def _check_missing_preposition(context: Context, verb: str, phrase: NounPhrase) -> NounPhrase:
+    follows_verb = any(reading.base == verb for reading in context.tokens[phrase.start - 1].verbs)
+    is_destination = context.words[phrase.head] in DESTINATIONS and not phrase.is_bare_singular
+    if follows_verb and (verb == "listen" or (verb in {"go", "come"} and is_destination)):
+        text = "to " + context.get_text(phrase.start, phrase.end)
+        trigger = context.tokens[phrase.start - 1].text
+        finding = Finding(phrase.start, phrase.end, Rule.MISSING_PREPOSITION, text, trigger, verb)
+        return add_finding(check_object(context, phrase, "to"), finding, MISTAKE_COST)
+    return add_finding(phrase, Finding(phrase.start, phrase.end), DOUBT_COST + SECONDARY_COST / 2)
+
+
+def _parse_adjectives(context: Context, tail: Tail) -> Iterator[Tail]:
+    licensed = verbs.RESULTATIVE_VERBS if tail.object_count else verbs.LINKING_VERBS
+    is_licensed = tail.verb in licensed and tail.object_count != CLOSED
+    for phrase in parse_adjective_phrases(context, tail.end):
+        if not is_licensed:
+            doubt = Finding(tail.end, phrase.end)
+            phrase = Phrase(phrase.end, phrase.cost + IMPLAUSIBLE_COST, (*phrase.findings, doubt))
+        yield _append_phrase(tail, phrase, CLOSED, Complement.ADJECTIVE)
+
+
+def _parse_adverbials(context: Context, tail: Tail) -> Iterator[Tail]:
+    start, word = tail.end, context.words[tail.end]
+    is_adjacent = tail.object_count == 0
+    if word in PARTICLES:
+        particle = Phrase(start + 1, 2 * PREFERENCE_COST)
+        yield _append_phrase(tail, particle, tail.object_count, Complement.NONE)
+    elif word in PREPOSITIONS and not context.tokens[start + 1].tags and context.words[start + 1] != "to":
+        stranded = Phrase(start + 1, 2 * SECONDARY_COST)
+        yield _append_phrase(tail, stranded, CLOSED, Complement.OTHER)
+    if word == "to" and is_adjacent and tail.verb in verbs.TO_INFINITIVE_VERBS:
+        return
+    for phrase in parse_adverbials(context, start):
+        is_prepositional = word in PREPOSITIONS and phrase.end > start + 1
+        if tail.verb in verbs.LINKING_VERBS and is_adjacent and not is_prepositional:
+            yield _append_phrase(tail, phrase, 0, Complement.NONE)
+        is_goal = word == "home" and tail.verb in {"take", "bring"}
+        yield _append_phrase(tail, phrase, tail.object_count if is_goal else CLOSED, Complement.OTHER)
+
+
+def _parse_conjuncts(context: Context, tail: Tail) -> Iterator[Tail]:
+    """Parse a further item of a list, of the same category as the word before the conjunction."""
+    conjunction, previous = context.words[tail.end], context.tokens[tail.end - 1]
+    start = tail.end + 1 + (conjunction == "," and context.words[tail.end + 1] in {"and", "or"})
+    start += context.words[start] == "not"
+    if tail.complement is Complement.NONE:
+        return
+    phrases: list[Phrase | NounPhrase] = [*parse_adverbials(context, start)]
+    if Tag.ADJECTIVE in previous.tags or tail.verb in verbs.LINKING_VERBS:
+        phrases += parse_adjective_phrases(context, start)
+    is_after_noun = previous.tags.keys() - {Tag.ADJECTIVE, Tag.ADVERB} or not previous.tags
+    if conjunction != "but" and is_after_noun and previous.word not in {"home", "up"}:
+        for phrase in parse_noun_phrases(context, start):
+            phrases.append(check_object(context, phrase, conjunction))
+    for conjunct in phrases:
+        item = Phrase(conjunct.end, conjunct.cost + 2 * PREFERENCE_COST, conjunct.findings)
+        yield _append_phrase(tail, item, CLOSED, Complement.OTHER)
