@@ -41,7 +41,7 @@
 - base: break
   past: [broke]
   pastParticiple: [broken]
-  zh: 打破
+  zh: 打破；弄斷
 
 - base: bring
   past: [brought]
@@ -191,7 +191,7 @@
 - base: grow
   past: [grew]
   pastParticiple: [grown]
-  zh: 生長
+  zh: 生長；種植
 
 - base: hang
   past: [hung]
@@ -231,12 +231,12 @@
 - base: keep
   past: [kept]
   pastParticiple: [kept]
-  zh: 保留
+  zh: 保留；保持
 
 - base: know
   past: [knew]
   pastParticiple: [known]
-  zh: 知道
+  zh: 知道；認識
 
 - base: lay
   past: [laid]
@@ -296,7 +296,7 @@
 - base: meet
   past: [met]
   pastParticiple: [met]
-  zh: 遇見
+  zh: 遇見；見面
 
 - base: pay
   past: [paid]
@@ -316,7 +316,7 @@
 - base: ride
   past: [rode]
   pastParticiple: [ridden]
-  zh: 騎
+  zh: 騎；乘坐
 
 - base: ring
   past: [rang]
@@ -375,7 +375,7 @@
 
 - base: show
   past: [showed]
-  pastParticiple: [shown, showed]
+  pastParticiple: [shown]
   zh: 展示
 
 - base: shut
@@ -451,7 +451,7 @@
 - base: sweep
   past: [swept]
   pastParticiple: [swept]
-  zh: 打掃
+  zh: 掃；打掃
 
 - base: swim
   past: [swam]

@@ -1,6 +1,6 @@
 explanation:
   en: "Imagine a photo of **tomorrow**. What are you **in the middle** of doing? The Future Continuous tells us, like this: at noon tomorrow, Hop **will be eating** his lunch."
-  zh: "想像有一張**明天**的照片，照片裏的你正在做甚麼？將來進行式用來說**將來某個時候正在做**的事。明天中午，Hop 將會正在吃午餐，就是 Hop **will be eating** his lunch。"
+  zh: "想像有一張**明天**的照片，照片裏的你正在做甚麼？將來進行式用來說**將來某個時候正在做**的事。明天中午，Hop 將會在吃午餐，就是 Hop **will be eating** his lunch。"
 patterns:
   statement:
     parts: [subject, will, be, verb-ing]
@@ -61,18 +61,18 @@ examples:
     illustration: laptop
 scenes:
   football:
-    statement: {text: "{Hop|s} {will be|a} {playing|v} football.", zh: 到那時，Hop 將會正在踢足球。}
-    negative: {text: "{Hop|s} {will not be|a} {playing|v} football.", zh: 到那時，Hop 不會正在踢足球。}
-    question: {text: "{Will|a} {Hop|s} {be|a} {playing|v} football?", zh: 到那時，Hop 會正在踢足球嗎？}
+    statement: {text: "{Hop|s} {will be|a} {playing|v} football.", zh: 到那時，Hop 將會在踢足球。}
+    negative: {text: "{Hop|s} {will not be|a} {playing|v} football.", zh: 到那時，Hop 不會在踢足球。}
+    question: {text: "{Will|a} {Hop|s} {be|a} {playing|v} football?", zh: 到那時，Hop 會在踢足球嗎？}
   eating:
-    statement: {text: "{Hop|s} {will be|a} {eating|v} carrots.", zh: 到那時，Hop 將會正在吃紅蘿蔔。}
-    negative: {text: "{Hop|s} {will not be|a} {eating|v} carrots.", zh: 到那時，Hop 不會正在吃紅蘿蔔。}
-    question: {text: "{Will|a} {Hop|s} {be|a} {eating|v} carrots?", zh: 到那時，Hop 會正在吃紅蘿蔔嗎？}
+    statement: {text: "{Hop|s} {will be|a} {eating|v} carrots.", zh: 到那時，Hop 將會在吃紅蘿蔔。}
+    negative: {text: "{Hop|s} {will not be|a} {eating|v} carrots.", zh: 到那時，Hop 不會在吃紅蘿蔔。}
+    question: {text: "{Will|a} {Hop|s} {be|a} {eating|v} carrots?", zh: 到那時，Hop 會在吃紅蘿蔔嗎？}
   painting:
-    statement: {text: "{Hop|s} {will be|a} {painting|v} pictures.", zh: 到那時，Hop 將會正在畫畫。}
-    negative: {text: "{Hop|s} {will not be|a} {painting|v} pictures.", zh: 到那時，Hop 不會正在畫畫。}
-    question: {text: "{Will|a} {Hop|s} {be|a} {painting|v} pictures?", zh: 到那時，Hop 會正在畫畫嗎？}
+    statement: {text: "{Hop|s} {will be|a} {painting|v} pictures.", zh: 到那時，Hop 將會在畫畫。}
+    negative: {text: "{Hop|s} {will not be|a} {painting|v} pictures.", zh: 到那時，Hop 不會在畫畫。}
+    question: {text: "{Will|a} {Hop|s} {be|a} {painting|v} pictures?", zh: 到那時，Hop 會在畫畫嗎？}
   riding:
-    statement: {text: "{Hop|s} {will be|a} {riding|v} a bike.", zh: 到那時，Hop 將會正在騎單車。}
-    negative: {text: "{Hop|s} {will not be|a} {riding|v} a bike.", zh: 到那時，Hop 不會正在騎單車。}
-    question: {text: "{Will|a} {Hop|s} {be|a} {riding|v} a bike?", zh: 到那時，Hop 會正在騎單車嗎？}
+    statement: {text: "{Hop|s} {will be|a} {riding|v} a bike.", zh: 到那時，Hop 將會在騎單車。}
+    negative: {text: "{Hop|s} {will not be|a} {riding|v} a bike.", zh: 到那時，Hop 不會在騎單車。}
+    question: {text: "{Will|a} {Hop|s} {be|a} {riding|v} a bike?", zh: 到那時，Hop 會在騎單車嗎？}

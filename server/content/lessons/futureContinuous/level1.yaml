@@ -165,7 +165,7 @@
     - will painting
   reason:
     en: "It goes on “all afternoon”, so say “will be painting”."
-    zh: "整個下午都在髹房間，用 will be painting。"
+    zh: "整個下午都在髹油漆，用 will be painting。"
 
 - id: 14
   type: choice
@@ -217,7 +217,7 @@
     - will be wear
   reason:
     en: "This is how I will look when you see me: “will be wearing”."
-    zh: "到時我正穿着紅衣，用 will be wearing。"
+    zh: "到時我正穿着紅色衣服，用 will be wearing。"
 
 - id: 18
   type: blank

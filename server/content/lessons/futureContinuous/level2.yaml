@@ -264,7 +264,7 @@
     - won't be did
   reason:
     en: "“Then” means at five, later on. Say “won't be”, then “doing”."
-    zh: "then 指稍後五時，用 won't be doing。"
+    zh: "then 指稍後的五時，用 won't be doing。"
 
 - id: 22
   type: blank

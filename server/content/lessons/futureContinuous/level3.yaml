@@ -99,7 +99,7 @@
   contrast: pastSimple
   reason:
     en: "It goes on “while we are at school tomorrow”: “will be making”."
-    zh: "明天我們上學期間她正在做糕，用將來進行式。"
+    zh: "明天我們上學期間她在做蘿蔔糕，用將來進行式。"
 
 - id: 9
   type: choice
@@ -109,7 +109,7 @@
   verb: work
   distractors:
     - was working
-    - works
+    - will working
     - will be work
   reason:
     en: "“Twenty years from now” is the future: “will be working”."
@@ -127,7 +127,7 @@
     - arrived
     - arrive
   reason:
-    en: "This “when” part uses the Present Simple for later: “arrives”."
+    en: "After this “when”, use the Present Simple for the future: “arrives”."
     zh: "這裏 when 後面用簡單現在式表示將來。"
 
 - id: 11
@@ -176,7 +176,7 @@
   verb: do
   form: question
   distractors:
-    - were the astronauts doing
+    - did the astronauts do
     - will the astronauts doing
     - the astronauts will be doing
   reason:

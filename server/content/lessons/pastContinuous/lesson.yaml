@@ -22,7 +22,7 @@ commonMistake:
   right: They were playing when I came.
   reason:
     en: "Use “were” with you, we and they. Use “was” with I, he, she and it."
-    zh: "you、we 和 they 配 were，不配 was。"
+    zh: "you、we、they 配 were；I、he、she、it 配 was。"
 examples:
   - text: "{I|s} {was|a} {sleeping|v} at ten last night."
     verb: sleep

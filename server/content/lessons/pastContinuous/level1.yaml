@@ -269,7 +269,7 @@
     - is fishing
   reason:
     en: "“Blew” shows the past. He was in the middle of it: “was fishing”."
-    zh: "帽子吹走時他正在釣魚，用 was fishing。"
+    zh: "帽子被吹走時他正在釣魚，用 was fishing。"
 
 - id: 22
   type: choice

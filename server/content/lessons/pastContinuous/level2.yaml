@@ -329,7 +329,7 @@
 
 - id: 27
   type: choice
-  sentence: "While Mum [was tying] my hair, I sneezed."
+  sentence: "While Mum [was tying] my shoelaces, I sneezed."
   subject: Mum
   person: he
   verb: tie

@@ -154,7 +154,7 @@
     - was steam
   reason:
     en: "“When I got home” is a past time, so say “was steaming”."
-    zh: "我回家時奶奶正在蒸包，用 was steaming。"
+    zh: "我回家時奶奶正在蒸包子，用 was steaming。"
 
 - id: 13
   type: blank
@@ -322,7 +322,7 @@
   contrast: presentSimple
   reason:
     en: "It was going on during the test “yesterday”: “were whispering”."
-    zh: "昨天測驗時正在耳語，用 were whispering。"
+    zh: "昨天測驗時正在小聲說話，用 were whispering。"
 
 - id: 26
   type: choice

@@ -1,6 +1,6 @@
 explanation:
   en: It **kept going** for a while, **before** something else happened in the past. Hop was tired last night. Why? He **had been jumping** for an hour!
-  zh: 在過去某一刻**之前**，事情**一直在進行**。Hop 昨晚很累，為甚麼呢？因為在那之前，他一直跳了一小時（**had been jumping**）！
+  zh: 在過去某一刻**之前**，事情**一直在進行**。Hop 昨晚很累，為甚麼呢？因為在那之前，他已經連續跳了一小時（**had been jumping**）！
 
 patterns:
   statement:
@@ -29,8 +29,8 @@ commonMistake:
   wrong: I have been waiting for an hour when the bus came.
   right: I had been waiting for an hour when the bus came.
   reason:
-    en: The waiting ended when the bus came, in the past, so use had been.
-    zh: 等候在過去巴士來到時已經結束，所以用 had been。
+    en: The waiting ended when the bus came, in the past, so use “had been”.
+    zh: 等到巴士來到為止，是過去的事，所以用 had been。
 
 examples:
   - text: Ben was hot. {He|s} {had been|a} {running|v}.
@@ -41,9 +41,9 @@ examples:
     verb: rain
     zh: 彩虹出現之前，一直在下雨。
     illustration: rainbow
-  - text: '{We|s} {had been|a} {waiting|v} ages when the ferry came.'
+  - text: The ferry came. {We|s} {had been|a} {waiting|v} for ages.
     verb: wait
-    zh: 渡輪來到時，我們已經等了很久。
+    zh: 渡輪來了。那時我們已經等了很久。
     illustration: ferry
   - text: The dog was muddy. {It|s} {had been|a} {digging|v}.
     verb: dig
@@ -55,7 +55,7 @@ examples:
     illustration: onion
   - text: '{Mia|s} {had been|a} {painting|v} for hours before dinner.'
     verb: paint
-    zh: 晚飯之前，Mia 已經一直畫了幾小時。
+    zh: 晚飯之前，Mia 已經連續畫了幾小時圖畫。
     illustration: artist-palette
   - text: Tom was tired. {He|s} {had not been|a} {sleeping|v} well.
     verb: sleep
@@ -63,14 +63,14 @@ examples:
     illustration: yawning-face
   - text: '{Had|a} {Grandpa|s} {been|a} {fishing|v} long before it rained?'
     verb: fish
-    zh: 下雨之前，爺爺已經釣了很久魚嗎？
+    zh: 下雨之前，爺爺釣魚已經釣了很久嗎？
     illustration: fishing-pole
 
 scenes:
   football:
     statement:
       text: '{Hop|s} {had been|a} {playing|v} football for an hour.'
-      zh: 到過去那一刻，Hop 已經一直踢了一小時足球。
+      zh: 到過去那一刻，Hop 已經連續踢了一小時足球。
     negative:
       text: '{Hop|s} {had not been|a} {playing|v} football.'
       zh: 在過去那一刻之前的一段時間，Hop 沒有在踢足球。
@@ -80,7 +80,7 @@ scenes:
   eating:
     statement:
       text: '{Hop|s} {had been|a} {eating|v} carrots for an hour.'
-      zh: 到過去那一刻，Hop 已經一直吃了一小時紅蘿蔔。
+      zh: 到過去那一刻，Hop 已經連續吃了一小時紅蘿蔔。
     negative:
       text: '{Hop|s} {had not been|a} {eating|v} carrots.'
       zh: 在過去那一刻之前的一段時間，Hop 沒有在吃紅蘿蔔。
@@ -90,7 +90,7 @@ scenes:
   painting:
     statement:
       text: '{Hop|s} {had been|a} {painting|v} pictures for an hour.'
-      zh: 到過去那一刻，Hop 已經一直畫了一小時圖畫。
+      zh: 到過去那一刻，Hop 已經連續畫了一小時圖畫。
     negative:
       text: '{Hop|s} {had not been|a} {painting|v} pictures.'
       zh: 在過去那一刻之前的一段時間，Hop 沒有在畫圖畫。
@@ -100,7 +100,7 @@ scenes:
   riding:
     statement:
       text: '{Hop|s} {had been|a} {riding|v} a bike for an hour.'
-      zh: 到過去那一刻，Hop 已經一直騎了一小時單車。
+      zh: 到過去那一刻，Hop 已經連續騎了一小時單車。
     negative:
       text: '{Hop|s} {had not been|a} {riding|v} a bike.'
       zh: 在過去那一刻之前的一段時間，Hop 沒有在騎單車。

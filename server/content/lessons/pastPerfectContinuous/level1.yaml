@@ -6,7 +6,7 @@
   verb: walk
   distractors: [have been walking, have been walk]
   reason:
-    en: 'The walking went on before we saw the cow: had been walking.'
+    en: 'The walking went on before we saw the cow: “had been walking”.'
     zh: 看見牛之前一直在走，用 had been walking。
 
 - id: 2
@@ -17,7 +17,7 @@
   verb: play
   distractors: [had been play, had being playing]
   reason:
-    en: The playing came before Tom was wet. After had been, use playing.
+    en: The playing came first and made Tom wet. After “had been”, use “playing”.
     zh: 之前一直在玩；had been 後面用 playing。
 
 - id: 3
@@ -28,7 +28,7 @@
   verb: cry
   distractors: [has been crying, was been crying]
   reason:
-    en: 'The crying went on before she fell asleep: had been crying.'
+    en: 'The crying went on before she fell asleep: “had been crying”.'
     zh: 睡着之前一直在哭，用 had been crying。
 
 - id: 4
@@ -39,7 +39,7 @@
   verb: cook
   distractors: [had cooking, had being cooking]
   reason:
-    en: Put been between had and cooking.
+    en: Put “been” between “had” and “cooking”.
     zh: had 和 cooking 中間要加 been。
 
 - id: 5
@@ -50,7 +50,7 @@
   verb: read
   distractors: [have been reading, have reading, had reading]
   reason:
-    en: 'The reading went on before the phone rang: had been reading.'
+    en: 'The reading went on before the phone rang: “had been reading”.'
     zh: 電話響之前一直在看，用 had been reading。
 
 - id: 6
@@ -61,7 +61,7 @@
   verb: paint
   distractors: [had been paints, have been paints]
   reason:
-    en: She was painting before that. After had been, use painting.
+    en: She was painting before that. After “had been”, use “painting”.
     zh: 之前一直在畫；had been 後面用 painting。
 
 - id: 7
@@ -72,7 +72,7 @@
   verb: rain
   distractors: [is been raining, was been raining]
   reason:
-    en: 'The rain went on before the sun came out: had been raining.'
+    en: 'The rain went on before the sun came out: “had been raining”.'
     zh: 太陽出來前一直下雨，用 had been raining。
 
 - id: 8
@@ -83,7 +83,7 @@
   verb: sleep
   distractors: [has been sleeping, has been sleep]
   reason:
-    en: 'The sleeping went on until the cat woke him: had been sleeping.'
+    en: 'The sleeping went on until the cat woke him: “had been sleeping”.'
     zh: 被貓弄醒前一直在睡，用 had been sleeping。
 
 - id: 9
@@ -94,7 +94,7 @@
   verb: sing
   distractors: [had been sing, was been sing]
   reason:
-    en: The singing came first. After had been, use singing.
+    en: The singing came first. After “had been”, use “singing”.
     zh: 之前一直在唱；had been 後面用 singing。
 
 - id: 10
@@ -105,19 +105,19 @@
   verb: wait
   distractors: [were been waiting, had being waiting]
   reason:
-    en: 'They waited from noon until the doors opened: had been waiting.'
+    en: 'They waited from noon until the doors opened: “had been waiting”.'
     zh: 從中午等到開門，用 had been waiting。
 
 - id: 11
   type: choice
-  sentence: Ben [had been looking] for his sock for ages before school.
+  sentence: Ben [had been looking] for ages before he found his sock.
   subject: Ben
   person: he
   verb: look
   distractors: [had looking, was been looking]
   reason:
-    en: Use had been, and then looking.
-    zh: 先用 had been，再加 looking。
+    en: 'The looking went on before he found it: “had been looking”.'
+    zh: 找到襪子之前一直在找，用 had been looking。
 
 - id: 12
   type: choice
@@ -127,7 +127,7 @@
   verb: jump
   distractors: [has been jumping, has been jump, had been jump]
   reason:
-    en: The jumping came before the mess, so use had been jumping.
+    en: 'The jumping came first and made the mess: “had been jumping”.'
     zh: 之前一直在跳，用 had been jumping。
 
 - id: 13
@@ -138,7 +138,7 @@
   verb: learn
   distractors: [has been learning, is been learning]
   reason:
-    en: 'The learning went on before she stopped: had been learning.'
+    en: 'The learning went on before she stopped: “had been learning”.'
     zh: 停學之前一直在學，用 had been learning。
 
 - id: 14
@@ -149,7 +149,7 @@
   verb: work
   distractors: [had been works, have been works]
   reason:
-    en: He worked from six until then. After had been, use working.
+    en: He worked from six until then. After “had been”, use “working”.
     zh: 從六時做到那時；had been 後面用 working。
 
 - id: 15
@@ -160,7 +160,7 @@
   verb: bark
   distractors: [has barking, had barking]
   reason:
-    en: It went on before Mum came home. Put been between had and barking.
+    en: It went on before Mum came home. Put “been” between “had” and “barking”.
     zh: 媽媽回家前一直在吠；had 後面要加 been。
 
 - id: 16
@@ -171,19 +171,19 @@
   verb: talk
   distractors: [have been talking, were been talking]
   reason:
-    en: 'The talking went on before Miss Lee noticed: had been talking.'
+    en: 'The talking went on before Miss Lee noticed: “had been talking”.'
     zh: 老師發現前一直在談，用 had been talking。
 
 - id: 17
   type: choice
-  sentence: The boys [had been fighting] over the robot until it broke.
+  sentence: The boys [had been fighting] over the robot before it broke.
   subject: The boys
   person: they
   verb: fight
   distractors: [had been fight, were been fight]
   reason:
-    en: It went on until the robot broke. After had been, use fighting.
-    zh: 一直爭到它壞掉；had been 後面用 fighting。
+    en: It went on before the robot broke. After “had been”, use “fighting”.
+    zh: 弄壞之前一直在爭；had been 後面用 fighting。
 
 - id: 18
   type: choice
@@ -193,7 +193,7 @@
   verb: eat
   distractors: [been had eating, had being eating]
   reason:
-    en: Had comes first, then been, then eating.
+    en: “Had” comes first, then “been”, then “eating”.
     zh: 次序是先 had，再 been，最後 eating。
 
 - id: 19
@@ -204,7 +204,7 @@
   verb: stand
   distractors: [have been standing, have been stand]
   reason:
-    en: 'The standing went on before I got a seat: had been standing.'
+    en: 'The standing went on before I got a seat: “had been standing”.'
     zh: 有座位之前一直站着，用 had been standing。
 
 - id: 20
@@ -215,7 +215,7 @@
   verb: clean
   distractors: [have been cleaning, had being cleaning]
   reason:
-    en: The cleaning came first. After had been, use cleaning.
+    en: The cleaning came first. After “had been”, use “cleaning”.
     zh: 之前一直在打掃；had been 後面用 cleaning。
 
 - id: 21
@@ -226,7 +226,7 @@
   verb: fish
   distractors: [had fishing, have fishing]
   reason:
-    en: It went on before we caught the boot. Put been after had.
+    en: It went on before we caught the boot. Put “been” after “had”.
     zh: 釣到靴子前一直在釣；had 後面要加 been。
 
 - id: 22
@@ -237,7 +237,7 @@
   verb: snow
   distractors: [had been snow, have been snowing]
   reason:
-    en: 'The snow fell before the hill was white: had been snowing.'
+    en: 'The snow came first and made the hill white: “had been snowing”.'
     zh: 之前整晚一直下雪，用 had been snowing。
 
 - id: 23
@@ -248,18 +248,18 @@
   verb: draw
   distractors: [has been drawing, was been drawing]
   reason:
-    en: 'The drawing went on before the pencil broke: had been drawing.'
+    en: 'The drawing went on before the pencil broke: “had been drawing”.'
     zh: 鉛筆斷掉前一直在畫，用 had been drawing。
 
 - id: 24
   type: blank
-  sentence: The cat [had been watching] the bird until it flew away.
+  sentence: The cat [had been watching] for ages before it finally jumped.
   subject: The cat
   person: he
   verb: watch
   distractors: [had watching, had being watching]
   reason:
-    en: Put been between had and watching.
+    en: Put “been” between “had” and “watching”.
     zh: had 和 watching 中間要加 been。
 
 - id: 25
@@ -270,7 +270,7 @@
   verb: carry
   distractors: [had been carry, have been carry]
   reason:
-    en: The carrying came first. After had been, use carrying.
+    en: The carrying came first. After “had been”, use “carrying”.
     zh: 之前一直在搬；had been 後面用 carrying。
 
 - id: 26
@@ -281,19 +281,19 @@
   verb: live
   distractors: [have been living, were been living]
   reason:
-    en: 'They lived there before they moved here: had been living.'
+    en: 'They lived there before they moved here: “had been living”.'
     zh: 搬來之前一直住在那裏，用 had been living。
 
 - id: 27
   type: blank
-  sentence: Tom [had been dreaming] about cake when the alarm rang.
-  subject: Tom
+  sentence: Tom woke up hungry. He [had been dreaming] about cake.
+  subject: He
   person: he
   verb: dream
   distractors: [has been dreaming, has been dream]
   reason:
-    en: 'The dream went on until the alarm rang: had been dreaming.'
-    zh: 鬧鐘響之前一直在做夢，用 had been dreaming。
+    en: 'The dream went on until Tom woke up: “had been dreaming”.'
+    zh: 醒來之前一直在做夢，用 had been dreaming。
 
 - id: 28
   type: blank
@@ -303,7 +303,7 @@
   verb: laugh
   distractors: [had been laugh, were been laughing]
   reason:
-    en: The laughing came first. After had been, use laughing.
+    en: The laughing came first. After “had been”, use “laughing”.
     zh: 之前一直在笑；had been 後面用 laughing。
 
 - id: 29
@@ -314,16 +314,16 @@
   verb: fly
   distractors: [been had flying, was been flying]
   reason:
-    en: Had comes first, then been, then flying.
+    en: “Had” comes first, then “been”, then “flying”.
     zh: 次序是先 had，再 been，最後 flying。
 
 - id: 30
   type: blank
-  sentence: Amy [had been asking] for a hamster before she got one.
+  sentence: Amy [had been asking] for months before she got a hamster.
   subject: Amy
   person: he
   verb: ask
   distractors: [has been asking, has asking]
   reason:
-    en: 'The asking went on before she got one: had been asking.'
-    zh: 得到之前一直在要求，用 had been asking。
+    en: 'The asking went on before she got one: “had been asking”.'
+    zh: 得到倉鼠之前一直在請求，用 had been asking。

@@ -6,7 +6,7 @@
   verb: swim
   distractors: [had been swiming, was been swiming]
   reason:
-    en: 'Use had been. Double the m in swim: swimming.'
+    en: 'Use “had been”. Double the m in “swim”: “swimming”.'
     zh: 用 had been；swim 要重複 m，再加 ing。
 
 - id: 2
@@ -18,7 +18,7 @@
   form: question
   distractors: [you had been waiting, you have been waiting, have you been waiting]
   reason:
-    en: '"When the tram came" is past, so use had. It goes before you.'
+    en: “When the tram came” is past, so use “had”. It goes before “you”.
     zh: 電車來到是過去的事；had 放在 you 前面。
 
 - id: 3
@@ -30,7 +30,7 @@
   form: negative
   distractors: [did not been listening, had not been listen]
   reason:
-    en: Use had not been, and then listening.
+    en: Use “had not been”, and then “listening”.
     zh: 先用 had not been，再加 listening。
 
 - id: 4
@@ -42,7 +42,7 @@
   form: question
   distractors: [Was the puppy been chewing, Was the puppy been chew]
   reason:
-    en: Start with Had, then add been chewing.
+    en: Start with “Had”, then add “been chewing”.
     zh: 問句用 Had 開頭，再加 been chewing。
 
 - id: 5
@@ -53,7 +53,7 @@
   verb: dance
   distractors: [had been danceing, has been danceing]
   reason:
-    en: 'It went on until the music stopped. Drop the e: dancing.'
+    en: 'It went on until the music stopped. Drop the e: “dancing”.'
     zh: 音樂停之前一直在跳；dance 要去掉 e。
 
 - id: 6
@@ -65,7 +65,7 @@
   form: negative
   distractors: [haven't been driving, weren't been driving]
   reason:
-    en: '"When Amy felt sick" is in the past, so use hadn''t been.'
+    en: “When Amy felt sick” is in the past, so use “hadn't been”.
     zh: Amy 不舒服是過去的事，用 hadn't been。
 
 - id: 7
@@ -77,7 +77,7 @@
   form: question
   distractors: [had the boys been do, did the boys been do]
   reason:
-    en: Put had before the boys, then add been doing.
+    en: Put “had” before “the boys”, then add “been doing”.
     zh: 把 had 放在 the boys 前面，再加 been doing。
 
 - id: 8
@@ -88,7 +88,7 @@
   verb: lie
   distractors: [had been lieing, had lieing]
   reason:
-    en: 'Use had been. The ie in lie changes to y: lying.'
+    en: 'Use “had been”. The ie in “lie” changes to y: “lying”.'
     zh: 用 had been；lie 的 ie 變成 y，再加 ing。
 
 - id: 9
@@ -100,7 +100,7 @@
   form: negative
   distractors: [not had been working, had not working]
   reason:
-    en: Put not after had, then add been working.
+    en: Put “not” after “had”, then add “been working”.
     zh: not 放在 had 後面，再加 been working。
 
 - id: 10
@@ -112,7 +112,7 @@
   form: question
   distractors: [Has Amy been crying, Has Amy been criing, Had Amy been criing]
   reason:
-    en: '"Yesterday" is past, so use Had. Cry keeps its y: crying.'
+    en: '“Yesterday” is past, so use “Had”. “Cry” keeps its y: “crying”.'
     zh: yesterday 是過去，用 Had；cry 保留 y。
 
 - id: 11
@@ -123,7 +123,7 @@
   verb: win
   distractors: [had been wining, had being wining]
   reason:
-    en: 'Use had been. Double the n in win: winning.'
+    en: 'Use “had been”. Double the n in “win”: “winning”.'
     zh: 用 had been；win 要重複 n，再加 ing。
 
 - id: 12
@@ -135,7 +135,7 @@
   form: negative
   distractors: [didn't been feeling, hadn't feeling]
   reason:
-    en: Put been between hadn't and feeling.
+    en: Put “been” between “hadn't” and “feeling”.
     zh: hadn't 和 feeling 中間要加 been。
 
 - id: 13
@@ -147,7 +147,7 @@
   form: question
   distractors: [has the hamster been hideing, had the hamster been hideing]
   reason:
-    en: 'It hid before you found it, so use had. Drop the e: hiding.'
+    en: 'It hid before you found it, so use “had”. Drop the e: “hiding”.'
     zh: 找到之前一直躲着，用 had；hide 去掉 e。
 
 - id: 14
@@ -158,7 +158,7 @@
   verb: sit
   distractors: [has been sitting, has been siting]
   reason:
-    en: It went on before the nurse came, so use had. Double the t.
+    en: It went on before the nurse came, so use “had”. Double the t.
     zh: 護士來之前一直坐着，用 had；sit 重複 t。
 
 - id: 15
@@ -170,7 +170,7 @@
   form: negative
   distractors: [had not been useing, were not been useing]
   reason:
-    en: 'Use had not been. Drop the e in use: using.'
+    en: 'Use “had not been”. Drop the e in “use”: “using”.'
     zh: 用 had not been；use 去掉 e，再加 ing。
 
 - id: 16
@@ -182,7 +182,7 @@
   form: question
   distractors: [Had it raining, Did it been raining]
   reason:
-    en: Start with Had, and put been before raining.
+    en: Start with “Had”, and put “been” before “raining”.
     zh: 問句用 Had 開頭；raining 前面要有 been。
 
 - id: 17
@@ -192,7 +192,7 @@
   person: he
   verb: run
   reason:
-    en: 'Use had been. Double the n in run: running.'
+    en: 'Use “had been”. Double the n in “run”: “running”.'
     zh: 用 had been；run 要重複 n，再加 ing。
 
 - id: 18
@@ -203,18 +203,18 @@
   verb: wear
   form: negative
   reason:
-    en: Use had not been, and then wearing.
+    en: Use “had not been”, and then “wearing”.
     zh: 先用 had not been，再加 wearing。
 
 - id: 19
   type: blank
-  sentence: '[Had you been studying] long before the test?'
+  sentence: '[Had you been studying] for long when Dad called?'
   subject: you
   person: you
   verb: study
   form: question
   reason:
-    en: 'Put Had before you. Study keeps its y: been studying.'
+    en: 'Put “Had” before “you”. “Study” keeps its y: “been studying”.'
     zh: Had 放在 you 前面；study 保留 y，再加 ing。
 
 - id: 20
@@ -224,7 +224,7 @@
   person: he
   verb: bake
   reason:
-    en: 'Use had been. Drop the e in bake: baking.'
+    en: 'Use “had been”. Drop the e in “bake”: “baking”.'
     zh: 用 had been；bake 要去掉 e，再加 ing。
 
 - id: 21
@@ -235,7 +235,7 @@
   verb: skate
   form: negative
   reason:
-    en: 'Use hadn''t been. Drop the e in skate: skating.'
+    en: 'Use “hadn''t been”. Drop the e in “skate”: “skating”.'
     zh: 用 hadn't been；skate 去掉 e，再加 ing。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: drip
   form: question
   reason:
-    en: 'Put had before the tap. Double the p in drip: dripping.'
+    en: 'Put “had” before “the tap”. Double the p in “drip”: “dripping”.'
     zh: had 放在 the tap 前面；drip 要重複 p。
 
 - id: 23
@@ -256,7 +256,7 @@
   person: I
   verb: clap
   reason:
-    en: 'Use had been. Double the p in clap: clapping.'
+    en: 'Use “had been”. Double the p in “clap”: “clapping”.'
     zh: 用 had been；clap 要重複 p，再加 ing。
 
 - id: 24
@@ -267,28 +267,28 @@
   verb: eat
   form: negative
   reason:
-    en: Use had not been, and then eating.
+    en: Use “had not been”, and then “eating”.
     zh: 先用 had not been，再加 eating。
 
 - id: 25
   type: blank
-  sentence: '[Had they been riding] their bikes before the storm came?'
+  sentence: '[Had they been riding] for long when the storm came?'
   subject: they
   person: they
   verb: ride
   form: question
   reason:
-    en: 'Put Had before they. Drop the e in ride: been riding.'
+    en: 'Put “Had” before “they”. Drop the e in “ride”: “been riding”.'
     zh: Had 放在 they 前面；ride 去掉 e，再加 ing。
 
 - id: 26
   type: blank
-  sentence: Tom [had been tying] his laces for ages when Mum helped.
+  sentence: Tom [had been tying] balloons for hours when the guests came.
   subject: Tom
   person: he
   verb: tie
   reason:
-    en: 'Use had been. The ie in tie changes to y: tying.'
+    en: 'Use “had been”. The ie in “tie” changes to y: “tying”.'
     zh: 用 had been；tie 的 ie 變成 y，再加 ing。
 
 - id: 27
@@ -299,28 +299,28 @@
   verb: brush
   form: negative
   reason:
-    en: Use hadn't been, and then brushing.
+    en: Use “hadn't been”, and then “brushing”.
     zh: 先用 hadn't been，再加 brushing。
 
 - id: 28
   type: blank
-  sentence: Why [had Mia been smiling] all through the lesson?
-  subject: Mia
+  sentence: Mia's cheeks ached. [Had she been smiling] all day?
+  subject: she
   person: he
   verb: smile
   form: question
   reason:
-    en: 'Put had before Mia. Drop the e in smile: been smiling.'
-    zh: had 放在 Mia 前面；smile 去掉 e，再加 ing。
+    en: 'Put “Had” before “she”. Drop the e in “smile”: “been smiling”.'
+    zh: Had 放在 she 前面；smile 去掉 e，再加 ing。
 
 - id: 29
   type: blank
-  sentence: The girls [had been writing] a play before the holidays began.
+  sentence: The girls [had been writing] for an hour when school ended.
   subject: The girls
   person: they
   verb: write
   reason:
-    en: 'Use had been. Drop the e in write: writing.'
+    en: 'Use “had been”. Drop the e in “write”: “writing”.'
     zh: 用 had been；write 要去掉 e，再加 ing。
 
 - id: 30
@@ -331,5 +331,5 @@
   verb: nap
   form: question
   reason:
-    en: 'Put Had before Grandpa. Double the p in nap: been napping.'
+    en: 'Put “Had” before Grandpa. Double the p in “nap”: “been napping”.'
     zh: Had 放在 Grandpa 前面；nap 要重複 p。

@@ -6,7 +6,7 @@
   verb: shiver
   distractors: [have been shivering, will be shivering]
   reason:
-    en: 'It went on until the bus came, in the past: had been shivering.'
+    en: 'It went on until the bus came, in the past: “had been shivering”.'
     zh: 巴士來之前一直發抖，用 had been shivering。
 
 - id: 2
@@ -18,8 +18,8 @@
   tense: pastPerfect
   distractors: [had been bursting, has been bursting]
   reason:
-    en: '"Exactly seven" counts what was done, so use had burst.'
-    zh: exactly seven 是數算結果，用 had burst。
+    en: “Exactly seven” counts what was done, so use “had burst”.
+    zh: exactly seven 是已弄破的數量，用 had burst。
 
 - id: 3
   type: choice
@@ -29,8 +29,8 @@
   verb: make
   distractors: [was been making, will be making]
   reason:
-    en: 'The making came before last night''s sticky fingers: had been making.'
-    zh: 昨晚手黏之前一直在做，用 had been making。
+    en: 'The making came first and left her fingers sticky: “had been making”.'
+    zh: 之前一直在做湯圓，手指才會黏，用 had been making。
 
 - id: 4
   type: choice
@@ -40,19 +40,19 @@
   verb: search
   distractors: [is searching, will have searched]
   reason:
-    en: 'He searched from Monday until yesterday: had been searching.'
+    en: 'He searched from Monday until yesterday: “had been searching”.'
     zh: 從星期一找到昨天，用 had been searching。
 
 - id: 5
   type: choice
-  sentence: Look outside! It [has been pouring] since breakfast, and it is still not stopping.
+  sentence: Look outside! It [has been pouring] since breakfast, and it still won't stop.
   subject: It
   person: he
   verb: pour
   tense: presentPerfectContinuous
   distractors: [had been pouring, had been pour]
   reason:
-    en: '"It is still not stopping" means up to now: has been pouring.'
+    en: '“It still won''t stop” shows it goes on now: “has been pouring”.'
     zh: 到現在還未停，用 has been pouring。
 
 - id: 6
@@ -63,7 +63,7 @@
   verb: climb
   distractors: [has been climbing, is climbing]
   reason:
-    en: 'The climbing went on before it slipped: had been climbing.'
+    en: 'The climbing went on before it slipped: “had been climbing”.'
     zh: 滑倒之前一直在爬，用 had been climbing。
 
 - id: 7
@@ -75,7 +75,7 @@
   form: question
   distractors: [has Grandpa been driving, will Grandpa be driving]
   reason:
-    en: The driving ended last year, so use had, not has or will.
+    en: The driving ended last year, so use “had”, not “has” or “will”.
     zh: 去年已不再駕駛，所以用 had。
 
 - id: 8
@@ -87,7 +87,7 @@
   tense: pastPerfect
   distractors: [had been owning, was owning]
   reason:
-    en: Owning is not an action, so say had owned.
+    en: Owning is not an action, so say “had owned”.
     zh: own（擁有）不是動作，用 had owned。
 
 - id: 9
@@ -98,7 +98,7 @@
   verb: try
   distractors: [are trying, will have been trying]
   reason:
-    en: 'The trying went on before last Friday: had been trying.'
+    en: 'The trying went on before last Friday: “had been trying”.'
     zh: 上星期五之前一直努力，用 had been trying。
 
 - id: 10
@@ -109,7 +109,7 @@
   verb: steal
   distractors: [has been stolen, had been stolen]
   reason:
-    en: 'The mouse kept stealing until we caught it: had been stealing.'
+    en: 'The mouse kept stealing until we caught it: “had been stealing”.'
     zh: 被捉到之前一直在偷，用 had been stealing。
 
 - id: 11
@@ -121,8 +121,8 @@
   form: negative
   distractors: [is not looking, will not have been looking]
   reason:
-    en: This was going on before he missed his stop yesterday, so use had.
-    zh: 說昨天過站之前一直的情況，用 had。
+    en: This was going on before he missed his stop yesterday, so use “had”.
+    zh: 昨天坐過站之前，他一直沒看窗外，所以用 had。
 
 - id: 12
   type: choice
@@ -133,7 +133,7 @@
   tense: presentContinuous
   distractors: [had been talking, had talked]
   reason:
-    en: '"Right now" means it is happening now, so use is talking.'
+    en: “Right now” means it is happening now, so use “is talking”.
     zh: right now 表示正在發生，用 is talking。
 
 - id: 13
@@ -144,8 +144,8 @@
   verb: gather
   distractors: [have been gathering, will be gathering]
   reason:
-    en: 'It went on before the fireworks began: had been gathering.'
-    zh: 煙花開始前一直聚集，用 had been gathering。
+    en: 'It went on before the fireworks began: “had been gathering”.'
+    zh: 放煙花前人們一直在聚集，用 had been gathering。
 
 - id: 14
   type: choice
@@ -155,7 +155,7 @@
   verb: call
   distractors: [have been calling, am calling, will call]
   reason:
-    en: 'The calling went on before Tom told me: had been calling.'
+    en: 'The calling went on before Tom told me: “had been calling”.'
     zh: 他告訴我之前一直叫錯，用 had been calling。
 
 - id: 15
@@ -166,8 +166,8 @@
   verb: hunt
   distractors: [will be hunting, has been hunting]
   reason:
-    en: The hunting came before that evening, so use had been hunting.
-    zh: 那個黃昏之前一直在找，用 had been hunting。
+    en: 'The hunting came first and left the holes: “had been hunting”.'
+    zh: 之前一直在找螃蟹，才留下洞，用 had been hunting。
 
 - id: 16
   type: choice
@@ -177,7 +177,7 @@
   verb: shout
   distractors: [have been shouting, have been shouted]
   reason:
-    en: 'We shouted from three until the doors opened: had been shouting.'
+    en: 'We shouted from three until the doors opened: “had been shouting”.'
     zh: 從三時喊到門打開，用 had been shouting。
 
 - id: 17
@@ -188,8 +188,8 @@
   verb: grow
   contrast: presentPerfectContinuous
   reason:
-    en: 'The growing went on until last May: had been growing.'
-    zh: 一直留到上個五月，用 had been growing。
+    en: 'The growing went on until last May: “had been growing”.'
+    zh: 頭髮一直留到五月才剪，用 had been growing。
 
 - id: 18
   type: blank
@@ -200,7 +200,7 @@
   tense: presentPerfectContinuous
   contrast: pastPerfectContinuous
   reason:
-    en: '"You are still not finished" means up to now: have been shopping.'
+    en: '“You are still not finished” means up to now: “have been shopping”.'
     zh: 到現在還未買完，用 have been shopping。
 
 - id: 19
@@ -211,8 +211,8 @@
   verb: knit
   contrast: presentPerfectContinuous
   reason:
-    en: 'The knitting went on until last winter: had been knitting.'
-    zh: 一直織到上個冬天，用 had been knitting。
+    en: 'The knitting went on until last winter: “had been knitting”.'
+    zh: 從夏天一直織到去年冬天，用 had been knitting。
 
 - id: 20
   type: blank
@@ -222,8 +222,8 @@
   verb: wash
   contrast: presentContinuous
   reason:
-    en: 'The washing came before last night''s wet floor: had been washing.'
-    zh: 昨晚地濕之前一直在洗，用 had been washing。
+    en: 'The washing came first and left the floor wet: “had been washing”.'
+    zh: 之前一直替狗洗澡，地板才會濕，用 had been washing。
 
 - id: 21
   type: blank
@@ -234,7 +234,7 @@
   tense: pastPerfect
   contrast: pastPerfectContinuous
   reason:
-    en: Knowing someone is not an action, so say had known.
+    en: Knowing someone is not an action, so say “had known”.
     zh: know（認識）不是動作，用 had known。
 
 - id: 22
@@ -245,7 +245,7 @@
   verb: push
   contrast: futureContinuous
   reason:
-    en: 'The pushing went on before he saw the sign: had been pushing.'
+    en: 'The pushing went on before he saw the sign: “had been pushing”.'
     zh: 看見指示前一直在推，用 had been pushing。
 
 - id: 23
@@ -257,8 +257,8 @@
   form: question
   contrast: presentPerfectContinuous
   reason:
-    en: The hiking went on before you saw the pig last Sunday, so use had.
-    zh: 問上星期日看見野豬之前多久，用 had。
+    en: The hiking went on before you saw the pig last Sunday, so use “had”.
+    zh: 問上星期日看見野豬前已走了多久，用 had。
 
 - id: 24
   type: blank
@@ -269,7 +269,7 @@
   tense: pastSimple
   contrast: pastPerfectContinuous
   reason:
-    en: '"A second later" tells us what happened next, so use jumped.'
+    en: “A second later” tells us what happened next, so use “jumped”.
     zh: A second later 說的是接着的事，用 jumped。
 
 - id: 25
@@ -280,7 +280,7 @@
   verb: train
   contrast: presentSimple
   reason:
-    en: 'He trained from Easter until yesterday''s race: had been training.'
+    en: 'He trained from Easter until yesterday''s race: “had been training”.'
     zh: 從復活節練到昨天，用 had been training。
 
 - id: 26
@@ -291,7 +291,7 @@
   verb: ring
   contrast: presentPerfect
   reason:
-    en: 'The ringing went on before Grandpa heard it: had been ringing.'
+    en: 'The ringing went on before Grandpa heard it: “had been ringing”.'
     zh: 爺爺聽見之前一直在響，用 had been ringing。
 
 - id: 27
@@ -303,7 +303,7 @@
   form: negative
   contrast: presentPerfectContinuous
   reason:
-    en: '"Swam" shows this is a past story, so use had not been sailing.'
+    en: “Swam” shows this is a past story, so use “had not been sailing”.
     zh: 海豚游過是過去的事，用 had not been sailing。
 
 - id: 28
@@ -315,8 +315,8 @@
   tense: pastPerfect
   contrast: pastPerfectContinuous
   reason:
-    en: '"All ten sums" counts what was done, so use had finished.'
-    zh: all ten sums 是數算結果，用 had finished。
+    en: “All ten sums” counts what was done, so use “had finished”.
+    zh: all ten sums 是已完成的數量，用 had finished。
 
 - id: 29
   type: blank
@@ -326,7 +326,7 @@
   verb: hide
   contrast: futurePerfect
   reason:
-    en: 'The hiding went on before the moon came out: had been hiding.'
+    en: 'The hiding went on before the moon came out: “had been hiding”.'
     zh: 月亮出來前一直躲着，用 had been hiding。
 
 - id: 30
@@ -337,5 +337,5 @@
   verb: sleep
   contrast: presentPerfectContinuous
   reason:
-    en: The sleeping ended last night, so use had been sleeping.
+    en: The sleeping ended last night, so use “had been sleeping”.
     zh: 一直睡到昨晚被移開，用 had been sleeping。

@@ -29,7 +29,7 @@ commonMistake:
   wrong: I am waiting since two o'clock.
   right: I have been waiting since two o'clock.
   reason:
-    en: '"Since two o''clock" means from then until now, so use have been waiting.'
+    en: “Since two o'clock” means from then until now, so use “have been waiting”.
     zh: since 表示從兩時到現在，用 have been waiting。
 
 examples:
@@ -70,7 +70,7 @@ scenes:
   football:
     statement:
       text: '{Hop|s} {has been|a} {playing|v} football for an hour.'
-      zh: 到現在，Hop 已經一直踢了一小時足球。
+      zh: 到現在，Hop 已經連續踢了一小時足球。
     negative:
       text: '{Hop|s} {has not been|a} {playing|v} football.'
       zh: 到現在為止的這段時間，Hop 沒有在踢足球。
@@ -80,7 +80,7 @@ scenes:
   eating:
     statement:
       text: '{Hop|s} {has been|a} {eating|v} carrots for an hour.'
-      zh: 到現在，Hop 已經一直吃了一小時紅蘿蔔。
+      zh: 到現在，Hop 已經連續吃了一小時紅蘿蔔。
     negative:
       text: '{Hop|s} {has not been|a} {eating|v} carrots.'
       zh: 到現在為止的這段時間，Hop 沒有在吃紅蘿蔔。
@@ -90,7 +90,7 @@ scenes:
   painting:
     statement:
       text: '{Hop|s} {has been|a} {painting|v} pictures for an hour.'
-      zh: 到現在，Hop 已經一直畫了一小時圖畫。
+      zh: 到現在，Hop 已經連續畫了一小時圖畫。
     negative:
       text: '{Hop|s} {has not been|a} {painting|v} pictures.'
       zh: 到現在為止的這段時間，Hop 沒有在畫圖畫。
@@ -100,7 +100,7 @@ scenes:
   riding:
     statement:
       text: '{Hop|s} {has been|a} {riding|v} a bike for an hour.'
-      zh: 到現在，Hop 已經一直騎了一小時單車。
+      zh: 到現在，Hop 已經連續騎了一小時單車。
     negative:
       text: '{Hop|s} {has not been|a} {riding|v} a bike.'
       zh: 到現在為止的這段時間，Hop 沒有在騎單車。

@@ -6,7 +6,7 @@
   verb: play
   distractors: [have been playing, have been play]
   reason:
-    en: Ben is one boy, so use has been, then playing.
+    en: Ben is one boy, so use “has been”, then “playing”.
     zh: Ben 是一個人，用 has been playing。
 
 - id: 2
@@ -17,7 +17,7 @@
   verb: wait
   distractors: [has been waiting, has being waiting]
   reason:
-    en: '"I" goes with have been, then waiting.'
+    en: “I” goes with “have been”, then “waiting”.
     zh: I 配 have been，再加 waiting。
 
 - id: 3
@@ -28,7 +28,7 @@
   verb: bark
   distractors: [has been bark, have been bark]
   reason:
-    en: One dog, so use has been. Bark changes to barking.
+    en: One dog, so use “has been”. “Bark” changes to “barking”.
     zh: 狗只有一隻，用 has been，再加 barking。
 
 - id: 4
@@ -39,7 +39,7 @@
   verb: walk
   distractors: [has been walking, has being walking, have being walking]
   reason:
-    en: '"We" goes with have been, and walk changes to walking.'
+    en: “We” goes with “have been”, and “walk” changes to “walking”.
     zh: We 配 have been，walk 要變成 walking。
 
 - id: 5
@@ -50,7 +50,7 @@
   verb: talk
   distractors: [has talking, have talking]
   reason:
-    en: Mum goes with has. Put been between has and talking.
+    en: Mum goes with “has”. Put “been” between “has” and “talking”.
     zh: Mum 配 has；talking 前面還要有 been。
 
 - id: 6
@@ -61,7 +61,7 @@
   verb: sing
   distractors: [has been singing, has singing]
   reason:
-    en: There are many birds, so use have been singing.
+    en: There are many birds, so use “have been singing”.
     zh: 小鳥不止一隻，用 have been singing。
 
 - id: 7
@@ -72,7 +72,7 @@
   verb: snow
   distractors: [have been snowing, have being snowing]
   reason:
-    en: '"It" goes with has been, then snowing.'
+    en: “It” goes with “has been”, then “snowing”.
     zh: It 配 has been，再加 snowing。
 
 - id: 8
@@ -83,7 +83,7 @@
   verb: watch
   distractors: [have been watch, have being watching]
   reason:
-    en: '"You" goes with have been, and watch changes to watching.'
+    en: “You” goes with “have been”, and “watch” changes to “watching”.
     zh: You 配 have been，再加 watching。
 
 - id: 9
@@ -94,7 +94,7 @@
   verb: draw
   distractors: [have been drawing, has been draws, have been draws]
   reason:
-    en: Amy is one girl, so use has been, then drawing.
+    en: Amy is one girl, so use “has been”, then “drawing”.
     zh: Amy 是一個人，用 has been drawing。
 
 - id: 10
@@ -105,7 +105,7 @@
   verb: build
   distractors: [have being building, having been building]
   reason:
-    en: Put been between have and building.
+    en: Put “been” between “have” and “building”.
     zh: have 和 building 中間要加 been。
 
 - id: 11
@@ -116,7 +116,7 @@
   verb: fish
   distractors: [is been fishing, is been fish]
   reason:
-    en: Grandpa is one person, so use has been fishing.
+    en: Grandpa is one person, so use “has been fishing”.
     zh: Grandpa 配 has been，再加 fishing。
 
 - id: 12
@@ -127,7 +127,7 @@
   verb: hurt
   distractors: [has been hurts, have been hurting]
   reason:
-    en: My tummy is "it", so use has been, then hurting.
+    en: My tummy is “it”, so use “has been”, then “hurting”.
     zh: My tummy 即是 it，用 has been hurting。
 
 - id: 13
@@ -138,7 +138,7 @@
   verb: look
   distractors: [has been looking, am been looking]
   reason:
-    en: Tom and I are two people, so use have been looking.
+    en: Tom and I are two people, so use “have been looking”.
     zh: Tom 和我是兩個人，用 have been looking。
 
 - id: 14
@@ -149,7 +149,7 @@
   verb: learn
   distractors: [has learning, is been learn]
   reason:
-    en: '"She" goes with has been, and learn changes to learning.'
+    en: “She” goes with “has been”, and “learn” changes to “learning”.
     zh: She 配 has been，learn 要變成 learning。
 
 - id: 15
@@ -160,7 +160,7 @@
   verb: jump
   distractors: [has being jumping, have being jumping]
   reason:
-    en: There are many frogs, so use have been jumping.
+    en: There are many frogs, so use “have been jumping”.
     zh: 青蛙不止一隻，用 have been jumping。
 
 - id: 16
@@ -171,7 +171,7 @@
   verb: fix
   distractors: [has been fix, has being fixing]
   reason:
-    en: Use has been, and change fix to fixing.
+    en: Use “has been”, and change “fix” to “fixing”.
     zh: 先用 has been，再把 fix 變成 fixing。
 
 - id: 17
@@ -182,7 +182,7 @@
   verb: think
   distractors: [has been thinking, has being thinking, have being thinking]
   reason:
-    en: '"I" goes with have. Put been before thinking.'
+    en: “I” goes with “have”. Put “been” before “thinking”.
     zh: I 配 have；thinking 前面還要有 been。
 
 - id: 18
@@ -193,7 +193,7 @@
   verb: teach
   distractors: [have been teaching, is been teaching]
   reason:
-    en: Miss Lee is one person, so use has been teaching.
+    en: Miss Lee is one person, so use “has been teaching”.
     zh: Miss Lee 配 has been teaching。
 
 - id: 19
@@ -204,7 +204,7 @@
   verb: cry
   distractors: [have been crying, have been cry]
   reason:
-    en: There is one baby, so use has been, then crying.
+    en: There is one baby, so use “has been”, then “crying”.
     zh: 寶寶只有一個，用 has been crying。
 
 - id: 20
@@ -215,7 +215,7 @@
   verb: clean
   distractors: [has been cleaning, are been cleaning]
   reason:
-    en: '"We" goes with have been, then cleaning.'
+    en: “We” goes with “have been”, then “cleaning”.
     zh: We 配 have been，再加 cleaning。
 
 - id: 21
@@ -226,7 +226,7 @@
   verb: eat
   distractors: [has been eat, have been eating]
   reason:
-    en: One panda, so use has been. Eat changes to eating.
+    en: One panda, so use “has been”. “Eat” changes to “eating”.
     zh: 熊貓只有一隻，用 has been，再加 eating。
 
 - id: 22
@@ -237,7 +237,7 @@
   verb: read
   distractors: [have reading, has reading]
   reason:
-    en: '"I" goes with have. Put been before reading.'
+    en: “I” goes with “have”. Put “been” before “reading”.
     zh: I 配 have；reading 前面還要有 been。
 
 - id: 23
@@ -248,7 +248,7 @@
   verb: cook
   distractors: [have been cooking, is been cooking]
   reason:
-    en: Grandma is one person, so use has been cooking.
+    en: Grandma is one person, so use “has been cooking”.
     zh: Grandma 配 has been，再加 cooking。
 
 - id: 24
@@ -259,7 +259,7 @@
   verb: laugh
   distractors: [has been laughing, has been laugh]
   reason:
-    en: Twins are two people, so use have been laughing.
+    en: Twins are two people, so use “have been laughing”.
     zh: 雙胞胎是兩個人，用 have been laughing。
 
 - id: 25
@@ -270,7 +270,7 @@
   verb: fly
   distractors: [have been flying, has being flying]
   reason:
-    en: Put been between has and flying.
+    en: Put “been” between “has” and “flying”.
     zh: has 和 flying 中間要加 been。
 
 - id: 26
@@ -281,7 +281,7 @@
   verb: work
   distractors: [has been working, have being working]
   reason:
-    en: '"You" goes with have been, and work changes to working.'
+    en: “You” goes with “have been”, and “work” changes to “working”.
     zh: You 配 have been，再加 working。
 
 - id: 27
@@ -292,7 +292,7 @@
   verb: blow
   distractors: [have been blowing, has been blow]
   reason:
-    en: The wind is "it", so use has been blowing.
+    en: The wind is “it”, so use “has been blowing”.
     zh: The wind 即是 it，用 has been blowing。
 
 - id: 28
@@ -303,7 +303,7 @@
   verb: sell
   distractors: [are been selling, having been selling]
   reason:
-    en: '"They" goes with have been, then selling.'
+    en: “They” goes with “have been”, then “selling”.
     zh: They 配 have been，再加 selling。
 
 - id: 29
@@ -314,7 +314,7 @@
   verb: help
   distractors: [have been helping, have helping]
   reason:
-    en: Mia is one girl, so use has been helping.
+    en: Mia is one girl, so use “has been helping”.
     zh: Mia 是一個人，用 has been helping。
 
 - id: 30
@@ -325,5 +325,5 @@
   verb: stand
   distractors: [has been standing, have been stand]
   reason:
-    en: '"I" goes with have been, and stand changes to standing.'
+    en: “I” goes with “have been”, and “stand” changes to “standing”.
     zh: I 配 have been，stand 要變成 standing。

@@ -6,7 +6,7 @@
   verb: run
   distractors: [has been runing, have been runing]
   reason:
-    en: 'Tom goes with has been. Double the n in run: running.'
+    en: 'Tom goes with “has been”. Double the n in “run”: “running”.'
     zh: Tom 配 has been；run 要重複 n，再加 ing。
 
 - id: 2
@@ -18,7 +18,7 @@
   form: question
   distractors: [you have been waiting, has you been waiting]
   reason:
-    en: In this question, have goes before you.
+    en: In this question, “have” goes before “you”.
     zh: 在這個問句裏，have 要放在 you 前面。
 
 - id: 3
@@ -30,7 +30,7 @@
   form: negative
   distractors: [have not been feeling, does not been feeling]
   reason:
-    en: Amy is one girl, so use has not been feeling.
+    en: Amy is one girl, so use “has not been feeling”.
     zh: Amy 配 has not been，再加 feeling。
 
 - id: 4
@@ -42,7 +42,7 @@
   form: question
   distractors: [Has the cat been siting, Have the cat been siting, Have the cat been sitting]
   reason:
-    en: 'One cat, so start with Has. Double the t in sit: sitting.'
+    en: 'One cat, so start with “Has”. Double the t in “sit”: “sitting”.'
     zh: 貓只有一隻，用 Has；sit 要重複 t，再加 ing。
 
 - id: 5
@@ -53,7 +53,7 @@
   verb: make
   distractors: [have been makeing, has been makeing]
   reason:
-    en: '"We" goes with have been. Drop the e in make: making.'
+    en: '“We” goes with “have been”. Drop the e in “make”: “making”.'
     zh: We 配 have been；make 要去掉 e，再加 ing。
 
 - id: 6
@@ -65,7 +65,7 @@
   form: negative
   distractors: [don't been listening, haven't been listen]
   reason:
-    en: Use haven't been, and change listen to listening.
+    en: Use “haven't been”, and change “listen” to “listening”.
     zh: 先用 haven't been，再加 listening。
 
 - id: 7
@@ -77,7 +77,7 @@
   form: question
   distractors: [have Ben been doing, is Ben been doing]
   reason:
-    en: Ben is one boy, so put has before Ben.
+    en: Ben is one boy, so put “has” before Ben.
     zh: Ben 是一個人，把 has 放在 Ben 前面。
 
 - id: 8
@@ -88,7 +88,7 @@
   verb: lie
   distractors: [has been lieing, has been lie]
   reason:
-    en: 'The ie in lie changes to y: lying.'
+    en: 'The ie in “lie” changes to y: “lying”.'
     zh: lie 的 ie 要變成 y，再加 ing：lying。
 
 - id: 9
@@ -100,7 +100,7 @@
   form: negative
   distractors: [has not been working, not have been working]
   reason:
-    en: Many lifts, so use have. Put not after have.
+    en: Many lifts, so use “have”. Put “not” after “have”.
     zh: 升降機不止一部，用 have；not 放在 have 後面。
 
 - id: 10
@@ -112,7 +112,7 @@
   form: question
   distractors: [Has the boys been digging, Has the boys been diging]
   reason:
-    en: 'Many boys, so start with Have. Double the g in dig: digging.'
+    en: 'Many boys, so start with “Have”. Double the g in “dig”: “digging”.'
     zh: 男孩不止一個，用 Have；dig 要重複 g，再加 ing。
 
 - id: 11
@@ -123,7 +123,7 @@
   verb: write
   distractors: [has been writeing, has been writting]
   reason:
-    en: 'Drop the e in write and keep one t: writing.'
+    en: 'Drop the e in “write” and keep one t: “writing”.'
     zh: write 要去掉 e，再加 ing，只有一個 t。
 
 - id: 12
@@ -135,7 +135,7 @@
   form: negative
   distractors: [hasn't eating, doesn't been eating]
   reason:
-    en: Put been between hasn't and eating.
+    en: Put “been” between “hasn't” and “eating”.
     zh: hasn't 和 eating 中間要加 been。
 
 - id: 13
@@ -147,7 +147,7 @@
   form: question
   distractors: [have you been hideing, are you been hideing, are you been hiding]
   reason:
-    en: 'Put have before you. Drop the e in hide: hiding.'
+    en: 'Put “have” before “you”. Drop the e in “hide”: “hiding”.'
     zh: 把 have 放在 you 前面；hide 要去掉 e，再加 ing。
 
 - id: 14
@@ -158,7 +158,7 @@
   verb: shop
   distractors: [has been shopping, has been shoping]
   reason:
-    en: 'Two people, so use have been. Double the p in shop: shopping.'
+    en: 'Two people, so use “have been”. Double the p in “shop”: “shopping”.'
     zh: 兩個人用 have been；shop 要重複 p，再加 ing。
 
 - id: 15
@@ -170,7 +170,7 @@
   form: question
   distractors: [Does it been raining, Has it been rain]
   reason:
-    en: Start with Has, and change rain to raining.
+    en: Start with “Has”, and change “rain” to “raining”.
     zh: 問句用 Has 開頭，rain 要變成 raining。
 
 - id: 16
@@ -182,7 +182,7 @@
   form: negative
   distractors: [have not using, am not been using]
   reason:
-    en: '"I" goes with have not been. Drop the e in use: using.'
+    en: '“I” goes with “have not been”. Drop the e in “use”: “using”.'
     zh: I 配 have not been；use 要變成 using。
 
 - id: 17
@@ -192,8 +192,8 @@
   person: they
   verb: swim
   reason:
-    en: 'Many children, so use have been. Double the m: swimming.'
-    zh: 孩子不止一個，用 have been swimming。
+    en: 'Many children, so use “have been”. Double the m: “swimming”.'
+    zh: 孩子不止一個，用 have been；swim 要重複 m。
 
 - id: 18
   type: blank
@@ -203,7 +203,7 @@
   verb: do
   form: negative
   reason:
-    en: Ben goes with has not been, then doing.
+    en: Ben goes with “has not been”, then “doing”.
     zh: Ben 配 has not been，再加 doing。
 
 - id: 19
@@ -214,7 +214,7 @@
   verb: eat
   form: question
   reason:
-    en: Put Have before you, then add been eating.
+    en: Put “Have” before “you”, then add “been eating”.
     zh: 把 Have 放在 you 前面，再加 been eating。
 
 - id: 20
@@ -224,7 +224,7 @@
   person: he
   verb: dance
   reason:
-    en: 'One lion, so use has been. Drop the e in dance: dancing.'
+    en: 'One lion, so use “has been”. Drop the e in “dance”: “dancing”.'
     zh: 獅子配 has been；dance 要去掉 e，再加 ing。
 
 - id: 21
@@ -235,7 +235,7 @@
   verb: skip
   form: question
   reason:
-    en: 'Put has before Amy. Double the p in skip: skipping.'
+    en: 'Put “has” before Amy. Double the p in “skip”: “skipping”.'
     zh: 把 has 放在 Amy 前面；skip 要重複 p，再加 ing。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: walk
   form: negative
   reason:
-    en: '"We" goes with haven''t been, then walking.'
+    en: “We” goes with “haven't been”, then “walking”.
     zh: We 配 haven't been，再加 walking。
 
 - id: 23
@@ -256,7 +256,7 @@
   person: I
   verb: save
   reason:
-    en: '"I" goes with have been. Drop the e in save: saving.'
+    en: '“I” goes with “have been”. Drop the e in “save”: “saving”.'
     zh: I 配 have been；save 要去掉 e，再加 ing。
 
 - id: 24
@@ -267,7 +267,7 @@
   verb: play
   form: question
   reason:
-    en: Put have before they, then add been playing.
+    en: Put “have” before “they”, then add “been playing”.
     zh: 把 have 放在 they 前面，再加 been playing。
 
 - id: 25
@@ -278,7 +278,7 @@
   verb: wear
   form: negative
   reason:
-    en: Grandpa goes with hasn't been, then wearing.
+    en: Grandpa goes with “hasn't been”, then “wearing”.
     zh: Grandpa 配 hasn't been wearing。
 
 - id: 26
@@ -288,7 +288,7 @@
   person: he
   verb: chase
   reason:
-    en: 'One puppy, so use has been. Drop the e in chase: chasing.'
+    en: 'One puppy, so use “has been”. Drop the e in “chase”: “chasing”.'
     zh: 小狗配 has been；chase 要去掉 e，再加 ing。
 
 - id: 27
@@ -299,7 +299,7 @@
   verb: cut
   form: question
   reason:
-    en: 'Put Has before Mum. Double the t in cut: cutting.'
+    en: 'Put “Has” before Mum. Double the t in “cut”: “cutting”.'
     zh: 把 Has 放在 Mum 前面；cut 要重複 t，再加 ing。
 
 - id: 28
@@ -310,7 +310,7 @@
   verb: grow
   form: negative
   reason:
-    en: Many plants, so use have not been, then growing.
+    en: Many plants, so use “have not been”, then “growing”.
     zh: 植物不止一棵，用 have not been growing。
 
 - id: 29
@@ -320,7 +320,7 @@
   person: he
   verb: study
   reason:
-    en: 'One sister, so use has been. Study keeps its y: studying.'
+    en: 'One sister, so use “has been”. “Study” keeps its y: “studying”.'
     zh: 用 has been；study 保留 y，直接加 ing。
 
 - id: 30
@@ -331,5 +331,5 @@
   verb: ride
   form: question
   reason:
-    en: 'Put have before we. Drop the e in ride: riding.'
+    en: 'Put “have” before “we”. Drop the e in “ride”: “riding”.'
     zh: 把 have 放在 we 前面；ride 要去掉 e，再加 ing。

@@ -6,7 +6,7 @@
   verb: sit
   distractors: [are sitting, have being sitting]
   reason:
-    en: '"Since six o''clock" means up to now. "We" goes with have been.'
+    en: “Since six o'clock” means up to now. “We” goes with “have been”.
     zh: since 表示從六時到現在；We 配 have been。
 
 - id: 2
@@ -18,8 +18,8 @@
   tense: presentPerfect
   distractors: [has been breaking, have been breaking]
   reason:
-    en: '"Three plates so far" counts what is done, so use has broken.'
-    zh: three plates so far 是數算結果，用 has broken。
+    en: “Three plates so far” counts what is done, so use “has broken”.
+    zh: three plates 是已打破的數量，用 has broken。
 
 - id: 3
   type: choice
@@ -29,7 +29,7 @@
   verb: play
   distractors: [is playing, will be play, have been playing]
   reason:
-    en: '"Since breakfast" and "still" show it goes on. Mia goes with has.'
+    en: “Since breakfast” and “still” show it goes on. Mia goes with “has”.
     zh: since 和 still 表示持續到現在；Mia 配 has。
 
 - id: 4
@@ -40,8 +40,8 @@
   verb: ring
   distractors: [rings, have been ringing]
   reason:
-    en: '"For the last five minutes" means up to now: has been ringing.'
-    zh: 最近五分鐘一直在響，用 has been ringing。
+    en: '“For the last five minutes” means up to now: “has been ringing”.'
+    zh: 過去五分鐘一直在響，用 has been ringing。
 
 - id: 5
   type: choice
@@ -52,7 +52,7 @@
   tense: presentPerfect
   distractors: [have been knowing, am knowing]
   reason:
-    en: Knowing someone is not an action, so say have known.
+    en: Knowing someone is not an action, so say “have known”.
     zh: know（認識）不是動作，用 have known。
 
 - id: 6
@@ -63,7 +63,7 @@
   verb: pour
   distractors: [is pouring, have been pouring]
   reason:
-    en: '"Since early this morning" means up to now: has been pouring.'
+    en: '“Since early this morning” means up to now: “has been pouring”.'
     zh: since 表示從清早到現在，用 has been pouring。
 
 - id: 7
@@ -75,7 +75,7 @@
   form: question
   distractors: [does your brother collect, have your brother been collecting]
   reason:
-    en: '"How long" asks about the time up to now. One brother, so use has.'
+    en: “How long” asks about the time up to now. One brother, so use “has”.
     zh: How long 問到現在有多久；brother 配 has。
 
 - id: 8
@@ -87,7 +87,7 @@
   tense: pastContinuous
   distractors: [have been watching, has been watching]
   reason:
-    en: '"At eight o''clock last night" is a past moment: were watching.'
+    en: '“At eight o''clock last night” is a past moment: “were watching”.'
     zh: 昨晚八時是過去的一刻，用 were watching。
 
 - id: 9
@@ -98,7 +98,7 @@
   verb: splash
   distractors: [are splashing, has been splashing]
   reason:
-    en: 'Ben started at seven and is still going: have been splashing.'
+    en: 'Ben started at seven and is still going: “have been splashing”.'
     zh: 從七時玩水到現在，用 have been splashing。
 
 - id: 10
@@ -109,7 +109,7 @@
   verb: mend
   distractors: [have been mended, are mending]
   reason:
-    en: '"Since June" and "still" show the work goes on: have been mending.'
+    en: '“Since June” and “still” show the work goes on: “have been mending”.'
     zh: 從六月一直修到現在，用 have been mending。
 
 - id: 11
@@ -121,7 +121,7 @@
   form: negative
   distractors: [doesn't sleeping, haven't been sleeping]
   reason:
-    en: '"Since the baby came" means up to now. "She" goes with hasn''t been.'
+    en: “Since the baby came” means up to now. “She” goes with “hasn't been”.
     zh: since 表示從那時到現在；She 配 hasn't been。
 
 - id: 12
@@ -133,7 +133,7 @@
   tense: presentSimple
   distractors: [has been owning, is owning]
   reason:
-    en: Owning is not an action. It is true now, so use owns.
+    en: Owning is not an action. It is true now, so use “owns”.
     zh: own（擁有）不是動作；說現在的情況用 owns。
 
 - id: 13
@@ -145,8 +145,8 @@
   form: question
   distractors: [Are you been licking, Have you been licked]
   reason:
-    en: 'The cream shows what was going on just now: Have you been licking.'
-    zh: 臉上有忌廉，可見剛才一直在舔，用 licking。
+    en: 'The cream shows what was going on just now: “Have you been licking”.'
+    zh: 臉上有忌廉，可見剛才一直在舔，用 Have you been licking。
 
 - id: 14
   type: choice
@@ -156,7 +156,7 @@
   verb: follow
   distractors: [is following, has been followed]
   reason:
-    en: '"Since we left" means from then until now: has been following.'
+    en: '“Since we left” means from then until now: “has been following”.'
     zh: since 表示從那時到現在，用 has been following。
 
 - id: 15
@@ -167,7 +167,7 @@
   verb: carry
   distractors: [will carry, have being carrying]
   reason:
-    en: '"For the past half hour" means up to now. "I" goes with have been.'
+    en: “For the past half hour” means up to now. “I” goes with “have been”.
     zh: 過去半小時一直在拿；I 配 have been carrying。
 
 - id: 16
@@ -178,7 +178,7 @@
   verb: move
   distractors: [move, are moving, has been moving]
   reason:
-    en: '"Ever since" means up to now. Many neighbours, so use have been.'
+    en: “Ever since” means up to now. Many neighbours, so use “have been”.
     zh: ever since 表示直到現在；鄰居們配 have been。
 
 - id: 17
@@ -189,7 +189,7 @@
   verb: look
   contrast: presentContinuous
   reason:
-    en: '"Since breakfast" means from then until now: has been looking.'
+    en: '“Since breakfast” means from then until now: “has been looking”.'
     zh: since 表示從早餐到現在，用 has been looking。
 
 - id: 18
@@ -201,8 +201,8 @@
   tense: presentPerfect
   contrast: presentPerfectContinuous
   reason:
-    en: '"Two puzzles already" counts what is done, so use has finished.'
-    zh: two puzzles 是數算完成的數量，用 has finished。
+    en: “Two puzzles already” counts what is done, so use “has finished”.
+    zh: two puzzles 是已完成的數量，用 has finished。
 
 - id: 19
   type: blank
@@ -212,7 +212,7 @@
   verb: wait
   contrast: presentSimple
   reason:
-    en: '"Since ten" and "still" show it goes on: have been waiting.'
+    en: '“Since ten” and “still” show it goes on: “have been waiting”.'
     zh: 從十時一直等到現在，用 have been waiting。
 
 - id: 20
@@ -223,7 +223,7 @@
   verb: snore
   contrast: pastContinuous
   reason:
-    en: '"Ever since" and "still" show it goes on: has been snoring.'
+    en: '“Ever since” and “still” show it goes on: “has been snoring”.'
     zh: ever since 表示直到現在，用 has been snoring。
 
 - id: 21
@@ -235,7 +235,7 @@
   tense: pastContinuous
   contrast: presentPerfectContinuous
   reason:
-    en: '"Last night" is finished. It was going on then: was washing.'
+    en: '“Last night” is finished. It was going on then: “was washing”.'
     zh: last night 已過去，當時正在洗，用 was washing。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: march
   contrast: presentContinuous
   reason:
-    en: '"Since Tuesday" means from then until now: have been marching.'
+    en: '“Since Tuesday” means from then until now: “have been marching”.'
     zh: 從星期二一直到現在，用 have been marching。
 
 - id: 23
@@ -257,7 +257,7 @@
   verb: knit
   contrast: pastSimple
   reason:
-    en: '"Since Christmas" and "still" show it goes on: has been knitting.'
+    en: '“Since Christmas” and “still” show it goes on: “has been knitting”.'
     zh: 從聖誕節一直織到現在，用 has been knitting。
 
 - id: 24
@@ -269,7 +269,7 @@
   tense: presentPerfect
   contrast: presentPerfectContinuous
   reason:
-    en: Belonging is not an action, so say has belonged.
+    en: Belonging is not an action, so say “has belonged”.
     zh: belong（屬於）不是動作，用 has belonged。
 
 - id: 25
@@ -280,8 +280,8 @@
   verb: push
   contrast: presentSimple
   reason:
-    en: '"For the last twenty minutes" means up to now: have been pushing.'
-    zh: 最近二十分鐘一直在推，用 have been pushing。
+    en: '“For the last twenty minutes” means up to now: “have been pushing”.'
+    zh: 過去二十分鐘一直在推，用 have been pushing。
 
 - id: 26
   type: blank
@@ -291,7 +291,7 @@
   verb: sneeze
   contrast: futureSimple
   reason:
-    en: '"Since he picked up the cat" means up to now: has been sneezing.'
+    en: '“Since he picked up the cat” means up to now: “has been sneezing”.'
     zh: since 表示從那時到現在，用 has been sneezing。
 
 - id: 27
@@ -303,7 +303,7 @@
   tense: pastSimple
   contrast: presentPerfectContinuous
   reason:
-    en: '"Two days ago" is a finished time, so use found.'
+    en: “Two days ago” is a finished time, so use “found”.
     zh: Two days ago 是已結束的時間，用 found。
 
 - id: 28
@@ -315,7 +315,7 @@
   form: question
   contrast: futureSimple
   reason:
-    en: '"Since I last saw you" asks about the time up to now.'
+    en: “Since I last saw you” asks about the time up to now.
     zh: since 問從上次見面到現在一直在看甚麼。
 
 - id: 29
@@ -326,17 +326,17 @@
   verb: chat
   contrast: pastSimple
   reason:
-    en: '"Ever since" and "still" show it goes on: have been chatting.'
+    en: '“Ever since” and “still” show it goes on: “have been chatting”.'
     zh: 從上車一直談到現在，用 have been chatting。
 
 - id: 30
   type: blank
-  sentence: My tablet is broken, so I [have not been playing] games since last Friday.
-  subject: I
-  person: I
-  verb: play
+  sentence: My tablet [has not been charging] properly since I dropped it last Friday.
+  subject: My tablet
+  person: he
+  verb: charge
   form: negative
   contrast: presentContinuous
   reason:
-    en: '"Since last Friday" means up to now: have not been playing.'
-    zh: 從上星期五到現在，用 have not been playing。
+    en: '“Since I dropped it” means from then until now: “has not been charging”.'
+    zh: 從摔下那天到現在，用 has not been charging。

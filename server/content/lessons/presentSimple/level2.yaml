@@ -59,7 +59,7 @@
     - study
   reason:
     en: "With “my brother”, change the y in “study” to ies."
-    zh: "哥哥即是 he，study 要把 y 改成 ies。"
+    zh: "My brother 即是 he，study 要把 y 改成 ies。"
 
 - id: 6
   type: blank
@@ -95,7 +95,7 @@
   verb: cry
   reason:
     en: "The baby is a “she”, so change the y in “cry” to ies."
-    zh: "寶寶即是 she，cry 要把 y 改成 ies。"
+    zh: "這個寶寶是 she，cry 要把 y 改成 ies。"
 
 - id: 9
   type: choice
@@ -244,7 +244,7 @@
   verb: teach
   reason:
     en: "Miss Wong is a “she”, and “teach” ends in ch, so add es."
-    zh: "老師即是 she；teach 以 ch 結尾，要加 es。"
+    zh: "Miss Wong 即是 she；teach 以 ch 結尾，加 es。"
 
 - id: 21
   type: choice

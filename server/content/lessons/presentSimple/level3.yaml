@@ -25,7 +25,7 @@
 
 - id: 3
   type: choice
-  sentence: "Please be quiet! The baby [is sleeping] in the next room right now."
+  sentence: "Shh, don't wake her! The baby [is sleeping] on my shoulder right now."
   subject: The baby
   person: he
   verb: sleep
@@ -92,14 +92,14 @@
 
 - id: 8
   type: blank
-  sentence: "Like all owls, this owl [hunts] at night. Now it is fast asleep."
+  sentence: "Like most owls, this owl [hunts] at night. Now it is fast asleep."
   subject: this owl
   person: he
   verb: hunt
   contrast: presentContinuous
   reason:
-    en: "“Like all owls” tells us what it always does: “hunts”."
-    zh: "這是貓頭鷹一向的習性，所以用 hunts。"
+    en: "“Like most owls” tells us what it usually does: “hunts”."
+    zh: "這是牠一向的習性，所以用 hunts。"
 
 - id: 9
   type: choice
@@ -186,7 +186,7 @@
 
 - id: 15
   type: blank
-  sentence: "Tom often tells us that his hamster can talk, but nobody [believes] him."
+  sentence: "Tom often tells us that his hamster can talk, but nobody ever [believes] him."
   subject: nobody
   person: he
   verb: believe
@@ -327,7 +327,7 @@
 
 - id: 26
   type: blank
-  sentence: "Our new classmate is from Japan. She [seems] very friendly and kind."
+  sentence: "Our new classmate is from Japan. She always [seems] friendly and kind."
   subject: She
   person: he
   verb: seem
