@@ -14,9 +14,8 @@ def get_audio_url(sha256: str) -> str:
     return default_storage.url(get_audio_name(sha256))
 
 
-def store_audio(paths_by_sha256: dict[str, Path]) -> int:
-    """Store the files that are absent or truncated, and return their count."""
-    stored_count = 0
+def store_audio(paths_by_sha256: dict[str, Path]) -> None:
+    """Store the files that are absent or truncated."""
     for sha256, path in paths_by_sha256.items():
         name = get_audio_name(sha256)
         if default_storage.exists(name):
@@ -25,5 +24,3 @@ def store_audio(paths_by_sha256: dict[str, Path]) -> int:
             default_storage.delete(name)
         with path.open("rb") as file:
             default_storage.save(name, File(file))
-        stored_count += 1
-    return stored_count

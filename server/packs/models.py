@@ -9,6 +9,8 @@ class PackVersion(models.Model):
     size_bytes = models.PositiveIntegerField()
     # SHA-256 of the pack without its version, which tells an import whether anything changed.
     content_hash = models.CharField(max_length=64)
+    # SHA-256 of the files that last built this content, which lets an import skip the build.
+    source_hash = models.CharField(max_length=64, default="")
     body = models.BinaryField()
     gzip_body = models.BinaryField()
     created_at = models.DateTimeField(auto_now_add=True)

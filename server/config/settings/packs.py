@@ -1,6 +1,12 @@
 from typing import Any
 
 from config.env import BASE_DIR, env
+from config.settings.base import SPECTACULAR_SETTINGS
+
+SPECTACULAR_SETTINGS["ENUM_NAME_OVERRIDES"] = {
+    "TenseIdEnum": "packs.serializers.TENSE_IDS",
+    "QuestionTypeEnum": "packs.serializers.QUESTION_TYPES",
+}
 
 CONTENT_DIRECTORY = BASE_DIR / "content"
 SPEECH_SYNTHESIZER = "packs.speech.festival.FestivalSynthesizer"

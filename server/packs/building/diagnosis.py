@@ -65,6 +65,11 @@ def _diagnose_verbs(
             for person in persons
         )
 
+    # "I put" is in two tenses, so the one that the instruction offers comes first.
+    candidate_tenses = [*list_instruction_tenses(question), *Tense]
+    actual_tense = next(
+        (tense for tense in candidate_tenses if is_conjugation(tense, question.person)), None
+    )
     if actual.verbs == expected.verbs:
         return
     if is_conjugation(question.tense, question.person):
@@ -85,10 +90,8 @@ def _diagnose_verbs(
             expected=expected.verbs[0],
             actual=actual.verbs[0],
         )
-    elif not _is_auxiliary_omission(question, expected, actual) and (
-        tense := next((item for item in Tense if is_conjugation(item, question.person)), None)
-    ):
-        yield _describe_wrong_tense(question, tense)
+    elif actual_tense and not _is_auxiliary_omission(question, expected, actual):
+        yield _describe_wrong_tense(question, actual_tense)
     else:
         yield from _diagnose_auxiliaries(question, expected, actual)
         if actual.main_verb != expected.main_verb:

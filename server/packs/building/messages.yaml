@@ -9,7 +9,7 @@ singular_agreement:
   zh: "{subject} 和 he、she、it 一樣，要用 {expected}，不是 {actual}。"
 plural_agreement:
   en: “{subject}” is like “{pronoun}”, so use “{expected}”, not “{actual}”.
-  zh: "{subject} 即是 {pronoun}，要用 {expected}，不是 {actual}。"
+  zh: "{subject} 可以換成 {pronoun}，所以用 {expected}，不是 {actual}。"
 other_word:
   en: Here we need “{expected}”, not “{actual}”.
   zh: 這裏要用 {expected}，不是 {actual}。
@@ -90,7 +90,7 @@ irregular_verb:
 # One message for each grammar.inflection.SpellingRule.
 addSuffix:
   en: "Just add “{suffix}” to “{base}”: “{expected}”."
-  zh: "{base} 後面直接加 {suffix} 便可以：{expected}。"
+  zh: "{base} 後面直接加 {suffix} 就可以：{expected}。"
 keepE:
   en: "Keep all of “{base}” and add “ing”: “{expected}”."
   zh: "{base} 的 e 要保留，直接加 ing：{expected}。"

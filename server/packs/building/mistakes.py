@@ -1,8 +1,9 @@
 """Predicts the wrong responses to a question and pairs each with its feedback."""
 
+import re
 from collections.abc import Iterator
 
-from grammar.conjugation import NEGATIVE_CONTRACTIONS, get_finite_forms
+from grammar.conjugation import NEGATIVE_CONTRACTIONS, build_verb_chains, get_finite_forms
 from grammar.inflection import SpellingRule, inflect_verb, spell_regular_past
 from grammar.tenses import Form, Person, Tense, Time, get_tense
 from packs.building.answers import conjugate_question, list_accepted_answers, normalize_answer
@@ -11,6 +12,8 @@ from packs.building.main_verb import find_suffix_rule
 from packs.building.messages import Feedback
 from packs.building.responses import ParsedResponse, parse_response
 from packs.content.schema import Question, QuestionType
+
+_SHALL = re.compile(r"shall |shan't ")
 
 
 def build_mistakes(question: Question) -> dict[str, Feedback]:
@@ -28,17 +31,20 @@ def build_mistakes(question: Question) -> dict[str, Feedback]:
 
 def _predict_typed_errors(question: Question) -> Iterator[str]:
     expected = parse_response(question, question.answer)
-    for person in Person:
-        yield from conjugate_question(question, person=person).verb_groups[:2]
-    for tense in _list_confusable_tenses(question):
-        yield from conjugate_question(question, tense=tense).verb_groups[:2]
+    conjugations = [
+        *(conjugate_question(question, person=person) for person in Person),
+        *(conjugate_question(question, tense=tense) for tense in _list_confusable_tenses(question)),
+    ]
+    for conjugation in conjugations:
+        yield from (group for group in conjugation.verb_groups if not _SHALL.match(group))
     for verbs in _list_faulty_chains(question, expected):
         yield from _write_verb_group(question, verbs)
-    chain = " ".join(expected.verbs)
     if question.form is Form.QUESTION:
+        chain = " ".join(expected.verbs)
         yield from (chain, f"{question.subject} {chain}")
     if question.form is Form.NEGATIVE:
-        yield from (chain, f"not {expected.main_verb}", question.answer.replace("'", ""))
+        yield " ".join(build_verb_chains(question.person, question.verb, question.tense)[0])
+        yield from (f"not {expected.main_verb}", question.answer.replace("'", ""))
 
 
 def _list_confusable_tenses(question: Question) -> list[Tense]:
@@ -68,8 +74,8 @@ def _list_faulty_chains(question: Question, expected: ParsedResponse) -> Iterato
         ]
     if suffix_rule := find_suffix_rule(question, expected):
         wrong_forms += _misspell_verb(question.verb, *suffix_rule)
-    for word in wrong_forms:
-        yield [*auxiliaries, word]
+    if auxiliaries or question.form is Form.STATEMENT:
+        yield from ([*auxiliaries, word] for word in wrong_forms)
     if question.form is Form.STATEMENT:
         yield [main_verb]
     if len(auxiliaries) > 1:
@@ -87,7 +93,7 @@ def _misspell_verb(base: str, suffix: str, rule: SpellingRule) -> list[str]:
         spellings.append(base[:-1] + {"s": "ies", "ed": "ied", "ing": "ing"}[suffix])
     if rule is SpellingRule.Y_TO_I and suffix == "s":
         spellings.append(base + "es")
-    if rule is SpellingRule.DROP_E and base[-3:-2] in "aeiou":
+    if rule is SpellingRule.DROP_E and re.search(r"[aeiou][^aeiou]e$", base):
         spellings.append(base[:-1] + base[-2] + suffix)
     return spellings
 
@@ -95,10 +101,8 @@ def _misspell_verb(base: str, suffix: str, rule: SpellingRule) -> list[str]:
 def _write_verb_group(question: Question, verbs: list[str]) -> Iterator[str]:
     operator, *rest = verbs
     adverbs = [question.adverb] if question.adverb else []
-    heads: list[str | None] = {
-        Form.STATEMENT: [operator],
-        Form.NEGATIVE: [f"{operator} not", NEGATIVE_CONTRACTIONS.get(operator)],
-        Form.QUESTION: [f"{operator} {question.subject}"],
-    }[question.form]
-    for head in filter(None, heads):
+    heads = [f"{operator} {question.subject}" if question.form is Form.QUESTION else operator]
+    if question.form is Form.NEGATIVE:
+        heads = [f"{operator} not", NEGATIVE_CONTRACTIONS.get(operator, f"{operator} not")]
+    for head in heads:
         yield " ".join([head, *adverbs, *rest] if rest else [*adverbs, head])

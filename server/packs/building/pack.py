@@ -23,7 +23,6 @@ Json = dict[str, Any]
 class BuiltPack:
     tense: Tense
     document: Json
-    audio_paths_by_sha256: dict[str, Path]
 
     @property
     def size_bytes(self) -> int:
@@ -87,8 +86,7 @@ class PackBuilder:
                 for key, clip in clips.items()
             ],
         }
-        paths = {self._clips.get_clip(item).sha256: self._clips.get_path(item) for item in spoken}
-        return BuiltPack(source.tense, document, paths)
+        return BuiltPack(source.tense, document)
 
     def _get_audio_url(self, utterance: Utterance) -> str:
         return self._get_url_by_sha256(self._clips.get_clip(utterance).sha256)

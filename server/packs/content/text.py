@@ -54,6 +54,7 @@ def strip_punctuation(word: str) -> str:
 def normalize_text(text: str) -> str:
     visible_text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
     normalized_text = " ".join(_APOSTROPHES.sub("'", visible_text).split())
+    normalized_text = re.sub(r'"([^"]*)"', r"“\1”", normalized_text)
     if not normalized_text:
         raise ValueError("text must not be empty")
     if normalized_text.count("**") % 2:

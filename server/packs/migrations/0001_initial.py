@@ -4,27 +4,34 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='PackVersion',
+            name="PackVersion",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('tense_id', models.CharField(max_length=32)),
-                ('version', models.PositiveIntegerField()),
-                ('size_bytes', models.PositiveIntegerField()),
-                ('content_hash', models.CharField(max_length=64)),
-                ('body', models.BinaryField()),
-                ('gzip_body', models.BinaryField()),
-                ('created_at', models.DateTimeField(auto_now_add=True)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("tense_id", models.CharField(max_length=32)),
+                ("version", models.PositiveIntegerField()),
+                ("size_bytes", models.PositiveIntegerField()),
+                ("content_hash", models.CharField(max_length=64)),
+                ("body", models.BinaryField()),
+                ("gzip_body", models.BinaryField()),
+                ("created_at", models.DateTimeField(auto_now_add=True)),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('tense_id', 'version'), name='unique_pack_version')],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("tense_id", "version"), name="unique_pack_version"
+                    )
+                ],
             },
         ),
     ]

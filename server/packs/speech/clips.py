@@ -49,6 +49,9 @@ class ClipDirectory:
     def get_clip(self, utterance: Utterance) -> Clip:
         return self._clips[self.get_path(utterance).name]
 
+    def get_paths_by_sha256(self) -> dict[str, Path]:
+        return {clip.sha256: self._directory / name for name, clip in self._clips.items()}
+
     def has_intact_clip(self, utterance: Utterance) -> bool:
         path = self.get_path(utterance)
         if path.name not in self._clips or not path.exists():

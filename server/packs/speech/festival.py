@@ -14,12 +14,12 @@ SCRIPT_DIRECTORY = Path(__file__).parent
 VOICE_PATH = Path(
     "/usr/share/festival/voices/us/cmu_us_slt_arctic_hts/hts/cmu_us_slt_arctic_hts.htsvoice"
 )
-# 224 samples a frame, not the voice's 160, slows speech from 233 to 165 words a minute.
-FRAME_PERIOD = 224
+# 208 samples a frame, not the voice's 160, slows speech from 233 to 179 words a minute.
+FRAME_PERIOD = 208
 # hts_engine clips without this attenuation. The encoder's gain then reaches about -21 LUFS.
 ENGINE_GAIN_DB = -6
 ENCODER_GAIN_DB = 9
-SAMPLE_RATE = 22050
+SAMPLE_RATE = 16000
 BIT_RATE = "24k"
 LEADING_SILENCE_MS = 80
 TRAILING_SILENCE_MS = 120

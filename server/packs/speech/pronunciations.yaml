@@ -21,6 +21,19 @@ words:
   wouldn't: w uh1 d ax0 n t
   they're: dh eh1 r
   mrs: m ih1 s ih0 z
+  a: ax0
+  ached: ey1 k t
+  congee: k aa1 n jh iy0
+  lamma: l aa1 m ax0
+  minibus: m ih1 n iy0 b ah1 s
+  practise: p r ae1 k t ih0 s
+  practised: p r ae1 k t ih0 s t
+  practises: p r ae1 k t ih0 s ih0 z
+  practising: p r ae1 k t ih0 s ih0 ng
+  reading: r iy1 d ih0 ng
+  reads: r iy1 d z
+  shh: sh uh1 sh
+  tidied: t ay1 d iy0 d
   -s: eh1 s
   -es: iy1 eh1 s
   -ed: iy1 d iy1

@@ -24,7 +24,9 @@
     (mapcar
      (lambda (word)
        (let ((phones (item.feat word "R:Token.parent.pronunciation")))
-         (if (not (string-equal phones "0"))
+         (if (and (not (string-equal phones "0"))
+                  ;; The token's punctuation marks are words too.
+                  (string-equal (item.name word) (item.feat word "R:Token.parent.name")))
              (begin
                (lex.add.entry (list phones nil (lex.syllabify.phstress (read-from-string phones))))
                (set! original_names (cons (list word (item.name word)) original_names))

@@ -1,0 +1,63 @@
+import pytest
+
+from packs.content.schema import IrregularVerb
+from packs.speech.pronunciation import find_pronunciations, find_rising_word_indexes
+from packs.speech.utterances import create_irregular_verb_utterance, create_question_utterance
+from packs.tests.support import create_question
+
+REED, RED = "r iy1 d", "r eh1 d"
+
+
+@pytest.mark.parametrize(
+    ("sentence", "tense", "form", "expected_phones"),
+    [
+        ("I [read] books.", "presentSimple", "statement", REED),
+        ("I [read] books.", "pastSimple", "statement", RED),
+        ("I [didn't read] books.", "pastSimple", "negative", REED),
+        ("[Did I read] it?", "pastSimple", "question", REED),
+        ("I [will read] it.", "futureSimple", "statement", REED),
+        ("I [will have read] it.", "futurePerfect", "statement", RED),
+    ],
+)
+def test_pronounces_read_by_verb_form(sentence, tense, form, expected_phones):
+    utterance = create_question_utterance(
+        create_question(sentence, "I", "I", "read", tense, form=form)
+    )
+    assert utterance.pronunciations[-1][1] == expected_phones
+
+
+def test_pronounces_each_form_of_an_irregular_verb():
+    verb = IrregularVerb(base="read", past=["read"], pastParticiple=["read"], zh="讀")
+    assert create_irregular_verb_utterance(verb).pronunciations == ((0, REED), (1, RED), (2, RED))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_phones"),
+    [
+        ("the wind", "w ih1 n d"),
+        ("please wind", "w ay1 n d"),
+        ("their lives", "l ay1 v z"),
+        ("Grandpa lives", "l ih1 v z"),
+        ("very close", "k l ow1 s"),
+        ("Close", "k l ow1 z"),
+        ("has read", RED),
+        ("Lamma's", "l aa1 m ax0 z"),
+    ],
+)
+def test_pronounces_a_word_outside_the_verb_group(text, expected_phones):
+    assert find_pronunciations(text, {}, is_past_context=False)[-1][1] == expected_phones
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_indexes"),
+    [
+        ("Do you swim?", (2,)),
+        ("Where do you swim?", ()),
+        ("Do your homework.", ()),
+        ("Ben, have you eaten?", (3,)),
+        ("Is it hot? Why is it hot?", (2,)),
+        ("Is Mr. Chan here?", (3,)),
+    ],
+)
+def test_only_a_yes_no_question_rises(text, expected_indexes):
+    assert find_rising_word_indexes(text) == expected_indexes
