@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Screen, ScreenHeader } from '../../components/shared';
+import ChatStatus from './components/ChatStatus';
+import LanguageToggle from './components/LanguageToggle';
+import MessageList from './components/MessageList';
+import QuestionForm from './components/QuestionForm';
+import ReportSheet from './components/ReportSheet';
+import useChatAnnouncement from './hooks/useChatAnnouncement';
+import useQuotaRefresh from './hooks/useQuotaRefresh';
+
+export default function TutorChatScreen() {
+  const { t } = useTranslation();
+  const [reportedReply, setReportedReply] = useState(null);
+  useQuotaRefresh();
+  useChatAnnouncement();
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={t('home.tutor')}>
+          <LanguageToggle />
+        </ScreenHeader>
+      }
+      footer={<QuestionForm />}
+    >
+      <View style={styles.conversation}>
+        <ChatStatus />
+        <MessageList onReport={setReportedReply} />
+      </View>
+      {reportedReply && (
+        <ReportSheet
+          reply={reportedReply}
+          onClose={() => setReportedReply(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text and the keyboard open, this area shrinks so that the form stays visible.
+  conversation: { flex: 1, overflow: 'hidden' },
+});
