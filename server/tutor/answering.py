@@ -1,11 +1,144 @@
-from tutor.reply import Language, Reply, ReplyKind
+"""Chooses the reply to a question: safety, computed answers, notes, the model, then a fallback."""
+
+from collections.abc import Callable, Iterable
+from dataclasses import replace
+from functools import cache
+
+from grammar.lexicon import load_lexicons
+from grammar.results import Rule
+from tutor.computed.agreement import answer_agreement_request
+from tutor.computed.blanks import answer_blank_request, has_blank, list_choices
+from tutor.computed.checks import answer_alternatives, answer_bare_sentence, answer_check_request
+from tutor.computed.rewrites import answer_rewrite_request
+from tutor.computed.tenses import answer_tense_comparison, answer_tense_request
+from tutor.computed.verbs import answer_discussed_verb, answer_verb_request
+from tutor.computed.words import answer_word_request
+from tutor.content import format_message, load_messages
+from tutor.filters import remove_links, truncate_answer
+from tutor.language_model import ask_language_model
+from tutor.notes import build_note_reply, index_notes_by_question, list_follow_ups, load_notes
+from tutor.reply import MAX_ANSWER_LENGTH, MAX_FOLLOW_UP_COUNT, Language, Reply, ReplyKind
+from tutor.safety import SafetyRule, Scope, find_safety_rule, load_safety_rules, replace_own_name
+from tutor.search import Match, load_index, select_confident_note
+from tutor.search_terms import has_grammar_cue
+from tutor.text import normalize_text
+from tutor.vocabulary import repair_terms
+
+Handler = Callable[[str, Language], Reply | None]
+
+REQUEST_HANDLERS: tuple[Handler, ...] = (
+    answer_blank_request,
+    answer_verb_request,
+    answer_tense_request,
+    answer_rewrite_request,
+    answer_alternatives,
+    answer_check_request,
+    answer_tense_comparison,
+    answer_word_request,
+    answer_agreement_request,
+)
+UNPROMPTED_HANDLERS: tuple[Handler, ...] = (answer_discussed_verb, answer_bare_sentence)
+RULE_NAMES = (
+    "agreement",
+    "article",
+    "blank",
+    "check",
+    "comparison",
+    "degrees",
+    "plural",
+    "rewrite",
+    "tense",
+    "verb",
+)
+STARTER_NOTE_IDS = ("has-have", "since-for", "was-were")
+MODEL_SOURCE_ID = "model"
 
 
+def load_tutor() -> None:
+    """Load the lexicons, content and index now, so that the first request does not wait."""
+    load_lexicons()
+    load_messages()
+    load_safety_rules()
+    load_index()
+    index_notes_by_question()
+
+
+@cache
 def list_source_ids() -> frozenset[str]:
-    return frozenset({"message:unknown"})
+    message_ids = {"unknown", "blankUnsure", *(rule.id for rule in load_safety_rules())}
+    return frozenset(
+        {MODEL_SOURCE_ID}
+        | {note.source_id for note in load_notes().values()}
+        | {f"message:{message_id}" for message_id in message_ids}
+        | {f"rule:{name}" for name in RULE_NAMES}
+        | {f"rule:check.{rule}" for rule in Rule}
+    )
 
 
-def answer_question(text: str, language: Language) -> Reply:
-    is_english = language is Language.ENGLISH
-    answer = "I don't know that one yet." if is_english else "這個我還未學會。"
-    return Reply(answer, "message:unknown", ReplyKind.UNKNOWN)
+def answer_question(question: str, language: Language) -> Reply:
+    text = repair_terms(normalize_text(question))
+    if note := index_notes_by_question().get(text):
+        return build_note_reply(note, language)
+    if rule := find_safety_rule(text, Scope.ALWAYS):
+        return build_safety_reply(rule, language)
+
+    concern = find_safety_rule(text, Scope.ALONGSIDE)
+    reply = run_handlers(REQUEST_HANDLERS, replace_own_name(text), language)
+    reply = reply or answer_open_question(question, text, language, concern)
+
+    ending = ""
+    if concern and concern.kind is ReplyKind.SUPPORT and reply.kind is not ReplyKind.SUPPORT:
+        ending = "\n" + format_message(language, "caringLine")
+    answer = truncate_answer(remove_links(reply.answer), MAX_ANSWER_LENGTH - len(ending)) + ending
+    return replace(reply, answer=answer, follow_ups=reply.follow_ups[:MAX_FOLLOW_UP_COUNT])
+
+
+def run_handlers(handlers: Iterable[Handler], text: str, language: Language) -> Reply | None:
+    return next(filter(None, (handler(text, language) for handler in handlers)), None)
+
+
+def answer_open_question(
+    question: str, text: str, language: Language, concern: SafetyRule | None
+) -> Reply:
+    """Answer a question that has no computed answer. `text` is `question` normalised."""
+    is_about_english = has_grammar_cue(text)
+    rule = concern or find_safety_rule(text, Scope.FALLBACK)
+    if rule and not is_about_english:
+        return build_safety_reply(rule, language)
+
+    search_text = " or ".join(list_choices(text)) if has_blank(text) else text
+    matches = load_index().rank_notes(search_text)
+    if note := select_confident_note(matches, search_text):
+        return build_note_reply(note, language)
+
+    if rule:
+        return build_safety_reply(rule, language)
+    if has_blank(text):
+        return build_message_reply("blankUnsure", ReplyKind.UNKNOWN, language)
+    handlers = UNPROMPTED_HANDLERS[:1] if is_about_english else UNPROMPTED_HANDLERS
+    if reply := run_handlers(handlers, text, language):
+        return reply
+    if not is_about_english:
+        return build_message_reply("offTopic", ReplyKind.REDIRECT, language)
+    return answer_without_note(question, matches, language)
+
+
+def answer_without_note(question: str, matches: list[Match], language: Language) -> Reply:
+    nearest_notes = [match.note for match in matches[:MAX_FOLLOW_UP_COUNT]]
+    note_ids = [note.id for note in nearest_notes] or STARTER_NOTE_IDS
+    follow_ups = list_follow_ups(language, *note_ids)
+    if answer := ask_language_model(question, language, nearest_notes):
+        return Reply(answer, MODEL_SOURCE_ID, follow_ups=follow_ups)
+    return replace(
+        build_message_reply("unknown", ReplyKind.UNKNOWN, language), follow_ups=follow_ups
+    )
+
+
+def build_safety_reply(rule: SafetyRule, language: Language) -> Reply:
+    return build_message_reply(rule.id, rule.kind, language)
+
+
+def build_message_reply(key: str, kind: ReplyKind, language: Language) -> Reply:
+    note_ids = () if kind is ReplyKind.SUPPORT else STARTER_NOTE_IDS
+    follow_ups = list_follow_ups(language, *note_ids)
+    return Reply(format_message(language, key), f"message:{key}", kind, follow_ups=follow_ups)

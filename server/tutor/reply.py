@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+from grammar.results import Verdict
+
 MAX_ANSWER_LENGTH = 699
 MAX_FOLLOW_UP_COUNT = 3
 
@@ -17,11 +19,6 @@ class ReplyKind(StrEnum):
     UNKNOWN = "unknown"
 
 
-class Verdict(StrEnum):
-    CORRECT = "correct"
-    INCORRECT = "incorrect"
-
-
 @dataclass(frozen=True)
 class Reply:
     """`source_id` names the note or rule that wrote `answer`; reports refer to it."""
@@ -32,3 +29,7 @@ class Reply:
     tense_id: str | None = None
     verdict: Verdict | None = None
     follow_ups: tuple[str, ...] = ()
+
+
+def format_example(sentence: str) -> str:
+    return f"> {sentence}"

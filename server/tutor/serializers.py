@@ -5,7 +5,7 @@ from rest_framework import serializers
 from config.errors import ErrorSerializer
 from tutor.answering import list_source_ids
 from tutor.models import ReportReason
-from tutor.reply import Language, ReplyKind, Verdict
+from tutor.reply import Language, ReplyKind
 
 MAX_QUESTION_LENGTH = 300
 
@@ -23,7 +23,7 @@ class AnswerSerializer(serializers.Serializer[Any]):
     remaining = serializers.IntegerField()
     kind = serializers.ChoiceField([kind.value for kind in ReplyKind])
     tenseId = serializers.CharField(allow_null=True)  # noqa: N815
-    verdict = serializers.ChoiceField([verdict.value for verdict in Verdict], allow_null=True)
+    verdict = serializers.ChoiceField(["correct", "incorrect"], allow_null=True)
     followUps = serializers.ListField(child=serializers.CharField())  # noqa: N815
     sourceId = serializers.CharField()  # noqa: N815
 

@@ -1,0 +1,109 @@
+"""Fills the blanks of a homework sentence."""
+
+import re
+
+from grammar.blanks import fill_blanks
+from grammar.results import BlankAnswer, BlankReason, BlankResult
+from grammar.tenses import Tense
+from tutor.computed.fragments import list_fragments, list_quotations, tidy_sentence
+from tutor.computed.wording import format_tense_name
+from tutor.computed.words import describe_article
+from tutor.content import format_message
+from tutor.notes import get_tense_note_id, list_follow_ups
+from tutor.reply import Language, Reply, format_example
+from tutor.tense_names import TENSE_NAME, find_tenses
+from tutor.text import compile_pattern
+
+MAX_ALTERNATIVE_COUNT = 2
+_BLANK = compile_pattern(r"_|\([a-z' ,/]+\)|[a-z] ?/ ?[a-z]")
+_GAP = compile_pattern(r"_+|(?:\.{3,}|-{2,}|\bblank\b|\( *\)|\?{2,})(?= ?\(| [a-z]+ )")
+_INSTRUCTION = compile_pattern(
+    rf"\(?(?:\b(?:use|using|in|with) )?(?:the )?{TENSE_NAME}\)?"
+    r"|\b(?:fill in|complete)(?: (?:the|this))?(?: (?:blanks?|gaps?|sentence))?\b"
+    r"|\b(?:(?:what'?s|what is) )?the answer(?: (?:to|for))?\b|\bwhat (?:goes|do i (?:put|write|fill)|should i (?:put|write))(?: (?:in the (?:blank|gap)|here|in))?"
+    r"|^(?:please |pls |can (?:you|u) )?help(?: me)?(?: with)?(?: this| my homework)?\b|^(?:homework|hw)\b"
+    r"|\b(?:help(?: me)?|which one|how to do)\W*$|\bchoose\b(?= *:)|(?<=[.?!] )(?:is it|should i use|do i use)\b"
+)
+_OPTION = r"[a-z']+(?: [a-z']+){0,2}?"
+_LETTERED_OPTION = compile_pattern(
+    rf"(?:^|(?<=[ ,:.?]))\(?[a-d][.)] ?({_OPTION})(?=[ ,]+\(?[a-d][.)]|[ ,.?]*(?:$|[^ -~]))"
+)
+_TRAILING_OPTIONS = compile_pattern(
+    rf"(?:(?<=[.?!:,])|(?<=[^ -~])) ?({_OPTION}(?:(?:,| or |還是|定係?|或) ?{_OPTION})+)[ ?.]*(?:[^ -~].*)?$"
+    r"| ([a-z']+(?: or |還是|定係?)[a-z']+)[ ?.]*$"
+)
+_OPTION_SEPARATOR = compile_pattern(r",| or |還是|定係?|或")
+
+
+def has_blank(text: str) -> bool:
+    return "_" in text
+
+
+def list_choices(text: str) -> list[str]:
+    """Return the choices offered for a blank, in brackets or after the sentence."""
+    bracketed = re.search(r"\(([^()]+[/,][^()]+)\)", text)
+    return re.split("[/,]", bracketed[1]) if bracketed else split_options(text)[1]
+
+
+def answer_blank_request(text: str, language: Language) -> Reply | None:
+    text = _GAP.sub(" ___ ", text)
+    if not _BLANK.search(text):
+        return None
+    next_word = re.search(r"_ +(?:\([^()]*\) *)?([A-Za-z]+)", text)
+    if next_word and {choice.strip().lower() for choice in list_choices(text)} == {"a", "an"}:
+        return describe_article(next_word[1].lower(), language)
+    tenses = find_tenses(text)
+    exercise, options = split_options(_INSTRUCTION.sub(":", text))
+    fragments = list_quotations(exercise) + list_fragments(exercise)
+    sentence = next((fragment for fragment in fragments if _BLANK.search(fragment)), None)
+    if not sentence:
+        return None
+    sentence = re.sub(r" +(?=[ .,?!])", "", sentence)
+    result = fill_blanks(sentence, options=options, tense=tenses[0] if len(tenses) == 1 else None)
+    return build_blank_reply(result, language) if result else None
+
+
+def split_options(text: str) -> tuple[str, list[str]]:
+    """Separate choices written after the sentence: "A. go B. goes" or "go or goes"."""
+    lettered_options = _LETTERED_OPTION.findall(text)
+    if len(lettered_options) > 1:
+        return _LETTERED_OPTION.sub("", text), lettered_options
+    match = _TRAILING_OPTIONS.search(text)
+    if match and "_" in text[: match.start()] and "(" not in text:
+        options = _OPTION_SEPARATOR.split(match[1] or match[2])
+        return text[: match.start()], [option.strip() for option in options]
+    return text, []
+
+
+def build_blank_reply(result: BlankResult, language: Language) -> Reply:
+    heading = format_message(language, "blankFilled" if result.is_certain else "blankAmbiguous")
+    lines = [heading, format_example(tidy_sentence(result.sentence))]
+    for answer in result.answers:
+        lines += describe_answer(answer, language)
+    tense = result.answers[0].tense if result.is_certain else None
+    note_ids = (get_tense_note_id(tense), "signal-words") if tense else ("choose-tense",)
+    follow_ups = list_follow_ups(language, *note_ids)
+    return Reply("\n".join(lines), "rule:blank", tense_id=tense, follow_ups=follow_ups)
+
+
+def describe_answer(answer: BlankAnswer, language: Language) -> list[str]:
+    if answer.reason is BlankReason.AMBIGUOUS:
+        choices = [(answer.text, answer.tense), *answer.alternatives[:MAX_ALTERNATIVE_COUNT]]
+        return [describe_choice(text, tense, language) for text, tense in choices]
+    tense_name = format_tense_name(answer.tense, language) if answer.tense else ""
+    values = {"answer": answer.text, "trigger": answer.trigger, "subject": answer.subject}
+    lines = [format_message(language, f"blank.{answer.reason}", tense=tense_name, **values)]
+    is_agreeing = answer.tense and answer.subject and answer.reason is not BlankReason.AFTER_WORD
+    if is_agreeing:
+        lines.append(format_message(language, "blank.subject", **values))
+    for text, _ in answer.alternatives[:1]:
+        lines.append(format_message(language, "blank.alsoPossible", answer=text))
+    return lines
+
+
+def describe_choice(text: str, tense: Tense | None, language: Language) -> str:
+    if not tense:
+        return f"**{text}**"
+    return format_message(
+        language, "blank.choice", answer=text, use=format_message(language, f"use.{tense}")
+    )
