@@ -48,7 +48,8 @@ concepts:
   presentParticiple: \bpresent participles?\b|現在分詞
   antonym: \bopposite of\b|反義詞|相反詞
   asSoonAs: \bas soon as\b
-  asAs: \bas\b(?: [a-z.]+)? ?\bas\b
+  asAs: >-
+    \bas\b(?: [a-z.]+)? ?\bas\b
   hadHad: \bhad had\b
   signalWord: \b(?:signal|clue|time|key|hint) ?(?:words?|markers?|expressions?)\b|(?:時間)?(?:提示|標誌|信號|訊號|關鍵)[詞字]|時間(?:副?詞|字眼?|狀語)
   perfectContinuous: >-
@@ -183,7 +184,8 @@ instructionWords: [
 # Any of these marks a question as being about English.
 grammarCues:
   - \b(?:tenses?|grammar|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|conjunctions?|plurals?|singular|participles?|sentences?|clauses?|phrases?|vowels?|consonants?|syllables?|punctuation|apostrophes?|commas?|colons?|semicolons?|hyphens?|prefix(?:es)?|suffix(?:es)?|synonyms?|antonyms?|homophones?|idioms?|similes?|metaphors?|determiners?|quantifiers?|interjections?|infinitives?|gerunds?|modals?|auxiliary|articles?|comparatives?|superlatives?|countable|uncountable|passive|conditionals?|subjunctive|transitive|intransitive|inversion|possessive|contractions?|spell|spelling|spelt|pronounce|continuous|progressive|negative|ing|ed|es)\b
-  - \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
+  - >-
+    \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
   - >-
     \b(?:i|we|you|to) (?:use|say)\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
   - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節
