@@ -1,21 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { colors } from '../config/theme';
 import useReducedMotion from '../hooks/useReducedMotion';
-import ExerciseScreen from '../screens/ExerciseScreen';
-import HomeScreen from '../screens/HomeScreen';
-import IrregularVerbsScreen from '../screens/IrregularVerbsScreen';
 import LanguageScreen from '../screens/LanguageScreen';
-import LessonScreen from '../screens/LessonScreen';
-import LevelSelectScreen from '../screens/LevelSelectScreen';
-import ListeningRoundScreen from '../screens/ListeningRoundScreen';
-import ResultsScreen from '../screens/ResultsScreen';
-import ReviewScreen from '../screens/ReviewScreen';
-import TenseComparisonScreen from '../screens/TenseComparisonScreen';
-import TenseListScreen from '../screens/TenseListScreen';
-import VerbTestScreen from '../screens/VerbTestScreen';
+import { readClock } from '../state/entitlementThunks';
+import { parentScreensLeft } from '../state/gateSlice';
 import { selectUiLanguage } from '../state/selectors/settings';
+import RouteGuard from './RouteGuard';
+import { isParentRoute, SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,29 +17,35 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: colors.background },
 };
 
-const LEARNER_SCREENS = {
-  Home: HomeScreen,
-  TenseList: TenseListScreen,
-  Lesson: LessonScreen,
-  LevelSelect: LevelSelectScreen,
-  Exercise: ExerciseScreen,
-  Results: ResultsScreen,
-  Review: ReviewScreen,
-  TenseComparison: TenseComparisonScreen,
-  ListeningRound: ListeningRoundScreen,
-  IrregularVerbs: IrregularVerbsScreen,
-  VerbTest: VerbTestScreen,
-};
+function renderGuardedScreen({ route, children }) {
+  return <RouteGuard route={route}>{children}</RouteGuard>;
+}
 
 export default function RootNavigator() {
+  const dispatch = useDispatch();
   const hasLanguage = useSelector(selectUiLanguage) !== null;
   const animation = useReducedMotion() ? 'fade' : 'default';
 
+  function handleStateChange({ routes, index }) {
+    dispatch(readClock());
+    if (!isParentRoute(routes[index])) {
+      dispatch(parentScreensLeft());
+    }
+  }
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      // The navigator also starts afresh at Home after the error boundary recovers.
+      onReady={() => dispatch(parentScreensLeft())}
+      onStateChange={handleStateChange}
+    >
+      <Stack.Navigator
+        screenLayout={renderGuardedScreen}
+        screenOptions={{ headerShown: false, animation }}
+      >
         {hasLanguage ? (
-          Object.entries(LEARNER_SCREENS).map(([name, component]) => (
+          Object.entries(SCREENS).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))
         ) : (

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { clockRead } from './entitlementSlice';
 
 const MAX_MISS_COUNT = 3;
-export const LOCKOUT_MS = 30_000;
+export const LOCKOUT_SECONDS = 30;
 
 export const gatePersistConfig = {
   key: 'gate',
@@ -28,7 +28,7 @@ const gateSlice = createSlice({
       state.missCount += 1;
       if (state.missCount === MAX_MISS_COUNT) {
         state.missCount = 0;
-        state.lockout = { remainingMs: LOCKOUT_MS, deviceTime };
+        state.lockout = { remainingMs: LOCKOUT_SECONDS * 1000, deviceTime };
       }
     },
     parentScreensLeft(state) {

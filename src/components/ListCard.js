@@ -1,0 +1,28 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../config/theme';
+import { AppText, Card } from './shared';
+
+/** A card of rows with dividers between them, under an optional `title`. */
+export default function ListCard({ title, children }) {
+  return (
+    <Card style={styles.card}>
+      {title && (
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={(title || index > 0) && styles.dividedRow}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  title: { paddingVertical: spacing.md },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
+});

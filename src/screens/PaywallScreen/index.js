@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import CheckAgainButton from '../../components/CheckAgainButton';
+import LegalRows from '../../components/LegalRows';
+import RestoreButton from '../../components/RestoreButton';
+import { AppText, Button, Screen, ScreenHeader } from '../../components/shared';
+import StatusMessage from '../../components/StatusMessage';
+import StoreResultNotice from '../../components/StoreResultNotice';
+import { colors, palettes } from '../../config/theme';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useStoreName from '../../hooks/useStoreName';
+import useSubscriptionSummary from '../../hooks/useSubscriptionSummary';
+import useThunkRunner from '../../hooks/useThunkRunner';
+import { purchasePlan } from '../../state/purchaseThunks';
+import PaywallHero from './components/PaywallHero';
+import PlanOffer from './components/PlanOffer';
+
+/** Replaces the offer once the family has paid, so that nobody pays twice. */
+function PaidStatus({ summary, lockedRoute }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useAnnouncement(summary.title);
+
+  function leavePaywall() {
+    if (lockedRoute) {
+      navigation.replace(lockedRoute.name, lockedRoute.params);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const footer =
+    summary.subscriptionState === 'active' ? (
+      <Button
+        icon="arrow-right-bold"
+        label={t('common.continue')}
+        palette={palettes.correct}
+        onPress={leavePaywall}
+      />
+    ) : (
+      <CheckAgainButton />
+    );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('paywall.title')} />}
+      footer={footer}
+    >
+      <StatusMessage
+        pose={summary.pose}
+        title={summary.title}
+        message={summary.message}
+      />
+    </Screen>
+  );
+}
+
+/** `lockedRoute`, if in its params, is the route to open after a purchase. */
+export default function PaywallScreen({ route }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useStoreName();
+  const summary = useSubscriptionSummary();
+  const runner = useThunkRunner();
+
+  async function startPurchase(plan) {
+    const result = await runner.runThunk('purchase', purchasePlan(plan));
+    if (result === 'cancelled' && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  if (!summary.canSubscribe) {
+    return (
+      <PaidStatus summary={summary} lockedRoute={route.params?.lockedRoute} />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('paywall.title')} />}>
+      <PaywallHero summary={summary} />
+      <PlanOffer
+        buttonState={runner.getButtonState('purchase')}
+        onPurchase={startPurchase}
+      />
+      <StoreResultNotice result={runner.result} />
+      <RestoreButton runner={runner} />
+      <AppText variant="caption" color={colors.textSecondary}>
+        {t('paywall.renewalTerms', { store })}
+      </AppText>
+      <AppText variant="caption" color={colors.textSecondary}>
+        {t('paywall.freeTerms')}
+      </AppText>
+      <LegalRows />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('paywall.dismiss')}
+        onPress={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import CheckAgainButton from '../../components/CheckAgainButton';
+import RestoreButton from '../../components/RestoreButton';
+import { Button, Screen, ScreenHeader } from '../../components/shared';
+import StoreResultNotice from '../../components/StoreResultNotice';
+import useSubscriptionSummary from '../../hooks/useSubscriptionSummary';
+import useThunkRunner from '../../hooks/useThunkRunner';
+import { manageSubscription } from '../../state/purchaseThunks';
+import SubscriptionCard from './components/SubscriptionCard';
+
+export default function SubscriptionScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summary = useSubscriptionSummary();
+  const runner = useThunkRunner();
+
+  return (
+    <Screen header={<ScreenHeader title={t('subscription.title')} />}>
+      <SubscriptionCard summary={summary} />
+      {summary.canSubscribe && (
+        <Button
+          icon="lock-open-variant"
+          label={t('subscription.seePlans')}
+          onPress={() => navigation.navigate('Paywall')}
+          {...runner.getButtonState('plans')}
+        />
+      )}
+      {['unverified', 'confirming'].includes(summary.subscriptionState) && (
+        <CheckAgainButton />
+      )}
+      <StoreResultNotice result={runner.result} />
+      <RestoreButton runner={runner} />
+      <Button
+        isCompact
+        variant="outlined"
+        icon="cog"
+        label={t('store.manage')}
+        onPress={() => runner.runThunk('manage', manageSubscription())}
+        {...runner.getButtonState('manage')}
+      />
+    </Screen>
+  );
+}
