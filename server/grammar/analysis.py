@@ -1,13 +1,12 @@
 """Finds the subjects and finite verb groups of a text."""
 
-from grammar.lexicon import Slot
 from grammar.parsing.context import Context
 from grammar.parsing.sentences import parse_sentences
-from grammar.parsing.syntax import Clause, Complement, Role, Sentence
+from grammar.parsing.syntax import Complement, Sentence
 from grammar.results import Rule, VerbGroup
+from grammar.rules.scopes import Scope, list_scopes
 from grammar.tenses import Form
-from grammar.time_expressions import find_clause_expressions
-from grammar.verb_plans import read_plan
+from grammar.words.function_words import OBJECT_CASE
 
 _NON_FINITE_FAULTS = frozenset({Rule.MISSING_BE, Rule.MISSING_HAVE})
 
@@ -19,50 +18,32 @@ def find_verb_groups(text: str) -> tuple[VerbGroup, ...]:
 
 
 def describe_clauses(context: Context, sentences: list[Sentence]) -> tuple[VerbGroup, ...]:
-    return tuple(
-        describe_clause(context, sentence, clause)
-        for sentence, clause in list_clauses(sentences)
-        if clause.fault not in _NON_FINITE_FAULTS
-    )
+    scopes = list_scopes(context, sentences)
+    return tuple(describe_clause(s) for s in scopes if s.clause.fault not in _NON_FINITE_FAULTS)
 
 
-def list_clauses(sentences: list[Sentence]) -> list[tuple[Sentence, Clause]]:
-    """Return every clause, beginning with the first main clause that has a subject."""
-    pairs = [(sentence, clause) for sentence in sentences for clause in sentence.clauses]
-    for index, (_, clause) in enumerate(pairs):
-        if clause.role is Role.MAIN and clause.subject:
-            return [pairs[index], *pairs[:index], *pairs[index + 1 :]]
-    return pairs
-
-
-def describe_clause(context: Context, sentence: Sentence, clause: Clause) -> VerbGroup:
-    plan = read_plan(context, sentence, clause)
-    chain, subject = clause.chain, clause.subject
+def describe_clause(scope: Scope) -> VerbGroup:
+    clause, plan = scope.clause, scope.plan
+    *auxiliaries, main = clause.chain.verbs
     form = Form.NEGATIVE if plan.is_negative else Form.STATEMENT
     if clause.is_inverted or clause.is_wh_question:
         form = Form.QUESTION
-    start = chain.verbs[0].position
-    expressions = find_clause_expressions(context, sentence, clause)
-    strongest = min(expressions.values(), key=lambda item: item.cue.value, default=None)
+    has_infinitive = clause.tail.complement is Complement.VERB and scope.tail_words[0] == "to"
+    strongest = min(scope.cues.values(), key=lambda expression: expression.cue.value, default=None)
     return VerbGroup(
-        text=context.get_text(start - context.is_clitic(start), chain.end),
-        subject=context.get_text(subject.start, subject.end) if subject else "",
-        person=subject.person if subject else None,
+        text=scope.chain_text,
+        subject=scope.subject_text,
+        person=clause.subject.person if clause.subject else None,
         verb=plan.verb,
-        main_word=chain.verbs[-1].word,
-        auxiliaries=tuple(verb.full_word for verb in chain.verbs[:-1]),
-        tense=plan.tense if subject and not plan.modal else None,
+        main_word=main.full_word,
+        auxiliaries=tuple(verb.full_word for verb in auxiliaries),
+        tense=plan.tense if clause.subject and not plan.modal else None,
         form=form,
         modal=plan.modal,
         is_passive=plan.is_passive,
-        is_going_to=is_going_to(context, clause),
-        is_imperative=subject is None,
+        is_going_to=main.word == "going" and has_infinitive,
+        is_imperative=clause.subject is None,
         time_expression=strongest.text if strongest else "",
+        is_certain=scope.sentence.is_complete
+        or (not clause.fault and (bool(auxiliaries) or scope.subject_word in OBJECT_CASE)),
     )
-
-
-def is_going_to(context: Context, clause: Clause) -> bool:
-    main = clause.chain.verbs[-1]
-    is_going = main.base == "go" and main.has_slot(Slot.PRESENT_PARTICIPLE)
-    has_infinitive = clause.tail.complement is Complement.VERB
-    return is_going and has_infinitive and context.words[clause.chain.end] == "to"

@@ -14,7 +14,9 @@ NEGATIVE_CONTRACTIONS = {
     "can": "can't",
     **{
         auxiliary: auxiliary + "n't"
-        for auxiliary in split_words("is are was were do does did have has had could should would must")
+        for auxiliary in split_words(
+            "is are was were do does did have has had could should would must"
+        )
     },
 }
 CLITICS = {
@@ -56,7 +58,9 @@ def conjugate_verb(
     chains = [
         chain
         for spelling in dict.fromkeys([verb, AMERICAN_SPELLINGS.get(verb, verb)])
-        for chain in build_verb_chains(person, spelling, tense, needs_operator=form is not Form.STATEMENT)
+        for chain in build_verb_chains(
+            person, spelling, tense, needs_operator=form is not Form.STATEMENT
+        )
     ]
     is_first_person = person in {Person.FIRST_SINGULAR, Person.WE}
     if tense.time is Time.FUTURE and is_first_person and form is not Form.QUESTION:

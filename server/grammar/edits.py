@@ -42,7 +42,9 @@ def describe_mistake(context: Context, finding: Finding) -> Mistake | None:
         if len(changed) == 1:
             wrong, right = [wrong[changed[0]]], [right[changed[0]]]
     wrong_text, right_text = " ".join(wrong), " ".join(right)
-    return Mistake(finding.rule, wrong_text, right_text, finding.subject, finding.verb, finding.trigger)
+    return Mistake(
+        finding.rule, wrong_text, right_text, finding.subject, finding.verb, finding.trigger
+    )
 
 
 def _match_capitalization(context: Context, finding: Finding) -> str:

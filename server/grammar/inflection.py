@@ -114,7 +114,7 @@ def list_stem_candidates(word: str) -> list[str]:
         if stem != word and len(stem) > 1:
             candidates += [stem, stem + "e"]
             if stem[-1] == stem[-2] or stem.endswith("ck"):
-                candidates.append(stem[:-1])
+                candidates += [stem[:-1], stem[:-1] + "e"]
             if stem.endswith("i"):
                 candidates.append(stem[:-1] + "y")
     return candidates

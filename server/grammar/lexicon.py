@@ -21,9 +21,16 @@ from grammar.inflection import (
 )
 from grammar.words import function_words, nouns
 from grammar.words.time_words import DEICTIC_DAYS, MONTHS, WEEKDAYS
-from grammar.words.verb_classes import COMMON_VERBS, RARE_VERB_FORMS, RARE_VERBS, VERB_ONLY_WORDS
+from grammar.words.verb_classes import (
+    COMMON_VERBS,
+    MISSPELLING_HOMOGRAPHS,
+    RARE_VERB_FORMS,
+    RARE_VERBS,
+    VERB_ONLY_WORDS,
+)
 
 SECONDARY_COST = 1.0
+MIN_COMPOUND_PART_LENGTH = 4
 _CLOSED_CLASS_WORDS = frozenset().union(
     function_words.PERSONAL_PRONOUNS,
     function_words.SUBJECT_CASE,
@@ -85,6 +92,10 @@ def _create_auxiliary(*readings: tuple[str, Slot]) -> Entry:
 
 _FIXED_ENTRIES = {
     **{modal: _create_auxiliary((modal, Slot.FINITE)) for modal in MODALS},
+    "wills": Entry(verbs=(VerbReading("will", frozenset({Slot.FINITE}), is_misspelt=True),)),
+    "cans": Entry(
+        {Tag.PLURAL: 0.0}, (VerbReading("can", frozenset({Slot.FINITE}), is_misspelt=True),), "can"
+    ),
     "am": _create_auxiliary(("be", Slot.FINITE)),
     "are": _create_auxiliary(("be", Slot.FINITE)),
     "'s": _create_auxiliary(("be", Slot.THIRD_PERSON), ("have", Slot.THIRD_PERSON)),
@@ -106,7 +117,8 @@ def get_slot_forms(base: str, slot: Slot) -> tuple[str, ...]:
 
 def has_name_reading(word: str) -> bool:
     """Return whether the lower-case `word` is usually a proper noun when it is capitalized."""
-    return word not in nouns.COUNT_NOUNS and tag_lexicon.get(word.capitalize()) in {"NNP", "NNPS"}
+    is_tagged = tag_lexicon.get(word.capitalize()) in {"NNP", "NNPS"}
+    return word in nouns.ADDITIONAL_NAMES or (is_tagged and word not in nouns.COUNT_NOUNS)
 
 
 def find_intended_verb(word: str) -> str | None:
@@ -126,6 +138,8 @@ def look_up_word(word: str) -> Entry:
         return Entry({Tag.ADJECTIVE: 0.0, Tag.NAME: 0.0})
     if word in _CLOSED_CLASS_WORDS or not word[:1].isalnum():
         return Entry()
+    if word in MISSPELLING_HOMOGRAPHS:
+        return Entry(verbs=_find_misspelt_readings(word), is_mainly_verb=True)
     lemmas: dict[str, tuple[str, ...]] = getAllLemmas(word)
     primary_tag: str = tag_lexicon.get(word) or ""
     verbs = _find_verb_readings(word, primary_tag)
@@ -160,7 +174,7 @@ def _find_misspelt_readings(word: str) -> tuple[VerbReading, ...]:
         slots = {Slot.THIRD_PERSON if word.endswith("s") else Slot.PRESENT_PARTICIPLE}
     stems = list_stem_candidates(word)[1:]
     bases = [stem for stem in stems if is_known_verb(stem) and stem not in RARE_VERBS]
-    if Slot.PAST in slots:
+    if Slot.PRESENT_PARTICIPLE not in slots:
         bases += [base for stem in stems for base in find_base_forms(stem)]
     bases.sort(key=lambda base: base not in COMMON_VERBS and not inflect_verb(base).is_irregular)
     return tuple(VerbReading(base, frozenset(slots), is_misspelt=True) for base in bases[:1])
@@ -201,7 +215,13 @@ def _find_tags(
     if word in function_words.PARTICIPIAL_ADJECTIVES or word in function_words.STATE_PARTICIPLES:
         tags[Tag.ADJECTIVE] = 0.0
     is_calendar_name = word in WEEKDAYS or word in MONTHS or word in DEICTIC_DAYS
-    if is_calendar_name or word in nouns.KINSHIP_NAMES or word in nouns.TITLES or not primary_tag and has_name_reading(word):
+    if (
+        is_calendar_name
+        or word in nouns.KINSHIP_NAMES
+        or word in nouns.TITLES
+        or not primary_tag
+        and has_name_reading(word)
+    ):
         tags[Tag.NAME] = 0.0
     return tags
 
@@ -211,4 +231,7 @@ def _guess_tags(word: str) -> dict[Tag, float]:
         return {Tag.ADJECTIVE: 0.0, Tag.NOUN: SECONDARY_COST}
     if tag_lexicon.get(word.capitalize()) == "JJ":
         return {Tag.ADJECTIVE: 0.0, Tag.NAME: 0.0}
+    for index in range(MIN_COMPOUND_PART_LENGTH, len(word) - MIN_COMPOUND_PART_LENGTH + 1):
+        if tag_lexicon.get(word[:index]) == "NN" and tag_lexicon.get(word[index:]) in {"NN", "NNS"}:
+            return {Tag.NOUN if tag_lexicon.get(word[index:]) == "NN" else Tag.PLURAL: 0.0}
     return {Tag.UNKNOWN: 0.0}

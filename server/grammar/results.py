@@ -80,7 +80,10 @@ class Mistake:
 
 @dataclass(frozen=True)
 class VerbGroup:
-    """`tense` is None after a modal other than will or shall, and in an imperative."""
+    """`tense` is None after a modal other than will or shall, and in an imperative.
+
+    `is_certain` is False when the words may not be a verb group at all, or may be only part of one.
+    """
 
     text: str
     subject: str
@@ -95,6 +98,7 @@ class VerbGroup:
     is_going_to: bool = False
     is_imperative: bool = False
     time_expression: str = ""
+    is_certain: bool = True
 
 
 class Verdict(StrEnum):

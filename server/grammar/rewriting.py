@@ -3,17 +3,18 @@
 from collections.abc import Iterator
 from dataclasses import replace
 
-from grammar.analysis import describe_clause, find_verb_groups, list_clauses
+from grammar.analysis import describe_clause
 from grammar.checking import check_sentence
 from grammar.edits import apply_edits
 from grammar.parsing.context import Context
 from grammar.parsing.sentences import parse_sentences
-from grammar.parsing.syntax import Clause, Finding, Role, Sentence
+from grammar.parsing.syntax import Clause, Finding, Role
 from grammar.results import Rewrite, Verdict
+from grammar.rules.scopes import Scope, list_scopes
 from grammar.tenses import Form, Tense, Time
-from grammar.time_expressions import Cue, TimeExpression, find_clause_expressions
-from grammar.verb_plans import VerbPlan, read_plan, render_plan
-from grammar.words.function_words import NEGATIVE_WORDS, NON_ASSERTIVE_WORDS, PREPOSITIONS
+from grammar.time_expressions import Cue, TimeExpression
+from grammar.verb_plans import VerbPlan, render_plan
+from grammar.words.function_words import NEGATIVE_WORDS, NON_ASSERTIVE_WORDS
 from grammar.words.verb_classes import MOSTLY_STATIVE_VERBS
 
 _PAST_MODALS = {"can": "could"}
@@ -28,48 +29,47 @@ def rewrite_sentence(
         return None
     context = Context(check.corrected or text)
     sentences = parse_sentences(context)
-    if not sentences or not all(sentence.is_complete for sentence in sentences):
+    if not all(sentence.is_complete for sentence in sentences):
         return None
     if sum(bool(sentence.clauses) for sentence in sentences) != 1:
         return None
-    sentence, main = list_clauses(sentences)[0]
-    plans = _plan_clauses(context, sentence, main, form, tense)
+    scopes = list_scopes(context, sentences)
+    plans = _plan_clauses(scopes, form, tense)
     if plans is None:
         return None
-    edits = [render_plan(context, clause, plan) for clause, plan in plans]
+    edits = [render_plan(context, scope.clause, plan) for scope, plan in plans]
     removed = [
         expression
-        for clause, plan in (plans if tense else ())
-        for expression in find_clause_expressions(context, sentence, clause).values()
+        for scope, plan in (plans if tense else ())
+        for expression in scope.cues.values()
         if _conflicts_with(expression, plan.tense)
     ]
     edits += (_remove_expression(context, expression) for expression in removed)
     if form:
-        edits += _adjust_polarity(context, main, form)
-    source = describe_clause(context, sentence, main)
+        edits += _adjust_polarity(context, scopes[0].clause, form)
+    source = describe_clause(scopes[0])
     rewritten = _punctuate(apply_edits(context, edits), form or source.form)
-    groups = find_verb_groups(rewritten)
-    if not groups or check_sentence(rewritten).verdict is Verdict.INCORRECT:
+    result = check_sentence(rewritten)
+    if result.verdict is Verdict.INCORRECT or not result.verb_groups:
         return None
     removed_text = ", ".join(dict.fromkeys(expression.text for expression in removed))
-    return Rewrite(rewritten, source, groups[0], removed_text, check.mistakes)
+    return Rewrite(rewritten, source, result.verb_groups[0], removed_text, check.mistakes)
 
 
 def _plan_clauses(
-    context: Context, sentence: Sentence, main: Clause, form: Form | None, tense: Tense | None
-) -> list[tuple[Clause, VerbPlan]] | None:
+    scopes: list[Scope], form: Form | None, tense: Tense | None
+) -> list[tuple[Scope, VerbPlan]] | None:
+    """Return the new plan for the main clause, `scopes[0]`, and each other clause that changes."""
     plans = []
-    for clause in sentence.clauses:
-        original = read_plan(context, sentence, clause)
-        plan: VerbPlan | None = original
-        if tense:
-            plan = _change_tense(clause, original, tense)
+    for scope in scopes:
+        clause, is_first = scope.clause, scope is scopes[0]
+        plan = _change_tense(clause, scope.plan, tense) if tense else scope.plan
         if plan and form and clause.role is Role.MAIN:
-            plan = _change_form(context, clause, plan, form) if clause is main else None
+            plan = _change_form(scope.context, clause, plan, form) if is_first else None
         if plan is None:
             return None
-        if clause is main or plan != original:
-            plans.append((clause, plan))
+        if is_first or plan != scope.plan:
+            plans.append((scope, plan))
     return plans
 
 
@@ -99,7 +99,7 @@ def _change_form(context: Context, clause: Clause, plan: VerbPlan, form: Form) -
     has_negative_word = bool(words & NEGATIVE_WORDS)
     if form is Form.NEGATIVE and (has_negative_word or words & {"let", "already", "just"}):
         return None
-    if form is Form.STATEMENT and words & {"ever", "yet"} or "used" in words:
+    if "used" in words or (form is Form.STATEMENT and words & {"ever", "yet"}):
         return None
     is_negative = form is Form.NEGATIVE
     return replace(plan, is_negative=is_negative, is_inverted=form is Form.QUESTION)
@@ -123,7 +123,6 @@ def _conflicts_with(expression: TimeExpression, tense: Tense) -> bool:
 
 def _remove_expression(context: Context, expression: TimeExpression) -> Finding:
     start, end = expression.start, expression.end
-    start -= context.words[start - 1] in PREPOSITIONS & {"in", "on"} and context.words[start] == "the"
     end += context.words[end] in {",", "!"} and context.words[start - 1] == ""
     return Finding(start, end)
 

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import Clause, Role, Sentence
+from grammar.tenses import Time
 from grammar.words.function_words import (
     FREQUENCY_ADVERBS,
     NUMBERS,
@@ -51,7 +52,9 @@ def _join_alternatives(words: Iterable[str]) -> str:
 _NOUN = _join_alternatives(TIME_NOUNS)
 _PART = f"(?: {_join_alternatives(DAY_PARTS)})?"
 _NUMBER = rf"(?:\d[\d:.]*(?:[ap]m)?|{_join_alternatives(NUMBERS)}(?:-\w+)?)"
-_AMOUNT = f"(?:(?:about|over|nearly|almost) )?(?:{_NUMBER}|half an|a few|a long|many|several|some|an?)"
+_AMOUNT = (
+    f"(?:(?:about|over|nearly|almost) )?(?:{_NUMBER}|half an|a few|a long|many|several|some|an?)"
+)
 _PERIOD = f"(?:{_AMOUNT} (?:{_join_alternatives(TIME_UNITS | {'time', 'while', 'moment'})})s?)"
 _PATTERNS = {
     Cue.SINCE_DURATION: f"since {_PERIOD}(?! ago| old)",
@@ -71,7 +74,7 @@ _PATTERNS = {
     ),
     Cue.FUTURE: f"(?:the day after )?tomorrow{_PART}|next (?!time){_NOUN}{_PART}|in the future",
     Cue.THIS_MOMENT: (
-        "right now|at (?:the|this) moment|(?:look|listen|be quiet|shh?|hush)(?= [!,])"
+        "right now|at (?:the|this)(?: very)? moment|(?:look|listen|be quiet|shh?|hush)(?= [!,])"
         "|(?:look|listen)(?= (?:he|she|they|it|the|someone) \\w+ \\w)"
     ),
     Cue.TODAY: f"just now|today|tonight|soon|later|this {_NOUN}",
@@ -114,22 +117,43 @@ def _match_expressions(context: Context) -> Iterator[TimeExpression]:
             yield TimeExpression(cue, start, end, context.get_text(start, end))
 
 
+def list_mentioned_times(context: Context, sentence: Sentence, clause: Clause) -> set[Time]:
+    """Return the times that `clause` mentions in any role, as in "by next June" or "yesterday's"."""
+    times = set()
+    for index in _get_clause_range(sentence, clause):
+        word, is_before_noun = context.words[index], context.words[index + 1] in TIME_NOUNS
+        if context.words[index - 1] in {"the", "for", "from", "since", "about", "than"}:
+            continue
+        if word == "tomorrow" or (word == "next" and is_before_noun):
+            times.add(Time.FUTURE)
+        elif word == "yesterday" or (word == "last" and is_before_noun):
+            times.add(Time.PAST)
+    return times
+
+
+def _get_clause_range(sentence: Sentence, clause: Clause) -> range:
+    """Return the clause's token indexes, with the adverbials that no other clause covers."""
+    earlier_ends = [other.end for other in sentence.clauses if other.end <= clause.start]
+    start = (
+        clause.start if clause.role is Role.RELATIVE else max(earlier_ends, default=sentence.start)
+    )
+    is_last = clause is sentence.clauses[-1]
+    return range(start, sentence.end if is_last else clause.end)
+
+
 def find_clause_expressions(
     context: Context, sentence: Sentence, clause: Clause
 ) -> dict[Cue, TimeExpression]:
     """Return the expressions inside `clause` or fronted before it, other than in its subject."""
-    earlier_ends = [other.end for other in sentence.clauses if other.end <= clause.start]
-    start = max(earlier_ends, default=sentence.start)
-    later_starts = [other.start for other in sentence.clauses if other.start >= clause.end]
-    end = clause.end if later_starts else sentence.end
+    indexes = _get_clause_range(sentence, clause)
     is_first_main = clause is next((c for c in sentence.clauses if c.role is Role.MAIN), None)
     subject = clause.subject
     expressions: dict[Cue, TimeExpression] = {}
     for expression in find_time_expressions(context):
-        is_inside = start <= expression.start < end
-        if clause.role is Role.RELATIVE:
-            is_inside = clause.start <= expression.start < end
-        is_fronted = is_first_main and sentence.start <= expression.start < sentence.clauses[0].start
+        is_inside = expression.start in indexes
+        is_fronted = (
+            is_first_main and sentence.start <= expression.start < sentence.clauses[0].start
+        )
         # "Look!" is a sentence of its own, and applies to the next one.
         is_alert = expression.cue is Cue.THIS_MOMENT and expression.end == sentence.start - 1
         is_alert = is_alert and is_first_main and context.words[expression.end] == "!"

@@ -5,6 +5,7 @@ import unicodedata
 from dataclasses import replace
 from typing import NamedTuple
 
+from grammar.inflection import MODALS
 from grammar.lexicon import Entry, Tag, VerbReading, has_name_reading, look_up_word
 from grammar.words.function_words import UNAPOSTROPHIZED_CONTRACTIONS
 
@@ -82,9 +83,13 @@ def _look_up_token(written: str, word: str, *, is_initial: bool) -> Entry:
         return entry
     if Tag.UNKNOWN in entry.tags or (not is_initial and word == "may"):
         return Entry({Tag.NAME: 0.0})
-    if not is_initial and entry.tags and Tag.NUMBER not in entry.tags:
+    is_lexical_verb = any(
+        reading.base not in MODALS | {"be", "have", "do"} for reading in entry.verbs
+    )
+    if not is_initial and (entry.tags or is_lexical_verb) and Tag.NUMBER not in entry.tags:
         return replace(entry, tags={**entry.tags, Tag.NAME: 0.0}, verbs=())
     is_misspelt = any(reading.is_misspelt for reading in entry.verbs)
-    if is_misspelt or word in {"may", "will"} or (Tag.NOUN in entry.tags and has_name_reading(word)):
+    is_open_class = Tag.NOUN in entry.tags or (is_lexical_verb and not entry.is_mainly_verb)
+    if is_misspelt or word in {"may", "will"} or (is_open_class and has_name_reading(word)):
         return replace(entry, tags={Tag.NAME: 0.5, **entry.tags})
     return entry

@@ -9,7 +9,6 @@ from grammar.lexicon import Slot, Tag, get_slot_forms
 from grammar.parsing.chains import is_passive
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import Clause, Finding, Role, Sentence
-from grammar.results import Rule
 from grammar.tenses import Person, Tense, Time, get_tense
 from grammar.time_expressions import Cue, find_clause_expressions
 from grammar.words.function_words import FREQUENCY_ADVERBS
@@ -79,17 +78,21 @@ def build_verb_words(plan: VerbPlan, person: Person | None) -> list[str]:
         links.append(("do", Slot.BASE))
     bases = [base for base, _ in links] + [plan.verb]
     is_uninflected = bases[0] in MODALS or person is None
-    first = bases[0] if is_uninflected else get_finite_forms(bases[0], person or Person.YOU, plan.time)[0]
+    first = (
+        bases[0]
+        if is_uninflected
+        else get_finite_forms(bases[0], person or Person.YOU, plan.time)[0]
+    )
     rest = [get_slot_forms(base, slot)[0] for (_, slot), base in zip(links, bases[1:], strict=True)]
     return [first, *rest]
 
 
-def render_plan(context: Context, clause: Clause, plan: VerbPlan, rule: Rule | None = None) -> Finding:
+def render_plan(context: Context, clause: Clause, plan: VerbPlan) -> Finding:
     """Return the edit that rewrites the clause's subject and verb chain according to `plan`."""
     chain, subject = clause.chain, clause.subject
     verbs = build_verb_words(plan, subject.person if subject else None)
     main = chain.verbs[-1]
-    if any(verbs[-1] in forms and main.word in forms for forms in _list_variants(plan.verb)):
+    if main.word in _list_variants(plan, verbs):
         verbs[-1] = main.word
     if plan.verb == "lie" and {main.word, context.words[chain.end]} & {"lied", "to", "about"}:
         verbs[-1] = {"lay": "lied", "lain": "lied"}.get(verbs[-1], verbs[-1])
@@ -106,14 +109,14 @@ def render_plan(context: Context, clause: Clause, plan: VerbPlan, rule: Rule | N
         words = [*subject_words, *adverbs, *verbs]
     else:
         words = _arrange_words(context, clause, plan, subject_words, adverbs, verbs)
-    return Finding(start, end, rule, " ".join(words), verb=plan.verb, subject=subject_text)
+    return Finding(start, end, None, " ".join(words), verb=plan.verb, subject=subject_text)
 
 
-def _list_variants(verb: str) -> list[tuple[str, ...]]:
-    """Return the spelling variants of each form whose variants are interchangeable."""
-    past, participle = (get_slot_forms(verb, slot) for slot in (Slot.PAST, Slot.PAST_PARTICIPLE))
-    ing_forms = get_slot_forms(verb, Slot.PRESENT_PARTICIPLE)
-    return [past, ing_forms] if past == participle else [ing_forms]
+def _list_variants(plan: VerbPlan, verbs: list[str]) -> tuple[str, ...]:
+    """Return the spellings that are interchangeable with the main verb of `verbs`."""
+    slots = [Slot.PAST] if len(verbs) == 1 else [Slot.PAST_PARTICIPLE, Slot.PRESENT_PARTICIPLE]
+    variants = (get_slot_forms(plan.verb, slot) for slot in slots if plan.verb != "be")
+    return next((forms for forms in variants if forms[0] == verbs[-1] != plan.verb), ())
 
 
 def _arrange_words(
@@ -134,7 +137,13 @@ def _arrange_words(
         return [operator, *subject, *negation, *adverbs, *rest]
     if negation and operator == "can":
         operator, negation = "cannot", []
-    is_outside_negation = not set(adverbs) <= FREQUENCY_ADVERBS - {"sometimes"} | {"really", "ever", "yet", "even", "just"}
+    is_outside_negation = not set(adverbs) <= FREQUENCY_ADVERBS - {"sometimes"} | {
+        "really",
+        "ever",
+        "yet",
+        "even",
+        "just",
+    }
     if (plan.is_negative and is_outside_negation) or not subject and clause.subject is None:
         return [*subject, *adverbs, operator, *negation, *rest]
     return [*subject, operator, *negation, *adverbs, *rest]

@@ -17,9 +17,7 @@ _BLANK = re.compile(
     rf"{_GAP} ?{_HINT}|{_HINT} ?{_GAP}|{_HINT}|{_GAP}|\b([a-z']+(?: ?/ ?[a-z']+)+)", re.IGNORECASE
 )
 # "___ you ___ (see)" is one verb group around its subject.
-_SPLIT_QUESTION = re.compile(
-    rf"{_GAP} ((?:[a-z']+ ){{1,3}}?){_GAP} ?\(([a-z /]+)\)", re.IGNORECASE
-)
+_SPLIT_QUESTION = re.compile(rf"{_GAP} ((?:[a-z']+ ){{1,3}}?){_GAP} ?\(([a-z /]+)\)", re.IGNORECASE)
 _DETACHED_HINT = re.compile(rf"({_GAP})([^_()]*[a-z.?!][^_()]*)(\([a-z' /,]+\))\W*$", re.IGNORECASE)
 
 

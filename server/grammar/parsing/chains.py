@@ -11,6 +11,7 @@ from grammar.parsing.syntax import PREFERENCE_COST, Chain, ChainVerb, Complement
 from grammar.results import Rule
 from grammar.tenses import Person
 from grammar.words.function_words import PARTICIPIAL_ADJECTIVES, STATE_PARTICIPLES
+from grammar.words.time_words import TIME_NOUNS
 from grammar.words.verb_classes import DITRANSITIVE_VERBS, INTRANSITIVE_VERBS
 
 AUXILIARIES = MODALS | {"be", "have", "do"}
@@ -33,6 +34,8 @@ def parse_chains(context: Context, start: int) -> Iterator[Chain]:
 
 def list_chain_verbs(context: Context, index: int) -> list[ChainVerb]:
     token = context.tokens[index]
+    if token.word == "last" and context.words[index + 1] in TIME_NOUNS:
+        return []
     return [ChainVerb(index, token.word, reading) for reading in token.verbs]
 
 
@@ -52,7 +55,8 @@ def extend_chain(context: Context, chain: Chain) -> Iterator[Chain]:
     has_to = last.base in MODALS and context.words[index] == "to"
     index += has_to
     for verb in list_chain_verbs(context, index):
-        if verb.has_slot(Slot.FINITE) or verb.word.startswith("'"):
+        is_new_clause = last.base == "do" and verb.word in {"is", "was"} and chain.negation is None
+        if verb.has_slot(Slot.FINITE) or verb.word.startswith("'") or is_new_clause:
             continue
         longer = chain._replace(
             end=index + 1,
@@ -117,9 +121,11 @@ def _find_fault_after_be(verb: ChainVerb, *, has_object: bool) -> Rule | None:
 
 
 def _get_link_cost(context: Context, auxiliary: ChainVerb, verb: ChainVerb) -> float:
-    if auxiliary.base == "be" and verb.word in PARTICIPIAL_ADJECTIVES:
+    following = context.words[verb.position + 1]
+    is_action = verb.word == "relaxing" and following in {"at", "by", "in", "on", "now"}
+    if auxiliary.base == "be" and verb.word in PARTICIPIAL_ADJECTIVES and not is_action:
         return 2 * SECONDARY_COST
-    if auxiliary.base == "be" and verb.word in STATE_PARTICIPLES and context.words[verb.position + 1] != "by":
+    if auxiliary.base == "be" and verb.word in STATE_PARTICIPLES and following != "by":
         return PREFERENCE_COST
     # A negative cost prefers "is cooking" as a verb chain to "is" with the noun "cooking".
     return -PREFERENCE_COST

@@ -27,6 +27,7 @@ from grammar.parsing.syntax import (
 from grammar.parsing.tails import parse_tails
 from grammar.results import Rule
 from grammar.tenses import Person
+from grammar.tokens import SENTENCE_TERMINATORS
 from grammar.words.function_words import (
     NOUN_POSTMODIFIERS,
     PERSONAL_PRONOUNS,
@@ -56,12 +57,14 @@ def parse_statements(context: Context, start: int, *, has_gap: bool = False) -> 
 def parse_inversions(context: Context, start: int, *, has_gap: bool = False) -> list[Clause]:
     """Parse an auxiliary followed by its subject."""
     negation = start + 1 if context.words[start + 1] == "not" else None
+    terminator = next(word for word in context.words[start:] if word in SENTENCE_TERMINATORS)
+    cost = 2 * SECONDARY_COST * (terminator == ".")
     return keep_cheapest_clauses(
         clause
         for verb in list_chain_verbs(context, start)
         if verb.base in AUXILIARIES and verb.reading.slots & FINITE_SLOTS and verb.word != "be"
         for subject in parse_subjects(context, (negation or start) + 1)
-        for chain in extend_chain(context, Chain(start, subject.end, (verb,), 0.0, negation))
+        for chain in extend_chain(context, Chain(start, subject.end, (verb,), cost, negation))
         for clause in build_clauses(context, subject, chain, has_gap=has_gap, is_inverted=True)
     )
 
@@ -73,9 +76,15 @@ def parse_imperatives(context: Context, start: int) -> Iterator[Clause]:
         if first.has_slot(Slot.BASE) and (len(chain.verbs) == 1 or is_operator):
             tags = context.tokens[first.position].tags
             is_unlikely = first.reading.cost > 0 and (Tag.NAME in tags or first.word in MASS_NOUNS)
-            cost = SECONDARY_COST + 2 * first.reading.cost + DOUBT_COST * is_unlikely
+            cost = SECONDARY_COST + 2 * first.reading.cost
+            is_noun = first.reading.cost > 0 and Tag.NOUN in tags
             for clause in build_clauses(context, None, chain):
-                yield clause._replace(cost=clause.cost + cost)
+                is_doubtful = is_unlikely or (is_noun and clause.end == chain.end)
+                doubts = (Finding(start, chain.end),) if is_doubtful else ()
+                yield clause._replace(
+                    cost=clause.cost + cost + DOUBT_COST * is_doubtful,
+                    findings=clause.findings + doubts,
+                )
 
 
 def parse_wh_clauses(context: Context, start: int, *, is_embedded: bool) -> Iterator[Clause]:
@@ -149,7 +158,9 @@ def _parse_coordinated_subjects(context: Context, first: NounPhrase) -> Iterator
         return
     for rest in parse_subjects(context, first.end + 1):
         rest_words = context.words[rest.start : rest.end]
-        if rest_words[0] in EXISTENTIAL_SUBJECTS or (conjunction == "," and "and" not in rest_words):
+        if rest_words[0] in EXISTENTIAL_SUBJECTS or (
+            conjunction == "," and "and" not in rest_words
+        ):
             continue
         # The fix for "Me and Tom" also reorders the words, so it is only doubted.
         findings = tuple(
@@ -157,7 +168,9 @@ def _parse_coordinated_subjects(context: Context, first: NounPhrase) -> Iterator
             for finding in first.findings + rest.findings
         )
         head = context.tokens[first.head]
-        is_dish = first.head == first.start and Tag.NOUN in head.tags and Tag.NAME not in head.tags
+        is_dish = first.head == first.start and head.word in MASS_NOUNS
+        if head.word == "i":
+            findings += (Finding(first.start, rest.end),)
         has_speaker = "i" in (head.word, rest_words[-1])
         yield first._replace(
             end=rest.end,

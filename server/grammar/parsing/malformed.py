@@ -13,6 +13,7 @@ from grammar.results import Rule
 from grammar.tenses import Time
 from grammar.time_expressions import Cue, find_time_expressions
 from grammar.words.function_words import DETERMINERS, PERSONAL_PRONOUNS
+from grammar.words.nouns import TITLES
 from grammar.words.verb_classes import MOSTLY_STATIVE_VERBS
 
 
@@ -36,7 +37,13 @@ def _parse_missing_be(context: Context, subject: NounPhrase) -> Iterator[Phrase]
     head, start = context.tokens[subject.head], subject.end
     is_pronoun = head.word in PERSONAL_PRONOUNS
     is_definite = context.words[subject.start] in DETERMINERS - {"a", "an"} or Tag.NAME in head.tags
-    if not (is_pronoun or is_definite) or subject.findings or context.tokens[start].entry.is_mainly_verb:
+    if (
+        not (is_pronoun or is_definite)
+        or subject.findings
+        or context.tokens[start].entry.is_mainly_verb
+    ):
+        return
+    if head.word in TITLES or Tag.NAME in context.tokens[start].tags:
         return
     is_past = any(item.cue is Cue.FINISHED for item in find_time_expressions(context))
     verb = get_finite_forms("be", subject.person, Time.PAST if is_past else Time.PRESENT)[0]

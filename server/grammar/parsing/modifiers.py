@@ -23,7 +23,15 @@ from grammar.words.time_words import DAY_PARTS, DEICTIC_DAYS, MONTHS, TIME_NOUNS
 _YEAR = re.compile(r"(?:19|20)\d\d")
 _TIME_DETERMINERS = frozenset({"last", "next", "this", "that", "every", "each", "all", "one"})
 _COMPOUND_PREPOSITIONS = frozenset(
-    {("because", "of"), ("instead", "of"), ("out", "of"), ("next", "to"), ("such", "as"), ("according", "to"), ("due", "to")}
+    {
+        ("because", "of"),
+        ("instead", "of"),
+        ("out", "of"),
+        ("next", "to"),
+        ("such", "as"),
+        ("according", "to"),
+        ("due", "to"),
+    }
 )
 _MISMATCHED_OBJECTS = {
     "in": WEEKDAYS | DEICTIC_DAYS | {"night", "home", "last", "next"},
@@ -99,12 +107,19 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
             phrase = phrase._replace(is_bare_singular=False)
         phrase = check_object(context, phrase, preposition)
         findings = phrase.findings
-        is_single_word = phrase.end == object_start + 1 or first_word in {"last", "next"}
+        is_single_word = phrase.end == object_start + 1 or (
+            first_word in {"last", "next"} and phrase.end == object_start + 2
+        )
         is_point_in_time = first_word in WEEKDAYS | MONTHS or _YEAR.fullmatch(first_word)
-        is_duration_error = preposition == "for" and is_point_in_time
-        if is_single_word and (is_duration_error or first_word in _MISMATCHED_OBJECTS.get(preposition, ())):
+        is_misused = is_point_in_time and preposition in (
+            {"for", "at", "on"} if first_word.isdigit() else {"for"}
+        )
+        if is_single_word and (
+            is_misused or first_word in _MISMATCHED_OBJECTS.get(preposition, ())
+        ):
             findings += (Finding(start, phrase.end),)
-        yield Phrase(phrase.end, cost + phrase.cost, findings)
+        doubt_cost = SECONDARY_COST * (len(findings) - len(phrase.findings))
+        yield Phrase(phrase.end, cost + phrase.cost + doubt_cost, findings)
 
 
 def _skip_degree_adverbs(context: Context, start: int) -> int:
@@ -118,12 +133,21 @@ def _skip_degree_adverbs(context: Context, start: int) -> int:
 
 def _check_comparative(context: Context, start: int, head: int) -> Iterator[Finding]:
     word = context.words[head]
-    if head > start and context.words[head - 1] == "more" and context.tokens[head].entry.is_comparative:
+    if (
+        head > start
+        and context.words[head - 1] == "more"
+        and context.tokens[head].entry.is_comparative
+    ):
         yield Finding(head - 1, head + 1, Rule.DOUBLE_COMPARATIVE, word)
     elif context.words[head + 1] == "than" and context.words[head - 1] not in {"more", "less"}:
         if not word.endswith("er") and word not in {"worse", "different"}:
             yield Finding(head, head + 2)
-    elif context.words[head - 1] in {"more", "most"} and head > start and len(word) <= 5 and word != "fun":
+    elif (
+        context.words[head - 1] in {"more", "most"}
+        and head > start
+        and len(word) <= 5
+        and word != "fun"
+    ):
         yield Finding(head - 1, head + 1)
 
 

@@ -63,7 +63,9 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
     is_accustomed = previous.word == "used" and tail.verb in {"be", "get"}
     if previous.word in _GERUND_TO_TRIGGERS or is_accustomed:
         if first.has_slot(Slot.PRESENT_PARTICIPLE) or previous.word == "forward":
-            yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to")
+            yield _require_slot(
+                context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to"
+            )
             return
     is_plain_to = context.words[tail.end] == "to"
     is_active = tail.slot is not Slot.PAST_PARTICIPLE or tail.verb in {"enjoy", "finish"}
@@ -113,9 +115,17 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
         is_name = first.word in {"called", "named", "made"} and tail.object_count > 0
         if is_name:
             yield _append_chain(tail, chain, Slot.PAST_PARTICIPLE, 2 * SECONDARY_COST)
-    elif (has_object and verb in verbs.PERCEPTION_VERBS) or (is_adjacent and verb in {"help", "let"}):
+    elif (has_object and verb in verbs.PERCEPTION_VERBS) or (
+        is_adjacent and verb in {"help", "let"}
+    ):
         yield _append_chain(tail, chain, Slot.BASE, PREFERENCE_COST)
-    elif is_adjacent and verb in verbs.GERUND_ONLY_VERBS or is_adjacent and verb == "go" and first.base in verbs.GO_ACTIVITIES:
+    elif (
+        is_adjacent
+        and verb in verbs.GERUND_ONLY_VERBS
+        or is_adjacent
+        and verb == "go"
+        and first.base in verbs.GO_ACTIVITIES
+    ):
         yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, verb)
     elif (is_adjacent and verb in verbs.TO_INFINITIVE_VERBS - {"have", "use"}) or (
         has_object and verb in verbs.OBJECT_INFINITIVE_VERBS

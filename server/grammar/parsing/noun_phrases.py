@@ -38,7 +38,9 @@ def parse_noun_phrases(context: Context, start: int) -> list[NounPhrase]:
     for phrase in list(phrases):
         if context.words[phrase.end] == "of" and context.words[start] not in words.OBJECT_CASE:
             phrases += _parse_of_phrases(context, phrase)
-    return keep_cheapest(phrases, lambda phrase: (phrase.end, phrase.person, phrase.is_bare_singular))
+    return keep_cheapest(
+        phrases, lambda phrase: (phrase.end, phrase.person, phrase.is_bare_singular)
+    )
 
 
 def parse_nominals(context: Context, start: int, modifier_start: int) -> Iterator[NounPhrase]:
@@ -108,22 +110,27 @@ def _parse_heads(
     has_determiner = modifier_start > start
     if head == modifier_start and has_determiner and Tag.NUMBER in previous.tags:
         end = head + (token.word in {"o'clock", "am", "pm"})
-        yield NounPhrase(start, end, head - 1, Person.HE, PREFERENCE_COST, (), previous.word != "one")
+        yield NounPhrase(
+            start, end, head - 1, Person.HE, PREFERENCE_COST, (), previous.word != "one"
+        )
     if head > start and token.word in {"one", "can"}:
         yield NounPhrase(start, head + 1, head, Person.HE, SECONDARY_COST)
     if context.words[start] in {"the", "a", *words.POSSESSIVE_DETERMINERS} and head > start:
         is_superlative = token.word.endswith("st") or previous.word == "most"
-        if Tag.ADJECTIVE in token.tags and (is_superlative or token.word in words.NOMINAL_ADJECTIVES):
+        if Tag.ADJECTIVE in token.tags and (
+            is_superlative or token.word in words.NOMINAL_ADJECTIVES
+        ):
             yield NounPhrase(start, head + 1, head, Person.HE, SECONDARY_COST, (), True)
     tags = token.tags
-    if Tag.NOUN not in tags and head > start and _has_slot(token, {Slot.PRESENT_PARTICIPLE}):
-        tags = {**tags, Tag.NOUN: 2 * SECONDARY_COST}
-    # In "Is Mum cooking?", the -ing word is a verb rather than the head of a compound.
-    is_compound = head > modifier_start and Tag.ADJECTIVE not in previous.tags
-    cost = SECONDARY_COST * (is_compound and _has_slot(token, {Slot.PRESENT_PARTICIPLE}))
+    is_gerund = _has_slot(token, {Slot.PRESENT_PARTICIPLE}) and token.word not in nouns.ING_NOUNS
+    if is_gerund and head > modifier_start and previous.tags.get(Tag.ADJECTIVE) != 0:
+        # In "Is Mum cooking?", the -ing word is a verb rather than the head of a compound.
+        return
+    if is_gerund and head > start:
+        tags = {Tag.NOUN: 2 * SECONDARY_COST, **tags}
     for tag in _HEAD_TAGS:
         if tag in tags and not (token.word in DEICTIC_DAYS and head > start):
-            yield from _build_phrases(context, start, modifier_start, head, tag, tags[tag] + cost)
+            yield from _build_phrases(context, start, modifier_start, head, tag, tags[tag])
 
 
 def _build_phrases(
@@ -150,6 +157,9 @@ def _build_phrases(
     if token.word in nouns.INVARIANT_NOUNS and modifier_start > start:
         determiner = context.tokens[modifier_start - 1]
         is_plural = determiner.word in words.PLURAL_QUANTIFIERS or Tag.NUMBER in determiner.tags
+        is_singular = determiner.word in words.SINGULAR_DETERMINERS | {"one"}
+        is_plural = is_plural and not is_singular
+        is_number_neutral = not (is_plural or is_singular)
     is_bare = tag is Tag.NOUN and modifier_start == start and not is_mass_noun(token.word)
     person = Person.THEY if is_plural else Person.HE
     yield NounPhrase(start, head + 1, head, person, cost, findings, is_number_neutral, is_bare)
@@ -166,9 +176,13 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
     if token.word in {"and", ","}:
         is_list = not is_first and Tag.ADJECTIVE in previous.tags and is_before_adjective
         return Phrase(index + 1, SECONDARY_COST) if is_list else None
+    if token.word == "very" and previous.word in {"this", "that", "the"}:
+        return Phrase(index + 1, SECONDARY_COST)
     if token.word in words.DEGREE_ADVERBS - {"as", "pretty", "far"}:
         return Phrase(index + 1, PREFERENCE_COST) if is_before_adjective else None
-    if token.word in DEICTIC_DAYS or (token.word in {"last", "next"} and not is_first):
+    if token.word in DEICTIC_DAYS | {"will", "may"} or (
+        token.word in {"last", "next"} and not is_first
+    ):
         return None
     if token.word in nouns.TITLES and following.tags:
         return Phrase(index + 1, 0.0 if Tag.NAME in following.tags else SECONDARY_COST)

@@ -77,6 +77,9 @@ def add_finding(phrase: NounPhrase, finding: Finding, cost: float) -> NounPhrase
 def check_subject(context: Context, phrase: NounPhrase) -> NounPhrase:
     word = context.words[phrase.start]
     if phrase.end == phrase.start + 1 and word in SUBJECT_CASE:
+        if context.tokens[phrase.start - 1].verbs and phrase.start > 1:
+            # In "told us don't talk", the pronoun is the object of the verb before it.
+            return add_finding(phrase, Finding(phrase.start, phrase.end), IMPLAUSIBLE_COST)
         pronoun = "I" if word == "me" else SUBJECT_CASE[word]
         finding = Finding(phrase.start, phrase.end, Rule.SUBJECT_PRONOUN, pronoun)
         return add_finding(phrase, finding, IMPLAUSIBLE_COST)

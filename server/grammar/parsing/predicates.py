@@ -16,6 +16,7 @@ from grammar.parsing.chains import (
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import (
     DOUBT_COST,
+    IMPLAUSIBLE_COST,
     MISTAKE_COST,
     PREFERENCE_COST,
     Chain,
@@ -28,7 +29,13 @@ from grammar.parsing.syntax import (
 from grammar.parsing.tails import parse_tails
 from grammar.results import Rule
 from grammar.tenses import Person
-from grammar.words.function_words import PARTICLES, PERSONAL_PRONOUNS, PLAIN_ADVERBS, PREPOSITIONS, WH_WORDS
+from grammar.words.function_words import (
+    PARTICLES,
+    PLAIN_ADVERBS,
+    PREPOSITIONS,
+    WH_WORDS,
+)
+from grammar.words.nouns import ACTIVITY_NOUNS
 from grammar.words.verb_classes import (
     INTRANSITIVE_VERBS,
     LINKING_VERBS,
@@ -70,9 +77,11 @@ def build_clauses(
         fault = _find_fault(context, agreeing, chain, tail, is_inverted=is_inverted)
         cost = chain.cost + tail.cost + _get_fault_cost(context, fault, chain)
         findings = tail.findings
-        if _is_doubtful(context, chain, tail, fault, has_gap=has_gap, is_inverted=is_inverted):
-            cost += DOUBT_COST
-            findings += (Finding(main.position, main.position + 1),)
+        doubt = Finding(main.position, main.position + 1)
+        if not is_existential and _is_implausible(context, subject, chain, tail):
+            cost, findings = cost + IMPLAUSIBLE_COST, (*findings, doubt)
+        elif _is_doubtful(context, chain, tail, fault, has_gap=has_gap, is_inverted=is_inverted):
+            cost, findings = cost + DOUBT_COST, (*findings, doubt)
         if subject:
             cost += subject.cost + _get_clitic_cost(context, subject, chain, tail)
             findings = subject.findings + findings
@@ -104,6 +113,8 @@ def _find_fault(
         return Rule.WRONG_AUXILIARY
     if fault := find_link_fault(chain, tail.complement):
         return fault
+    if first.base in MODALS and first.reading.is_misspelt:
+        return Rule.AUXILIARY_AGREEMENT
     if subject is None or agrees_with(first, subject.person):
         return None
     if subject.is_number_neutral and any(agrees_with(first, p) for p in (Person.HE, Person.THEY)):
@@ -127,6 +138,28 @@ def _get_fault_cost(context: Context, fault: Rule | None, chain: Chain) -> float
     return MISTAKE_COST + PREFERENCE_COST * is_contracted + SECONDARY_COST * is_rare_verb
 
 
+def _is_implausible(context: Context, subject: NounPhrase | None, chain: Chain, tail: Tail) -> bool:
+    """Return whether the analysis would only serve to hide a mistake in the verb chain."""
+    first, main = chain.verbs[0], chain.verbs[-1]
+    if main.base in MODALS:
+        return tail.complement is not Complement.NONE
+    if subject and first.base == "do" and len(chain.verbs) > 1:
+        return chain.verbs[1].base == "be" or len(chain.verbs) > 2
+    if subject and context.words[subject.head] in ACTIVITY_NOUNS and len(chain.verbs) == 2:
+        # In "My hobby is reading", the -ing word is a gerund.
+        return main.has_slot(Slot.PRESENT_PARTICIPLE) and main.base not in LINKING_VERBS | {"start"}
+    if subject is None or main.base != "be" or tail.first_object is None:
+        return False
+    # "What was you doing?" is not "what" + "was" + the object "you doing".
+    has_participle = context.words[tail.first_object.end].endswith("ing")
+    is_wh_subject = context.words[subject.head] in WH_WORDS and len(chain.verbs) == 1
+    return is_wh_subject or (
+        has_participle
+        and tail.non_finite_start == tail.first_object.end
+        and context.words[subject.head] not in {"it", "this", "that"}
+    )
+
+
 def _is_doubtful(
     context: Context,
     chain: Chain,
@@ -141,10 +174,13 @@ def _is_doubtful(
     is_operator = len(chain.verbs) == 1 and (is_inverted or chain.negation is not None)
     if main.base in MODALS or (is_operator and main.base in {"do", "have"} and not fault):
         return tail.end > chain.end or has_gap or is_inverted
-    if chain.verbs[0].base == "do" and len(chain.verbs) > 1 and main.base == "be":
-        return context.words[chain.start - 1] in PERSONAL_PRONOUNS or is_inverted
-    is_stranded = context.words[tail.end - 1] in PREPOSITIONS - PARTICLES - PLAIN_ADVERBS and tail.end > chain.end
-    if is_stranded and not (has_gap or is_passive(chain) or tail.non_finite_start or following in WH_WORDS):
+    is_stranded = (
+        context.words[tail.end - 1] in PREPOSITIONS - PARTICLES - PLAIN_ADVERBS
+        and tail.end > chain.end
+    )
+    if is_stranded and not (
+        has_gap or is_passive(chain) or tail.non_finite_start or following in WH_WORDS
+    ):
         return True
     takes_clause = main.base in REPORTING_VERBS or following in WH_WORDS or following == "that"
     if has_gap or takes_clause or is_passive(chain) or fault is Rule.PARTICIPLE_IN_PASSIVE:

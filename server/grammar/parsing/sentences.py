@@ -16,7 +16,7 @@ from grammar.parsing.clauses import (
 from grammar.parsing.context import Context, StepLimitError
 from grammar.parsing.malformed import parse_malformed_clauses
 from grammar.parsing.modifiers import parse_adverbials
-from grammar.parsing.predicates import parse_predicates
+from grammar.parsing.predicates import EXISTENTIAL_SUBJECTS, parse_predicates
 from grammar.parsing.syntax import (
     DOUBT_COST,
     IMPLAUSIBLE_COST,
@@ -125,15 +125,25 @@ def _consume_words(context: Context, state: _State) -> Iterator[_State]:
     is_vocative = Tag.NAME in context.tokens[start].tags and (
         context.words[start + 1] == "," or context.words[start - 1] == ","
     )
-    if connector is None and context.words[start + 1] in SENTENCE_TERMINATORS and context.tokens[start].tags:
+    if (
+        connector is None
+        and context.words[start + 1] in SENTENCE_TERMINATORS
+        and context.tokens[start].tags
+    ):
         # A final word may be a name without its comma, or a word that the parser cannot attach.
         cost = DOUBT_COST if context.tokens[start].tags.get(Tag.NAME) == 0 else FIRST_SKIP_COST
         yield _advance_state(state, Phrase(start + 1, cost, (Finding(start, start + 1),)), None)
     if (word in words.INTERJECTIONS or is_vocative) and is_open:
-        yield _advance_state(state, Phrase(start + 1, SECONDARY_COST + (connector is None)), connector)
-    if connector is not None or state.clauses and state.clauses[-1].role is not Role.MAIN:
+        yield _advance_state(
+            state, Phrase(start + 1, SECONDARY_COST + (connector is None)), connector
+        )
+    is_after_dependent = bool(state.clauses) and state.clauses[-1].role is not Role.MAIN
+    is_subject = word in EXISTENTIAL_SUBJECTS and bool(context.tokens[start + 1].verbs)
+    if (connector is not None or is_after_dependent) and not is_subject:
         for adverbial in parse_adverbials(context, start):
-            yield _advance_state(state._replace(cost=state.cost + PREFERENCE_COST), adverbial, connector)
+            yield _advance_state(
+                state._replace(cost=state.cost + PREFERENCE_COST), adverbial, connector
+            )
     skip = Phrase(start + 1, NEXT_SKIP_COST if connector == SKIPPED else FIRST_SKIP_COST)
     if context.tokens[start].entry.is_mainly_verb or word in {"am", "are", "will", "not"}:
         skip = skip._replace(cost=skip.cost + DOUBT_COST)
@@ -164,11 +174,15 @@ def _parse_next_clauses(context: Context, state: _State) -> Iterator[Clause]:
     is_reported = previous is not None and _takes_clause(context, previous)
     if connector in words.SUBORDINATORS or connector in {"that", "whether", "by the time"}:
         is_complement = connector in {"that", "whether"} or (
-            is_reported and connector in {"if", "when", "where"} and previous is not None
+            is_reported
+            and connector in {"if", "when", "where"}
+            and previous is not None
             and (previous.tail.first_object is None or previous.tail.verb in {"ask", "tell"})
         )
         role = Role.COMPLEMENT if is_complement else Role.ADVERBIAL
-        for clause in parse_statements(context, start, has_gap=connector in {"than", "as", "where"}):
+        for clause in parse_statements(
+            context, start, has_gap=connector in {"than", "as", "where"}
+        ):
             yield clause._replace(role=role, connector=connector or "")
         return
     if previous and connector in {None, ","}:
@@ -213,7 +227,10 @@ def _parse_dependent_clauses(
         yield clause._replace(role=Role.COMPLEMENT, cost=cost)
     head = previous.end - 1
     token = context.tokens[head]
-    if token.tags.keys() & {Tag.NOUN, Tag.PLURAL, Tag.NAME} or token.word in words.SINGULAR_PRONOUNS:
+    if (
+        token.tags.keys() & {Tag.NOUN, Tag.PLURAL, Tag.NAME}
+        or token.word in words.SINGULAR_PRONOUNS
+    ):
         person = Person.THEY if Tag.PLURAL in token.tags else Person.HE
         # After a preposition or in a list, the antecedent may be an earlier noun.
         direct_object = previous.tail.first_object
@@ -234,6 +251,8 @@ def _parse_shared_predicates(context: Context, state: _State) -> Iterator[Clause
                 start=state.position,
                 cost=clause.cost + SECONDARY_COST * (state.connector == ","),
                 role=source.role,
-                connector=source.connector if source.role is not Role.MAIN else state.connector or "",
+                connector=source.connector
+                if source.role is not Role.MAIN
+                else state.connector or "",
                 shares_subject=True,
             )

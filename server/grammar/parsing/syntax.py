@@ -15,7 +15,12 @@ PREFERENCE_COST = 0.2
 DOUBT_COST = 3.0
 MISTAKE_COST = 4.0
 IMPLAUSIBLE_COST = 5.0
-_EXPANSIONS = {("'s", "be"): "is", ("'s", "have"): "has", ("'d", "have"): "had", ("'d", "would"): "would"}
+_EXPANSIONS = {
+    ("'s", "be"): "is",
+    ("'s", "have"): "has",
+    ("'d", "have"): "had",
+    ("'d", "would"): "would",
+}
 
 
 class Finding(NamedTuple):

@@ -21,8 +21,8 @@ from grammar.parsing.syntax import (
 )
 from grammar.results import Rule
 from grammar.words import verb_classes as verbs
-from grammar.words.function_words import PARTICLES, PREPOSITIONS
-from grammar.words.nouns import DESTINATIONS
+from grammar.words.function_words import DEGREE_ADVERBS, OBJECT_CASE, PARTICLES, PREPOSITIONS
+from grammar.words.nouns import DESTINATIONS, MASS_NOUNS
 
 MAX_TAIL_COST = 12.0
 BEAM_WIDTH = 4
@@ -88,16 +88,31 @@ def _parse_objects(context: Context, tail: Tail) -> Iterator[Tail]:
             phrase = add_finding(phrase, doubt, IMPLAUSIBLE_COST)
         elif is_intransitive and tail.verb not in verbs.OCCASIONALLY_TRANSITIVE_VERBS:
             phrase = _check_missing_preposition(context, tail.verb, unchecked)
-        elif tail.verb == "be" and _is_probable_verb(context, phrase):
-            phrase = add_finding(phrase, doubt, IMPLAUSIBLE_COST)
+        elif tail.object_count == 0 and (cost := _get_verb_lookalike_cost(context, tail, phrase)):
+            phrase = add_finding(phrase, doubt, cost)
         phrase = phrase._replace(cost=phrase.cost + PREFERENCE_COST * (1 + 2 * tail.object_count))
         yield _append_phrase(tail, phrase, tail.object_count + 1, Complement.OBJECT)
 
 
-def _is_probable_verb(context: Context, phrase: NounPhrase) -> bool:
-    word = context.words[phrase.start]
-    is_weather = word in verbs.WEATHER_VERBS and context.words[phrase.start - 2] == "it"
-    return phrase.end == phrase.start + 1 and (word in verbs.COMMON_VERBS or is_weather)
+def _get_verb_lookalike_cost(context: Context, tail: Tail, phrase: NounPhrase) -> float:
+    """Cost an object of be or have whose first word may be a main verb in the wrong form."""
+    first, earlier_words = context.tokens[phrase.start], context.words[: phrase.start][-4:]
+    if tail.verb not in {"be", "have"} or not first.verbs or "there" in earlier_words:
+        return 0.0
+    reading = first.verbs[0]
+    is_participle = not reading.slots & {Slot.BASE, Slot.THIRD_PERSON}
+    if first.tags.get(Tag.ADJECTIVE) == 0 and not is_participle:
+        return 0.0
+    is_weather = reading.base in verbs.WEATHER_VERBS and "it" in earlier_words
+    if is_weather or reading.base in verbs.COMMON_VERBS or first.entry.is_mainly_verb:
+        is_attributive = is_participle and (tail.verb == "have" or phrase.head > phrase.start)
+        is_noun = tail.verb == "have" and (first.word in MASS_NOUNS or Tag.PLURAL in first.tags)
+        is_personal = tail.verb == "be" and bool(OBJECT_CASE.keys() & set(earlier_words) - {"they"})
+        return (
+            SECONDARY_COST if (is_attributive and not is_personal) or is_noun else IMPLAUSIBLE_COST
+        )
+    is_singular_noun = Tag.NOUN in first.tags and phrase.head == phrase.start
+    return SECONDARY_COST if tail.verb == "be" and tail.slot and is_singular_noun else 0.0
 
 
 def _check_missing_preposition(context: Context, verb: str, phrase: NounPhrase) -> NounPhrase:
@@ -127,17 +142,28 @@ def _parse_adverbials(context: Context, tail: Tail) -> Iterator[Tail]:
     if word in PARTICLES:
         particle = Phrase(start + 1, 2 * PREFERENCE_COST)
         yield _append_phrase(tail, particle, tail.object_count, Complement.NONE)
-    elif word in PREPOSITIONS and not context.tokens[start + 1].tags and context.words[start + 1] != "to":
+    elif (
+        word in PREPOSITIONS
+        and not context.tokens[start + 1].tags
+        and context.words[start + 1] != "to"
+    ):
         stranded = Phrase(start + 1, 2 * SECONDARY_COST)
         yield _append_phrase(tail, stranded, CLOSED, Complement.OTHER)
     if word == "to" and is_adjacent and tail.verb in verbs.TO_INFINITIVE_VERBS:
         return
     for phrase in parse_adverbials(context, start):
         is_prepositional = word in PREPOSITIONS and phrase.end > start + 1
-        if tail.verb in verbs.LINKING_VERBS and is_adjacent and not is_prepositional:
+        if (
+            tail.verb in verbs.LINKING_VERBS
+            and is_adjacent
+            and not is_prepositional
+            and word not in DEGREE_ADVERBS
+        ):
             yield _append_phrase(tail, phrase, 0, Complement.NONE)
         is_goal = word == "home" and tail.verb in {"take", "bring"}
-        yield _append_phrase(tail, phrase, tail.object_count if is_goal else CLOSED, Complement.OTHER)
+        yield _append_phrase(
+            tail, phrase, tail.object_count if is_goal else CLOSED, Complement.OTHER
+        )
 
 
 def _parse_conjuncts(context: Context, tail: Tail) -> Iterator[Tail]:
@@ -151,9 +177,16 @@ def _parse_conjuncts(context: Context, tail: Tail) -> Iterator[Tail]:
     if Tag.ADJECTIVE in previous.tags or tail.verb in verbs.LINKING_VERBS:
         phrases += parse_adjective_phrases(context, start)
     is_after_noun = previous.tags.keys() - {Tag.ADJECTIVE, Tag.ADVERB} or not previous.tags
-    if conjunction != "but" and is_after_noun and previous.word not in {"home", "up"}:
+    if (
+        (conjunction != "but" or context.words[start - 1] == "not")
+        and is_after_noun
+        and previous.word not in {"home", "up"}
+    ):
         for phrase in parse_noun_phrases(context, start):
-            phrases.append(check_object(context, phrase, conjunction))
+            following = context.tokens[phrase.end]
+            is_subject = following.entry.is_mainly_verb and not following.word.endswith("ing")
+            if not is_subject or tail.verb in verbs.CAUSATIVE_VERBS | verbs.PERCEPTION_VERBS:
+                phrases.append(check_object(context, phrase, conjunction))
     for conjunct in phrases:
         item = Phrase(conjunct.end, conjunct.cost + 2 * PREFERENCE_COST, conjunct.findings)
         yield _append_phrase(tail, item, CLOSED, Complement.OTHER)

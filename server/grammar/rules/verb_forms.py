@@ -1,131 +1,122 @@
 """Works out what a faulty verb chain was meant to express."""
 
 from dataclasses import replace
-from typing import NamedTuple
 
 from grammar.inflection import SpellingRule, inflect_verb
 from grammar.lexicon import Slot
-from grammar.parsing.context import Context
-from grammar.parsing.syntax import Clause, Complement, Sentence
+from grammar.parsing.syntax import Clause, Complement
 from grammar.results import Rule
+from grammar.rules.scopes import Repair, Scope
 from grammar.tenses import Time
-from grammar.time_expressions import (
-    Cue,
-    TimeExpression,
-    find_clause_expressions,
-    find_time_expressions,
-)
-from grammar.verb_plans import VerbPlan, read_plan
+from grammar.time_expressions import Cue, find_time_expressions
+from grammar.words import verb_classes as verbs
 from grammar.words.function_words import OBJECT_CASE
 from grammar.words.nouns import VEHICLES
-from grammar.words.verb_classes import (
-    INTRANSITIVE_VERBS,
-    MOSTLY_STATIVE_VERBS,
-    PASSIVE_PRONE_VERBS,
-    STATE_OR_ACTION_VERBS,
-)
+
+_GOVERNING_AUXILIARIES = {
+    Rule.BASE_AFTER_DO: "do",
+    Rule.PARTICIPLE_AFTER_HAVE: "have",
+    Rule.ING_AFTER_BE: "be",
+    Rule.EXTRA_BE: "be",
+    Rule.PARTICIPLE_IN_PASSIVE: "be",
+}
 
 
-class Repair(NamedTuple):
-    """The intended verb chain. `rule` is None when the chain already expresses it."""
-
-    plan: VerbPlan
-    rule: Rule | None = None
-    trigger: str = ""
-
-
-def repair_verb_form(context: Context, sentence: Sentence, clause: Clause) -> Repair:
-    plan = read_plan(context, sentence, clause)
-    cues = find_clause_expressions(context, sentence, clause)
-    fault, main = clause.fault, clause.chain.verbs[-1]
-    trigger = _find_governing_auxiliary(clause)
-    is_past = Cue.FINISHED in cues
-    match fault:
+def repair_verb_form(scope: Scope) -> Repair:
+    clause, plan = scope.clause, scope.plan
+    main, trigger = clause.chain.verbs[-1], _find_governing_auxiliary(clause)
+    is_ing = main.has_slot(Slot.PRESENT_PARTICIPLE)
+    match clause.fault:
         case None if main.reading.is_misspelt:
             is_irregular = inflect_verb(main.base).past_rule is SpellingRule.IRREGULAR
             is_regularized = is_irregular and main.has_slot(Slot.PAST)
             return Repair(plan, Rule.IRREGULAR_FORM if is_regularized else Rule.SPELLING)
-        case Rule.MISSING_BE:
-            time = Time.PAST if is_past or main.word == "born" else Time.PRESENT
-            is_passive = plan.is_passive or main.word == "born"
-            plan = replace(plan, time=time, is_continuous=main.word != "born", is_passive=is_passive)
-            plan = replace(plan, is_inverted=_needs_inversion(clause))
-        case Rule.MISSING_HAVE if has_agent(context, clause):
-            return Repair(replace(plan, time=Time.PAST, is_passive=True), Rule.MISSING_BE)
-        case Rule.MISSING_HAVE if is_past:
-            return Repair(replace(plan, time=Time.PAST), Rule.PAST_TIME, cues[Cue.FINISHED].text)
-        case Rule.MISSING_HAVE:
-            plan = replace(plan, is_perfect=True)
-        case Rule.PARTICIPLE_AFTER_HAVE if main.has_slot(Slot.PRESENT_PARTICIPLE):
+        case Rule.MISSING_BE | Rule.MISSING_HAVE:
+            return _repair_missing_auxiliary(scope)
+        case Rule.PARTICIPLE_AFTER_HAVE if is_ing and not plan.is_continuous:
+            return Repair(replace(plan, is_continuous=True), Rule.MISSING_BE, trigger)
+        case Rule.BASE_AFTER_MODAL if (
+            is_ing and not plan.is_continuous and scope.has_cue(Cue.POINT)
+        ):
             return Repair(replace(plan, is_continuous=True), Rule.MISSING_BE, trigger)
         case Rule.ING_AFTER_BE:
-            return _repair_be_with_base_form(context, clause, plan, cues, trigger)
+            return _repair_be_with_base_form(scope, trigger)
         case Rule.EXTRA_BE:
-            is_past = main.has_slot(Slot.PAST) and len(clause.chain.verbs) == 2
-            plan = replace(plan, is_passive=False, time=Time.PAST if is_past else plan.time)
-            if main.has_slot(Slot.PAST_PARTICIPLE) and not main.has_slot(Slot.PAST):
-                is_perfect = plan.time is Time.PRESENT
-                return Repair(replace(plan, is_perfect=is_perfect), Rule.WRONG_AUXILIARY, trigger)
+            return _repair_extra_be(scope, trigger)
         case Rule.PARTICIPLE_IN_PASSIVE:
             plan = replace(plan, is_passive=True)
         case Rule.THERE_BE | Rule.WRONG_AUXILIARY:
             plan, trigger = replace(plan, verb="be"), main.word
         case Rule.QUESTION_ORDER | Rule.MISSING_DO:
             plan = replace(plan, is_inverted=True)
-    return Repair(plan, fault, trigger)
+    return Repair(plan, clause.fault, trigger)
 
 
-def has_agent(context: Context, clause: Clause) -> bool:
-    """Return whether "by" and an agent follow the verb, as in a passive."""
-    preposition, following = context.tokens[clause.chain.end : clause.chain.end + 2]
-    is_means = following.word in VEHICLES or following.word.endswith(("self", "selves"))
-    is_deadline = any(
-        expression.start == clause.chain.end for expression in find_time_expressions(context)
-    )
-    is_transitive = clause.verb not in INTRANSITIVE_VERBS | {"walk", "run", "stand", "play", "be"}
-    return preposition.word == "by" and is_transitive and not is_means and not is_deadline
+def needs_passive(scope: Scope) -> bool:
+    """Return whether the subject undergoes the action: "The house (build) in 1990"."""
+    clause = scope.clause
+    preposition, following = [*scope.tail_words, "", ""][:2]
+    if preposition == "by" and clause.verb not in verbs.INTRANSITIVE_VERBS | verbs.MOTION_VERBS:
+        is_means = following in VEHICLES or following.endswith(("self", "selves"))
+        starts = [expression.start for expression in find_time_expressions(scope.context)]
+        if not is_means and clause.chain.end not in starts:
+            return True
+    has_object = clause.tail.complement in {Complement.OBJECT, Complement.VERB}
+    is_personal = clause.subject is None or scope.subject_word in OBJECT_CASE
+    is_active = has_object or is_personal or clause.is_wh_question
+    return clause.verb in verbs.PASSIVE_PRONE_VERBS and not is_active
 
 
-def _repair_be_with_base_form(
-    context: Context, clause: Clause, plan: VerbPlan, cues: dict[Cue, TimeExpression], trigger: str
-) -> Repair:
-    """Choose between "is playing", "plays" and "is played" for "is play"."""
-    plan = replace(plan, is_passive=False)
-    if has_agent(context, clause) or lacks_agent_subject(context, clause):
+def _repair_missing_auxiliary(scope: Scope) -> Repair:
+    clause, plan = scope.clause, scope.plan
+    finished = scope.cues.get(Cue.FINISHED)
+    if clause.is_wh_question and clause.subject and clause.subject.start > clause.start:
+        plan = replace(plan, is_inverted=True)
+    if clause.chain.verbs[0].has_slot(Slot.PRESENT_PARTICIPLE):
+        time = Time.PAST if finished else Time.PRESENT
+        return Repair(replace(plan, time=time, is_continuous=True), Rule.MISSING_BE)
+    if clause.chain.verbs[0].word == "born" or needs_passive(scope):
+        return Repair(replace(plan, time=Time.PAST, is_passive=True), Rule.MISSING_BE)
+    if finished:
+        return Repair(replace(plan, time=Time.PAST), Rule.PAST_TIME, finished.text)
+    return Repair(replace(plan, is_perfect=True), Rule.MISSING_HAVE)
+
+
+def _repair_extra_be(scope: Scope, trigger: str) -> Repair:
+    chain = scope.clause.chain
+    plan = replace(scope.plan, is_passive=False)
+    if chain.verbs[1].has_slot(Slot.PAST) and len(chain.verbs) == 2:
+        plan = replace(plan, time=Time.PAST)
+    elif chain.verbs[0].base == "be" and chain.verbs[1].has_slot(Slot.PAST_PARTICIPLE):
+        return Repair(replace(plan, is_perfect=True), Rule.WRONG_AUXILIARY, trigger)
+    needs_do = plan.is_inverted or plan.is_negative
+    return Repair(plan, Rule.WRONG_AUXILIARY if needs_do else Rule.EXTRA_BE, trigger)
+
+
+def _repair_be_with_base_form(scope: Scope, trigger: str) -> Repair:
+    """Choose between "is playing", "plays", "has played" and "is played" for "is play"."""
+    plan = replace(scope.plan, is_passive=False)
+    if needs_passive(scope):
         return Repair(replace(plan, is_passive=True), Rule.PARTICIPLE_IN_PASSIVE, trigger)
-    has_object = clause.tail.complement is Complement.OBJECT
-    is_state = plan.verb in MOSTLY_STATIVE_VERBS or (
-        plan.verb in STATE_OR_ACTION_VERBS and len(clause.chain.verbs) == 2 and has_object
+    is_finite_be = len(scope.clause.chain.verbs) == 2
+    if is_finite_be and {"already", "yet", "ever"} & set(scope.context.words):
+        return Repair(replace(plan, is_perfect=True), Rule.WRONG_AUXILIARY, trigger)
+    is_state = plan.verb in verbs.MOSTLY_STATIVE_VERBS or (
+        is_finite_be
+        and plan.verb in verbs.STATE_OR_ACTION_VERBS
+        and not scope.has_cue(Cue.NOW, Cue.THIS_MOMENT)
     )
-    is_completed = Cue.FINISHED in cues and Cue.POINT not in cues
-    is_simple = is_state or Cue.HABIT in cues or is_completed or plan.verb == "live"
-    if is_simple and len(clause.chain.verbs) == 2 + (is_state and plan.time is Time.FUTURE):
-        needs_do = plan.is_inverted or plan.is_negative
+    is_completed = scope.has_cue(Cue.FINISHED) and not scope.has_cue(Cue.POINT)
+    if is_state or (is_finite_be and (is_completed or scope.has_cue(Cue.HABIT))):
+        needs_do = is_finite_be and (plan.is_inverted or plan.is_negative)
         return Repair(plan, Rule.WRONG_AUXILIARY if needs_do else Rule.EXTRA_BE, trigger)
     return Repair(replace(plan, is_continuous=True), Rule.ING_AFTER_BE, trigger)
 
 
-def lacks_agent_subject(context: Context, clause: Clause) -> bool:
-    """Return whether the subject undergoes the action, as in "The house was build in 1990"."""
-    has_object = clause.tail.complement in {Complement.OBJECT, Complement.VERB}
-    is_personal = clause.subject is None or context.words[clause.subject.head] in OBJECT_CASE
-    return clause.verb in PASSIVE_PRONE_VERBS and not (has_object or is_personal or clause.is_wh_question)
-
-
-def _needs_inversion(clause: Clause) -> bool:
-    return clause.is_wh_question and clause.subject is not None and clause.subject.start > clause.start
-
-
 def _find_governing_auxiliary(clause: Clause) -> str:
     """Return the auxiliary that the fault concerns, or an empty string."""
-    bases = {
-        Rule.BASE_AFTER_DO: "do",
-        Rule.PARTICIPLE_AFTER_HAVE: "have",
-        Rule.ING_AFTER_BE: "be",
-        Rule.EXTRA_BE: "be",
-        Rule.PARTICIPLE_IN_PASSIVE: "be",
-    }
     if clause.fault is Rule.BASE_AFTER_MODAL:
         return clause.chain.verbs[0].base
-    base = bases.get(clause.fault) if clause.fault else None
-    return next((verb.full_word for verb in reversed(clause.chain.verbs[:-1]) if verb.base == base), "")
+    base = _GOVERNING_AUXILIARIES.get(clause.fault) if clause.fault else None
+    auxiliaries = reversed(clause.chain.verbs[:-1])
+    return next((verb.full_word for verb in auxiliaries if verb.base == base), "")

@@ -94,7 +94,34 @@ PLAIN_ADVERBS = split_words(
 )
 ADVERBIAL_PHRASES = frozenset(
     tuple(phrase.split())
-    for phrase in ["a lot", " a little", " a bit", " at all", " at last", " at least", " at first", " at once", " of course", " so far", "as well", " next door", " each other", " no longer", " any more", " in fact", " by the way", " the most", "the best", " all over", " as usual", " for sure", " for free", " on time", " in time", " as soon as possible"]
+    for phrase in [
+        "a lot",
+        " a little",
+        " a bit",
+        " at all",
+        " at last",
+        " at least",
+        " at first",
+        " at once",
+        " of course",
+        " so far",
+        "as well",
+        " next door",
+        " each other",
+        " no longer",
+        " any more",
+        " in fact",
+        " by the way",
+        " the most",
+        "the best",
+        " all over",
+        " as usual",
+        " for sure",
+        " for free",
+        " on time",
+        " in time",
+        " as soon as possible,all the way, all the time",
+    ]
 )
 INTERJECTIONS = split_words(
     """oh ah yes yeah yep no well okay ok hey hi hello wow ouch oops sorry please look listen shh
@@ -124,7 +151,22 @@ PLACE_AND_TIME_ADVERBS = split_words(
 GET_PASSIVE_FORMS = split_words("get gets got gotten getting feel feels felt look looks looked")
 NOUN_POSTMODIFIERS = tuple(
     tuple(phrase.split())
-    for phrase in ["next door", " over there", " here", " there", " above", " below", " outside", " upstairs", " downstairs", " today", "yesterday", " last night", " , however ,", " , too ,"]
+    for phrase in [
+        "next door",
+        " over there",
+        " here",
+        " there",
+        " above",
+        " below",
+        " outside",
+        " upstairs",
+        " downstairs",
+        " today",
+        "yesterday",
+        " last night",
+        " , however ,",
+        " , too ,",
+    ]
 )
 # Each word maps to its counterpart in negatives and questions.
 NON_ASSERTIVE_WORDS = {
@@ -135,3 +177,7 @@ NON_ASSERTIVE_WORDS = {
     "somewhere": "anywhere",
     "too": "either",
 }
+# A clause after one of these uses a present tense for the future.
+FUTURE_BARRING_CONNECTORS = (
+    (TIME_SUBORDINATORS - {"as"}) | CONDITION_SUBORDINATORS | {"by the time"}
+)

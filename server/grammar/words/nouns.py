@@ -26,9 +26,9 @@ MISFORMED_PLURALS = dict(
         advices:advice equipments:equipment luggages:luggage potatos:potatoes tomatos:tomatoes"""
     )
 )
-PLURAL_NOUNS = frozenset(forms.partition("/")[0] for forms in IRREGULAR_PLURALS.values()) | split_words(
-    "police cattle clothes trousers jeans shorts scissors pyjamas chopsticks noodles"
-)
+PLURAL_NOUNS = frozenset(
+    forms.partition("/")[0] for forms in IRREGULAR_PLURALS.values()
+) | split_words("police cattle clothes trousers jeans shorts scissors pyjamas chopsticks noodles")
 SINGULAR_NOUNS_IN_S = split_words(
     "news maths mathematics physics gymnastics athletics economics politics christmas tennis chess"
 )
@@ -47,6 +47,7 @@ MEASURE_NOUNS = split_words(
     meter kilometre kilometer mile centimetre kilo kilogram gram litre degree time"""
 )
 TITLES = split_words("mr mrs ms miss dr uncle aunt auntie aunty sir")
+ADDITIONAL_NAMES = split_words("hop")
 KINSHIP_NAMES = split_words(
     "mum mom mummy mommy dad daddy grandma grandpa granny grandad mother father santa"
 )
@@ -77,7 +78,8 @@ MASS_NOUNS = split_words(
     goodbye hello goodnight thanks sorry yes no pollution transport travel success truth freedom
     control interest support use access change credit damage respect courage comfort culture
     language software internet wifi cardboard string tape wheat seaweed nectar pollen daylight
-    moonlight sound shade shelter laundry waste playtime lunchtime bedtime dinnertime midday"""
+    moonlight sound shade shelter laundry waste playtime lunchtime bedtime dinnertime midday
+    opera term size"""
 )
 ABSTRACT_SUFFIXES = ("ing", "ness", "ity", "ence", "ance", "ism", "ology", "ship", "ware")
 # Nouns that need no determiner after a preposition.
@@ -97,7 +99,9 @@ COUNT_NOUNS = split_words(
     schoolbag ball toy robot doll kite bike car computer apple banana egg sandwich umbrella letter
     picture photo story song film movie present card hat coat house"""
 )
-DESTINATIONS = split_words("school bed church work park library beach zoo supermarket market cinema")
+DESTINATIONS = split_words(
+    "school bed church work park library beach zoo supermarket market cinema"
+)
 ADDITIONAL_NOUNS = split_words(
     """congee hotpot mooncake wonton minibus mtr schoolbag dodgeball taekwondo mahjong putonghua fu
     chi tv pe app ipad tablet smartphone selfie wifi lego playtime ice-cream t-shirt emoji email
@@ -116,9 +120,14 @@ SUBSTANCE_NOUNS = split_words(
     """water milk juice tea coffee soup butter sugar salt flour honey oil air sand snow rain ice mud
     beef pork congee toast gold silver wool cotton knowledge health happiness electricity grass"""
 )
+ING_NOUNS = split_words(
+    "building meeting evening wedding training dressing filling topping warning"
+)
+ACTIVITY_NOUNS = split_words("hobby hobbies job sport activity pastime dream exercise subject")
 PLURAL_MODIFIERS = split_words("sports clothes games arts sales drinks savings")
 POSSESSIONS = split_words(
     "brother sister dog cat pet rabbit book pen pencil bag toy bike car computer house hair eye"
+    " nose leg tail ear"
 )
 # Each subject maps to the verbs that state a fact of nature about it.
 NATURAL_SUBJECTS = {

@@ -25,7 +25,7 @@ DITRANSITIVE_VERBS = split_words(
 )
 # Verbs that take an object and an adjective: "keep the room clean".
 RESULTATIVE_VERBS = split_words(
-    "make keep find get paint leave colour color turn like want have drive set call consider hold"
+    "make keep find get paint leave colour color turn like want drive set call consider hold"
 )
 # Verbs that take a clause without "that".
 REPORTING_VERBS = split_words(
@@ -81,7 +81,13 @@ COMMON_VERBS = split_words(
     finish call ask brush buy drive move stop start open love like live stay smile shout kick"""
 )
 # Words whose other dictionary uses ("a like", "I am broke") would hide a learner's mistake.
-VERB_ONLY_WORDS = split_words("like likes broke go goes eat eats see sees know knows come comes")
+VERB_ONLY_WORDS = split_words(
+    "like likes broke go goes eat eats see sees know knows come comes live"
+)
+# Spellings of rare words that are far more often a misspelt -ing form.
+MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining")
+# Their Past Simple can arrange a future event: "We cancelled the picnic tomorrow".
+PLANNING_VERBS = split_words("cancel book plan arrange move invite prepare reserve order organise")
 WEATHER_VERBS = split_words("rain snow")
 # Dictionary verbs that a child's spelling mistake or an irregular past is mistaken for.
 RARE_VERBS = split_words(
@@ -102,3 +108,5 @@ PUNCTUAL_VERBS = split_words(
     """arrive start begin stop finish end fall break drop hit lose find see meet open close ring
     leave scream shout jump wake get go come say tell give buy win hurt cut call smile laugh"""
 )
+# "By" after one of these gives a place, not an agent: "walk by the river".
+MOTION_VERBS = split_words("walk run stand play pass stop jog cycle be")

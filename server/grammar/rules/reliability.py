@@ -1,0 +1,56 @@
+"""Decides whether a clause was analysed well enough for its mistakes to be reported."""
+
+from grammar.lexicon import Tag
+from grammar.parsing.predicates import AGREEMENT_RULES
+from grammar.parsing.sentences import SKIPPED
+from grammar.results import Rule
+from grammar.rules.scopes import Scope
+from grammar.words.function_words import OBJECT_CASE
+from grammar.words.verb_classes import SUBJUNCTIVE_TRIGGERS
+
+
+def is_reliable(scope: Scope) -> bool:
+    clause, subject = scope.clause, scope.clause.subject
+    is_complete = scope.sentence.is_complete
+    if clause.connector == SKIPPED or (clause.fault and _has_other_reading(scope)):
+        return False
+    if subject is None or clause.fault in {Rule.MISSING_BE, Rule.MISSING_HAVE}:
+        return is_complete and not (subject and subject.findings)
+    if clause.fault in {Rule.QUESTION_ORDER, Rule.MISSING_DO}:
+        return is_complete and _is_direct_question(scope)
+    is_pronoun = subject.end == subject.start + 1 and scope.subject_word in OBJECT_CASE
+    if is_pronoun and not clause.shares_subject:
+        return True
+    has_doubtful_subject = any(finding.rule is None for finding in subject.findings)
+    return is_complete and not (has_doubtful_subject and len(clause.chain.verbs) == 1)
+
+
+def is_past_subjunctive(scope: Scope) -> bool:
+    """Return whether the verb is the "were" of "If I were a bird"."""
+    earlier_words = scope.context.words[scope.sentence.start : scope.clause.start]
+    is_hypothetical = not {"if", "wish", "wishes", "wished"}.isdisjoint(earlier_words)
+    return is_hypothetical and scope.clause.chain.verbs[0].word == "were"
+
+
+def _has_other_reading(scope: Scope) -> bool:
+    """Return whether an apparent fault has a grammatical reading that the parser lacks."""
+    context, clause = scope.context, scope.clause
+    is_subjunctive = clause.fault in AGREEMENT_RULES and any(
+        SUBJUNCTIVE_TRIGGERS & {token.word, *(verb.base for verb in token.verbs)}
+        for token in context.tokens[scope.sentence.start : clause.start]
+    )
+    is_modal_as_name = scope.subject_word in {"will", "may"} and _get_terminator(scope) == "?"
+    # In "a hat and watch", the last word is as likely a noun as a second predicate.
+    is_lone_word = clause.shares_subject and clause.end == clause.chain.start + 1
+    is_noun = is_lone_word and Tag.NOUN in context.tokens[clause.chain.start].tags
+    return is_subjunctive or is_modal_as_name or is_noun
+
+
+def _is_direct_question(scope: Scope) -> bool:
+    first, second = scope.context.words[scope.clause.start : scope.clause.start + 2]
+    is_asked = _get_terminator(scope) == "?" or (first != "when" and _get_terminator(scope) == "")
+    return is_asked and second != "come" and not scope.others
+
+
+def _get_terminator(scope: Scope) -> str:
+    return scope.context.words[scope.sentence.end]
