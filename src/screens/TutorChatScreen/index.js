@@ -17,16 +17,11 @@ export default function TutorChatScreen() {
   useChatAnnouncement();
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
+    <Screen isScrollable={false} footer={<QuestionForm />}>
+      <View style={styles.conversation}>
         <ScreenHeader title={t('home.tutor')}>
           <LanguageToggle />
         </ScreenHeader>
-      }
-      footer={<QuestionForm />}
-    >
-      <View style={styles.conversation}>
         <ChatStatus />
         <MessageList onReport={setReportedReply} />
       </View>
@@ -41,6 +36,6 @@ export default function TutorChatScreen() {
 }
 
 const styles = StyleSheet.create({
-  // With large text and the keyboard open, this area shrinks so that the form stays visible.
+  // The header is in this area, so with large text and the keyboard open the form stays visible.
   conversation: { flex: 1, overflow: 'hidden' },
 });

@@ -66,5 +66,10 @@ export default function MessageList({ onReport }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumn, gap: spacing.md, paddingBottom: spacing.lg },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+  },
 });

@@ -50,10 +50,10 @@ export default function QuestionForm() {
   function sendQuestion() {
     if (canSend) {
       dispatch(askQuestion(question.text));
-      // Closing the keyboard makes room for the reply.
-      input.current.blur();
       input.current.clear();
       clearDraft();
+      // Closing the keyboard makes room for the reply.
+      input.current.blur();
     }
   }
 
@@ -96,8 +96,8 @@ export default function QuestionForm() {
           icon="send"
           label={t('tutor.form.send')}
           disabled={!canSend}
-          color={canSend ? colors.textOnFill : colors.textSecondary}
-          backgroundColor={canSend ? palettes.blue.fill : palettes.neutral.tint}
+          color={canSend ? colors.textOnFill : palettes.blue.gradientStart}
+          backgroundColor={canSend ? palettes.blue.fill : palettes.blue.tint}
           onPress={sendQuestion}
         />
       </Row>
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   field: {
     flex: 1,
     maxHeight: 104,
+    marginVertical: -sizes.border,
     alignItems: 'stretch',
     overflow: 'hidden',
     paddingHorizontal: spacing.lg,
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -16,7 +16,7 @@ import {
 import { askQuestion } from '../../../state/tutorThunks';
 import { listSuggestions } from '../../../utils/tutorChat';
 
-const { tint, edge } = palettes.purple;
+const { tint, edge, gradientStart } = palettes.purple;
 
 export default function Suggestions() {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export default function Suggestions() {
           label={question}
           disabled={isGuarding}
           faceColor={tint}
-          edgeColor={`${edge}33`}
+          edgeColor={gradientStart}
           style={styles.chip}
           faceStyle={styles.face}
           onPress={() => dispatch(askQuestion(question))}
