@@ -34,7 +34,7 @@ def load_valid_sources(content_directory: Path, tenses: Iterable[Tense]) -> list
 
 
 def build_valid_packs(content_directory: Path, tenses: Iterable[Tense]) -> list[BuiltPack]:
-    """Check everything, including audio, illustrations and size, or raise ContentError."""
+    """Check the YAML files, audio and illustrations and build, or raise ContentError."""
     sources = load_valid_sources(content_directory, tenses)
     lessons = {source.tense: source.lesson for source in sources}
     packs: list[BuiltPack] = []
@@ -52,9 +52,13 @@ def build_valid_packs(content_directory: Path, tenses: Iterable[Tense]) -> list[
                 content_directory, contrast_lessons
             )
             packs.append(pack)
-            problems += check_pack_size(pack)
     _raise_problems(problems)
     return packs
+
+
+def enforce_size_limits(packs: Iterable[BuiltPack]) -> None:
+    """Not part of an import, where a long audio host name could add enough bytes to block it."""
+    _raise_problems([problem for pack in packs for problem in check_pack_size(pack)])
 
 
 def _load_contrast_lessons(

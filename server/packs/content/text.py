@@ -13,7 +13,7 @@ from pydantic import AfterValidator
 _INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u2060\ufeff]")
 _APOSTROPHES = re.compile("[‘’ʼ´`]")
 _HAN_CHARACTER = re.compile("[\u3400-\u9fff]")
-_UNSUPPORTED_IN_ENGLISH = re.compile("[^ -~é“”–—…→]")
+_UNSUPPORTED_IN_ENGLISH = re.compile("[^ -~À-ÖØ-öø-ÿ“”–—…→]")
 _ROLE_MARKUP = re.compile(r"\{([^{}|]+)\|([sav])\}")
 
 

@@ -8,8 +8,10 @@ from pathlib import Path
 
 from django.conf import settings
 from django.utils.module_loading import import_string
+from pydantic import TypeAdapter, ValidationError
 
 from grammar.tenses import Tense
+from packs.content.problems import ContentError, Problem
 from packs.speech.synthesizer import Synthesizer, Utterance
 
 
@@ -19,6 +21,9 @@ class Clip:
     sha256: str
     size_bytes: int
     word_times: list[tuple[int, int]]
+
+
+_MANIFEST = TypeAdapter(dict[str, Clip])
 
 
 @dataclass(frozen=True)
@@ -40,7 +45,13 @@ class ClipDirectory:
         self._manifest_path = self._directory / "manifest.json"
         self._synthesizer = synthesizer
         manifest = self._manifest_path.read_bytes() if self._manifest_path.exists() else "{}"
-        self._clips = {name: Clip(**fields) for name, fields in json.loads(manifest).items()}
+        try:
+            self._clips = _MANIFEST.validate_json(manifest)
+        except ValidationError as error:
+            cause = (
+                f"{error.errors()[0]['msg']}; delete it and run `manage.py render_audio {tense}`"
+            )
+            raise ContentError([Problem(f"audio/{tense}/manifest.json", "file", cause)]) from error
 
     def get_path(self, utterance: Utterance) -> Path:
         description = json.dumps([self._synthesizer.voice_id, *astuple(utterance)])

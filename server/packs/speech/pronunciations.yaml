@@ -24,8 +24,10 @@ words:
   a: ax0
   ached: ey1 k t
   congee: k aa1 n jh iy0
+  kowloon: k aw1 l uw1 n
   lamma: l aa1 m ax0
   minibus: m ih1 n iy0 b ah1 s
+  perfect: p er1 f ih0 k t
   practise: p r ae1 k t ih0 s
   practised: p r ae1 k t ih0 s t
   practises: p r ae1 k t ih0 s ih0 z

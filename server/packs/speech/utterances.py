@@ -1,5 +1,6 @@
 """Turns each spoken item of a pack into an Utterance."""
 
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 
@@ -11,7 +12,7 @@ from packs.speech.pronunciation import Reading, find_pronunciations, find_rising
 from packs.speech.synthesizer import Utterance
 
 _SPOKEN_SYMBOLS = str.maketrans(
-    {"*": "", "“": '"', "”": '"', "é": "e", "…": ",", "–": "-", "—": "-", "→": ","}
+    {"*": "", "“": '"', "”": '"', "…": ",", "–": "-", "—": "-", "→": ","}
 )
 
 
@@ -68,7 +69,9 @@ def _get_verb_reading(tense: Tense, *, has_auxiliary: bool) -> Reading:
 
 
 def _create_utterance(text: str, readings: dict[int, Reading], tense: Tense) -> Utterance:
-    text = " ".join(text.translate(_SPOKEN_SYMBOLS).split())
+    # Decomposing first keeps the letter under an accent: café becomes cafe.
+    decomposed_text = unicodedata.normalize("NFD", text.translate(_SPOKEN_SYMBOLS))
+    text = " ".join(decomposed_text.encode("ascii", errors="ignore").decode().split())
     return Utterance(
         text=text,
         pronunciations=find_pronunciations(text, readings, is_past_context=tense.time is Time.PAST),

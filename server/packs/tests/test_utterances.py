@@ -26,6 +26,11 @@ def test_pronounces_read_by_verb_form(sentence, tense, form, expected_phones):
     assert utterance.pronunciations[-1][1] == expected_phones
 
 
+def test_speaks_an_accented_letter_without_its_accent():
+    question = create_question("Zoë [likes] the café.", "Zoë", "he", "like", "presentSimple")
+    assert create_question_utterance(question).text == "Zoe likes the cafe."
+
+
 def test_pronounces_each_form_of_an_irregular_verb():
     verb = IrregularVerb(base="read", past=["read"], pastParticiple=["read"], zh="讀")
     assert create_irregular_verb_utterance(verb).pronunciations == ((0, REED), (1, RED), (2, RED))

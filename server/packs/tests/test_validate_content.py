@@ -138,6 +138,11 @@ def test_rejects_a_corrupt_clip(content_directory, get_problems):
     assert "audio is missing or stale" in get_problems()
 
 
+def test_rejects_a_manifest_with_a_merge_conflict(content_directory, get_problems):
+    (content_directory / "audio/presentSimple/manifest.json").write_text("<<<<<<< HEAD")
+    assert "audio/presentSimple/manifest.json: file: Invalid JSON" in get_problems()
+
+
 def test_rejects_an_oversized_pack(get_problems, monkeypatch):
     monkeypatch.setattr(assets, "MAX_PACK_BYTES", 1000)
     assert "size must be at most 1000 bytes" in get_problems()

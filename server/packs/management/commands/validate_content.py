@@ -5,7 +5,7 @@ from django.core.management.base import CommandParser
 
 from grammar.tenses import Tense
 from packs.management.base import ContentCommand
-from packs.pipeline import build_valid_packs, load_valid_sources
+from packs.pipeline import build_valid_packs, enforce_size_limits, load_valid_sources
 
 
 class Command(ContentCommand):
@@ -24,5 +24,7 @@ class Command(ContentCommand):
             for source in load_valid_sources(settings.CONTENT_DIRECTORY, tenses):
                 self.stdout.write(f"{source.tense}: valid")
         else:
-            for pack in build_valid_packs(settings.CONTENT_DIRECTORY, tenses):
+            packs = build_valid_packs(settings.CONTENT_DIRECTORY, tenses)
+            enforce_size_limits(packs)
+            for pack in packs:
                 self.stdout.write(f"{pack.tense}: valid, {pack.size_bytes} bytes")
