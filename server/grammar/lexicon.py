@@ -5,7 +5,7 @@ lemminflect lists the possible parts of speech, and TextBlob's lexicon gives the
 
 import re
 from dataclasses import dataclass, field
-from enum import Enum, auto
+from enum import IntEnum, auto
 from functools import lru_cache
 from typing import NamedTuple
 
@@ -45,11 +45,12 @@ _CLOSED_CLASS_WORDS = frozenset().union(
     function_words.FREQUENCY_ADVERBS,
     {"not", "there", "here", "now", "very", "too", "just", "please", "yet", "ago", "mine"},
 )
+_NEVER_PLURAL_WORDS = nouns.SINGULAR_NOUNS_IN_S | nouns.INVARIANT_NOUNS | nouns.MASS_NOUNS
 _NUMBER = re.compile(r"\$?\d+(?:[:.,]\d+)*(?:%|[ap]m)?")
 _ORDINAL = re.compile(r"\d+(?:st|nd|rd|th)")
 
 
-class Tag(Enum):
+class Tag(IntEnum):
     NOUN = auto()
     PLURAL = auto()
     NAME = auto()
@@ -59,7 +60,7 @@ class Tag(Enum):
     UNKNOWN = auto()
 
 
-class Slot(Enum):
+class Slot(IntEnum):
     """A position in a verb's paradigm. FINITE is "am", "are" or a modal."""
 
     BASE = auto()
@@ -118,7 +119,7 @@ def get_slot_forms(base: str, slot: Slot) -> tuple[str, ...]:
 def has_name_reading(word: str) -> bool:
     """Return whether the lower-case `word` is usually a proper noun when it is capitalized."""
     is_tagged = tag_lexicon.get(word.capitalize()) in {"NNP", "NNPS"}
-    return word in nouns.ADDITIONAL_NAMES or (is_tagged and word not in nouns.COUNT_NOUNS)
+    return word == nouns.MASCOT_NAME or (is_tagged and word not in nouns.COUNT_NOUNS)
 
 
 def find_intended_verb(word: str) -> str | None:
@@ -151,6 +152,9 @@ def look_up_word(word: str) -> Entry:
         verbs = _find_misspelt_readings(word)
     if not tags and not verbs:
         tags = _guess_tags(word)
+    elif not tags and verbs[0].is_misspelt and word.endswith("s"):
+        # It may equally be a misspelt plural, as in "babys".
+        tags = {Tag.UNKNOWN: 0.0}
     is_mainly_verb = primary_tag.startswith("VB")
     return Entry(tags, verbs, singular, is_mainly_verb, primary_tag in {"JJR", "RBR"})
 
@@ -175,14 +179,16 @@ def _find_misspelt_readings(word: str) -> tuple[VerbReading, ...]:
     stems = list_stem_candidates(word)[1:]
     bases = [stem for stem in stems if is_known_verb(stem) and stem not in RARE_VERBS]
     if Slot.PRESENT_PARTICIPLE not in slots:
-        bases += [base for stem in stems for base in find_base_forms(stem)]
+        # "wented" and "wents" add an ending to an irregular past.
+        pasts = [stem for stem in stems if not stem.endswith(("ing", "ed"))]
+        bases += [base for past in pasts for base in find_base_forms(past)]
     bases.sort(key=lambda base: base not in COMMON_VERBS and not inflect_verb(base).is_irregular)
     return tuple(VerbReading(base, frozenset(slots), is_misspelt=True) for base in bases[:1])
 
 
 def _find_singular(word: str, lemmas: dict[str, tuple[str, ...]], primary_tag: str) -> str:
     """Return the singular of a plural noun, else an empty string."""
-    if word in nouns.SINGULAR_NOUNS_IN_S or word in nouns.INVARIANT_NOUNS:
+    if word in _NEVER_PLURAL_WORDS:
         return ""
     singulars = [lemma for lemma in lemmas.get("NOUN", ()) if lemma != word]
     is_plural = word in nouns.PLURAL_NOUNS or word in nouns.MISFORMED_PLURALS
@@ -215,13 +221,8 @@ def _find_tags(
     if word in function_words.PARTICIPIAL_ADJECTIVES or word in function_words.STATE_PARTICIPLES:
         tags[Tag.ADJECTIVE] = 0.0
     is_calendar_name = word in WEEKDAYS or word in MONTHS or word in DEICTIC_DAYS
-    if (
-        is_calendar_name
-        or word in nouns.KINSHIP_NAMES
-        or word in nouns.TITLES
-        or not primary_tag
-        and has_name_reading(word)
-    ):
+    is_listed_name = word in nouns.NAMES or word in nouns.TITLES
+    if is_calendar_name or is_listed_name or (not primary_tag and has_name_reading(word)):
         tags[Tag.NAME] = 0.0
     return tags
 

@@ -6,7 +6,7 @@ from dataclasses import replace
 from grammar.analysis import describe_clause
 from grammar.checking import check_sentence
 from grammar.edits import apply_edits
-from grammar.parsing.context import Context
+from grammar.parsing.context import MAX_STEP_COUNT, Context
 from grammar.parsing.sentences import parse_sentences
 from grammar.parsing.syntax import Clause, Finding, Role
 from grammar.results import Rewrite, Verdict
@@ -17,6 +17,9 @@ from grammar.verb_plans import VerbPlan, render_plan
 from grammar.words.function_words import NEGATIVE_WORDS, NON_ASSERTIVE_WORDS
 from grammar.words.verb_classes import MOSTLY_STATIVE_VERBS
 
+MAX_CLAUSE_COUNT = 4
+# A rewrite parses its sentence three times.
+MAX_REWRITE_STEP_COUNT = MAX_STEP_COUNT // 3
 _PAST_MODALS = {"can": "could"}
 
 
@@ -25,11 +28,13 @@ def rewrite_sentence(
 ) -> Rewrite | None:
     """Rewrite one sentence, after correcting it. Return None when no safe rewrite is known."""
     check = check_sentence(text)
-    if check.verdict is Verdict.INCORRECT and not check.is_correction_verified:
+    is_unrepaired = check.verdict is Verdict.INCORRECT and not check.is_correction_verified
+    if is_unrepaired or not 1 <= len(check.verb_groups) <= MAX_CLAUSE_COUNT:
         return None
     context = Context(check.corrected or text)
     sentences = parse_sentences(context)
-    if not all(sentence.is_complete for sentence in sentences):
+    is_complete = all(sentence.is_complete for sentence in sentences)
+    if not is_complete or context.step_count > MAX_REWRITE_STEP_COUNT:
         return None
     if sum(bool(sentence.clauses) for sentence in sentences) != 1:
         return None

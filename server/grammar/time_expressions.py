@@ -8,11 +8,10 @@ from typing import NamedTuple
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import Clause, Role, Sentence
 from grammar.tenses import Time
+from grammar.words import split_words
 from grammar.words.function_words import (
     FREQUENCY_ADVERBS,
     NUMBERS,
-    POSSESSIVE_DETERMINERS,
-    PREPOSITIONS,
 )
 from grammar.words.time_words import (
     DAY_PARTS,
@@ -67,7 +66,10 @@ _PATTERNS = {
         f"|(?:this time )?(?:tomorrow|yesterday){_PART}|then|tonight|noon|midnight|bedtime"
         f"|{_NUMBER}(?: o'clock)?(?! \\w+s )|{_NOUN})"
     ),
-    Cue.DURATION: f"for (?:{_PERIOD}|ages|hours|days|weeks|months|years)|how long|all (?:day|night){_PART}",
+    Cue.DURATION: (
+        f"for (?:{_PERIOD}|ages|hours|days|weeks|months|years)|how long"
+        f"|all (?:day|night|morning|afternoon|evening)"
+    ),
     Cue.FINISHED: (
         f"(?:the day before )?yesterday{_PART}|last (?!time){_NOUN}{_PART}|the other day"
         f"|(?:{_PERIOD}|long|\\w+s) ago|once upon a time|in (?P<year>1[5-9]\\d\\d|20\\d\\d)"
@@ -84,22 +86,28 @@ _PATTERNS = {
         f"|(?:on|at) {_join_alternatives(WEEKDAYS | {'weekend', 'weekday'})}s"
         f"|(?:once|twice|{_NUMBER} times) an? {_NOUN}"
     ),
-    Cue.UP_TO_NOW: f"already|yet|just|ever|so far|recently|lately|twice|{_NUMBER} times|before(?= [.?!]| $)",
-    Cue.POINT: f"(?:at )?this time(?= tomorrow| yesterday| next| last)|at that (?:time|moment)|at {_NUMBER}(?: o'clock)?",
+    Cue.UP_TO_NOW: (
+        f"already|yet|just|ever|so far|recently|lately|twice|{_NUMBER} times|before(?= [.?!]| $)"
+    ),
+    Cue.POINT: (
+        "(?:at )?this time(?= tomorrow| yesterday| next| last)|at that (?:time|moment)"
+        f"|at {_NUMBER}(?: o'clock)?"
+    ),
 }
 _EXPRESSION = re.compile(
     "(?<![^ ])(?:" + "|".join(f"(?P<{cue.name}>{p})" for cue, p in _PATTERNS.items()) + ")(?= )"
 )
 # After one of these, "last week" or "tomorrow" does not date the verb: "a photo from last week".
-_NON_ADVERBIAL_MARKERS = (PREPOSITIONS | POSSESSIVE_DETERMINERS | {"the", "'s"}) - {
-    "up", "down", "out", "off", "over", "outside", "inside", "her", "in", "on", "around",
-}  # fmt: skip
+_NON_ADVERBIAL_MARKERS = split_words(
+    """about after as at before between by during except for from like of since than till to until
+    with my your his its our their the 's"""
+)
 
 
 def find_time_expressions(context: Context) -> list[TimeExpression]:
-    if _EXPRESSION not in context.memo:
-        context.memo[_EXPRESSION] = list(_match_expressions(context))
-    expressions: list[TimeExpression] = context.memo[_EXPRESSION]
+    if _match_expressions not in context.memo:
+        context.memo[_match_expressions] = list(_match_expressions(context))
+    expressions: list[TimeExpression] = context.memo[_match_expressions]
     return expressions
 
 
@@ -118,7 +126,7 @@ def _match_expressions(context: Context) -> Iterator[TimeExpression]:
 
 
 def list_mentioned_times(context: Context, sentence: Sentence, clause: Clause) -> set[Time]:
-    """Return the times that `clause` mentions in any role, as in "by next June" or "yesterday's"."""
+    """Return the times that `clause` mentions in any role: "by next June", "yesterday's"."""
     times = set()
     for index in _get_clause_range(sentence, clause):
         word, is_before_noun = context.words[index], context.words[index + 1] in TIME_NOUNS

@@ -6,7 +6,7 @@ from dataclasses import replace
 from typing import NamedTuple
 
 from grammar.inflection import MODALS
-from grammar.lexicon import Entry, Tag, VerbReading, has_name_reading, look_up_word
+from grammar.lexicon import SECONDARY_COST, Entry, Tag, VerbReading, has_name_reading, look_up_word
 from grammar.words.function_words import UNAPOSTROPHIZED_CONTRACTIONS
 
 SENTENCE_TERMINATORS = frozenset({".", "!", "?", ";", ""})
@@ -81,6 +81,8 @@ def _look_up_token(written: str, word: str, *, is_initial: bool) -> Entry:
     entry = look_up_word(word)
     if not written[0].isupper() or word == "i":
         return entry
+    if Tag.UNKNOWN in entry.tags and word.endswith("s"):
+        return Entry({Tag.NAME: 0.0, Tag.PLURAL: SECONDARY_COST})
     if Tag.UNKNOWN in entry.tags or (not is_initial and word == "may"):
         return Entry({Tag.NAME: 0.0})
     is_lexical_verb = any(
@@ -91,5 +93,5 @@ def _look_up_token(written: str, word: str, *, is_initial: bool) -> Entry:
     is_misspelt = any(reading.is_misspelt for reading in entry.verbs)
     is_open_class = Tag.NOUN in entry.tags or (is_lexical_verb and not entry.is_mainly_verb)
     if is_misspelt or word in {"may", "will"} or (is_open_class and has_name_reading(word)):
-        return replace(entry, tags={Tag.NAME: 0.5, **entry.tags})
+        return replace(entry, tags={Tag.NAME: SECONDARY_COST / 2, **entry.tags})
     return entry

@@ -7,6 +7,7 @@ from grammar.blanks.hints import answer_hint, create_placeholder
 from grammar.blanks.options import choose_option
 from grammar.blanks.templates import read_template
 from grammar.blanks.trials import Trial, Worksheet
+from grammar.parsing.context import MAX_STEP_COUNT
 from grammar.results import BlankAnswer, BlankReason, BlankResult
 from grammar.tenses import Tense
 
@@ -49,6 +50,8 @@ def _find_next_answer(worksheet: Worksheet) -> tuple[int, BlankAnswer] | None:
     for index in sorted(worksheet.unfilled):
         find_answer = choose_option if worksheet.template.blanks[index].options else answer_hint
         answer = find_answer(worksheet, index)
+        if worksheet.step_count > MAX_STEP_COUNT:
+            return None
         if answer and answer.reason is not BlankReason.AMBIGUOUS:
             return index, answer
         if answer and guess is None:

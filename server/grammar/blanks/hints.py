@@ -7,7 +7,7 @@ from grammar.blanks.trials import Trial, Worksheet
 from grammar.conjugation import conjugate_verb
 from grammar.inflection import MODALS
 from grammar.lexicon import Slot, Tag, get_slot_forms
-from grammar.parsing.sentences import SKIPPED
+from grammar.parsing.syntax import SKIPPED
 from grammar.results import BlankAnswer, BlankReason
 from grammar.rules.scopes import Scope
 from grammar.rules.verb_forms import needs_passive

@@ -56,6 +56,8 @@ def parse_statements(context: Context, start: int, *, has_gap: bool = False) -> 
 @memoize
 def parse_inversions(context: Context, start: int, *, has_gap: bool = False) -> list[Clause]:
     """Parse an auxiliary followed by its subject."""
+    if not context.tokens[start].verbs:
+        return []
     negation = start + 1 if context.words[start + 1] == "not" else None
     terminator = next(word for word in context.words[start:] if word in SENTENCE_TERMINATORS)
     cost = 2 * SECONDARY_COST * (terminator == ".")
@@ -75,7 +77,9 @@ def parse_imperatives(context: Context, start: int) -> Iterator[Clause]:
         is_operator = len(chain.verbs) > 1 and first.base == "do" and chain.negation is not None
         if first.has_slot(Slot.BASE) and (len(chain.verbs) == 1 or is_operator):
             tags = context.tokens[first.position].tags
-            is_unlikely = first.reading.cost > 0 and (Tag.NAME in tags or first.word in MASS_NOUNS)
+            is_unlikely = tags.get(Tag.NAME) == 0 or (
+                first.reading.cost > 0 and (Tag.NAME in tags or first.word in MASS_NOUNS)
+            )
             cost = SECONDARY_COST + 2 * first.reading.cost
             is_noun = first.reading.cost > 0 and Tag.NOUN in tags
             for clause in build_clauses(context, None, chain):
@@ -120,7 +124,13 @@ def parse_relative_clauses(context: Context, antecedent: NounPhrase) -> Iterator
         clauses += parse_statements(context, start + 1, has_gap=True)
     elif word in PERSONAL_PRONOUNS and word != "it":
         for clause in parse_statements(context, start, has_gap=True):
-            is_gapped = clause.tail.first_object is None
+            is_gapped = clause.tail.first_object is None or clause.verb in {
+                "give",
+                "send",
+                "lend",
+                "show",
+                "tell",
+            }
             doubts = () if is_gapped else (Finding(start, clause.end),)
             cost = clause.cost + 2 * SECONDARY_COST + DOUBT_COST * len(doubts)
             clauses.append(clause._replace(cost=cost, findings=clause.findings + doubts))

@@ -7,7 +7,7 @@ from typing import Any, Concatenate, ParamSpec, Protocol, TypeVar
 from grammar.lexicon import Entry
 from grammar.tokens import Token, normalize_text, tokenize_text
 
-MAX_STEP_COUNT = 5000
+MAX_STEP_COUNT = 2500
 _LOOKAHEAD = 6
 
 

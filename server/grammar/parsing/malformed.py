@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from grammar.conjugation import get_finite_forms
+from grammar.inflection import MODALS
 from grammar.lexicon import SECONDARY_COST, Tag
 from grammar.parsing.clauses import parse_subjects
 from grammar.parsing.context import Context
@@ -43,7 +44,11 @@ def _parse_missing_be(context: Context, subject: NounPhrase) -> Iterator[Phrase]
         or context.tokens[start].entry.is_mainly_verb
     ):
         return
-    if head.word in TITLES or Tag.NAME in context.tokens[start].tags:
+    if (
+        head.word in TITLES
+        or context.words[start] in {"am", "are", *MODALS}
+        or Tag.NAME in context.tokens[start].tags
+    ):
         return
     is_past = any(item.cue is Cue.FINISHED for item in find_time_expressions(context))
     verb = get_finite_forms("be", subject.person, Time.PAST if is_past else Time.PRESENT)[0]

@@ -92,7 +92,7 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
     preposition, first_word = context.words[start], context.words[object_start]
     # "like" is a verb far more often than a preposition, except after a linking verb.
     cost = 2 * SECONDARY_COST if preposition == "like" else 0.0
-    if preposition == "like" and first_word.endswith("ing") and context.tokens[object_start].verbs:
+    if preposition == "like" and _is_verb_like(context, start):
         return
     if first_word in words.PLACE_AND_TIME_ADVERBS and preposition not in {"to", "at"}:
         yield Phrase(object_start + 1, cost + PREFERENCE_COST)
@@ -110,7 +110,9 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
         is_single_word = phrase.end == object_start + 1 or (
             first_word in {"last", "next"} and phrase.end == object_start + 2
         )
-        is_point_in_time = first_word in WEEKDAYS | MONTHS or _YEAR.fullmatch(first_word)
+        is_point_in_time = (
+            first_word in WEEKDAYS or first_word in MONTHS or _YEAR.fullmatch(first_word)
+        )
         is_misused = is_point_in_time and preposition in (
             {"for", "at", "on"} if first_word.isdigit() else {"for"}
         )
@@ -120,6 +122,14 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
             findings += (Finding(start, phrase.end),)
         doubt_cost = SECONDARY_COST * (len(findings) - len(phrase.findings))
         yield Phrase(phrase.end, cost + phrase.cost + doubt_cost, findings)
+
+
+def _is_verb_like(context: Context, index: int) -> bool:
+    """Return whether the "like" at `index` must be the verb: "like swimming", "am like cats"."""
+    following = context.tokens[index + 1]
+    subject_words = {"i", "you", "he", "she"}.intersection(context.words[:index][-2:])
+    is_gerund = following.word.endswith("ing") and bool(following.verbs)
+    return is_gerund or (Tag.PLURAL in following.tags and bool(subject_words))
 
 
 def _skip_degree_adverbs(context: Context, start: int) -> int:

@@ -8,6 +8,7 @@ from grammar.parsing.context import Context
 from grammar.parsing.modifiers import find_preposition_end
 from grammar.parsing.syntax import (
     DOUBT_COST,
+    IMPLAUSIBLE_COST,
     MISTAKE_COST,
     PREFERENCE_COST,
     Chain,
@@ -61,12 +62,10 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
     first, previous = chain.verbs[0], context.tokens[tail.end - 1]
     is_adjacent = any(reading.base == tail.verb for reading in previous.verbs)
     is_accustomed = previous.word == "used" and tail.verb in {"be", "get"}
-    if previous.word in _GERUND_TO_TRIGGERS or is_accustomed:
-        if first.has_slot(Slot.PRESENT_PARTICIPLE) or previous.word == "forward":
-            yield _require_slot(
-                context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to"
-            )
-            return
+    is_preposition = previous.word in _GERUND_TO_TRIGGERS or is_accustomed
+    if previous.word == "forward" or (is_preposition and first.has_slot(Slot.PRESENT_PARTICIPLE)):
+        yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to")
+        return
     is_plain_to = context.words[tail.end] == "to"
     is_active = tail.slot is not Slot.PAST_PARTICIPLE or tail.verb in {"enjoy", "finish"}
     if is_adjacent and is_plain_to and is_active and tail.verb in verbs.GERUND_ONLY_VERBS:
@@ -137,7 +136,7 @@ def _add_missing_to(context: Context, tail: Tail, chain: Chain) -> Tail:
     first = chain.verbs[0]
     span = first.position, first.position + 1
     finding = Finding(*span, Rule.MISSING_TO, f"to {first.base}", tail.verb, first.base)
-    return _append_chain(tail, chain, Slot.BASE, _get_mistake_cost(context, chain), finding)
+    return _append_mistake(context, tail, chain, Slot.BASE, finding)
 
 
 def _require_slot(
@@ -149,15 +148,21 @@ def _require_slot(
     rule = Rule.BASE_AFTER_TO if slot is Slot.BASE else Rule.ING_AFTER_WORD
     replacement = get_slot_forms(first.base, slot)[0]
     finding = Finding(first.position, first.position + 1, rule, replacement, trigger, first.base)
-    return _append_chain(tail, chain, slot, _get_mistake_cost(context, chain), finding)
+    return _append_mistake(context, tail, chain, slot, finding)
 
 
-def _get_mistake_cost(context: Context, chain: Chain) -> float:
-    """Make a mistake dearer when the supposed verb is usually a noun or an adjective."""
-    token = context.tokens[chain.verbs[0].position]
-    is_other_class = 0 in (token.tags.get(Tag.NOUN), token.tags.get(Tag.ADJECTIVE))
-    is_unlikely = is_other_class and chain.verbs[0].base not in verbs.COMMON_VERBS
-    return MISTAKE_COST + 2 * SECONDARY_COST * is_unlikely
+def _append_mistake(
+    context: Context, tail: Tail, chain: Chain, slot: Slot, finding: Finding
+) -> Tail:
+    """Append `finding`, or only a doubt when the supposed verb may be a noun or an adjective."""
+    first = chain.verbs[0]
+    tags = context.tokens[first.position].tags
+    is_other_class = 0 in (tags.get(Tag.NOUN), tags.get(Tag.ADJECTIVE))
+    is_possible_modifier = finding.rule is Rule.ING_AFTER_WORD and Tag.ADJECTIVE in tags
+    if first.base not in verbs.COMMON_VERBS and (is_other_class or is_possible_modifier):
+        doubt = Finding(finding.start, finding.end)
+        return _append_chain(tail, chain, slot, IMPLAUSIBLE_COST + SECONDARY_COST, doubt)
+    return _append_chain(tail, chain, slot, MISTAKE_COST, finding)
 
 
 def _append_chain(tail: Tail, chain: Chain, slot: Slot, cost: float, *findings: Finding) -> Tail:

@@ -24,11 +24,17 @@ from grammar.words.verb_classes import COMMON_VERBS
 
 MAX_MODIFIER_COUNT = 5
 _HEAD_TAGS = (Tag.NOUN, Tag.PLURAL, Tag.NAME, Tag.UNKNOWN)
+_ATTRIBUTIVE_DEGREE_ADVERBS = words.DEGREE_ADVERBS - {"as", "pretty", "far"}
+_NON_MODIFIERS = DEICTIC_DAYS | {"will", "may"}
+_ARTICLES_AND_POSSESSIVES = words.POSSESSIVE_DETERMINERS | {"the", "a"}
 _PARTICIPLES = frozenset({Slot.PAST_PARTICIPLE, Slot.PRESENT_PARTICIPLE})
 
 
 @memoize
 def parse_noun_phrases(context: Context, start: int) -> list[NounPhrase]:
+    token = context.tokens[start]
+    if not token.word[:1].isalnum() and not token.tags:
+        return []
     phrases = list(_parse_pronouns(context, start))
     for modifier_start in _parse_determiners(context, start):
         phrases += parse_nominals(context, start, modifier_start)
@@ -115,7 +121,7 @@ def _parse_heads(
         )
     if head > start and token.word in {"one", "can"}:
         yield NounPhrase(start, head + 1, head, Person.HE, SECONDARY_COST)
-    if context.words[start] in {"the", "a", *words.POSSESSIVE_DETERMINERS} and head > start:
+    if head > start and context.words[start] in _ARTICLES_AND_POSSESSIVES:
         is_superlative = token.word.endswith("st") or previous.word == "most"
         if Tag.ADJECTIVE in token.tags and (
             is_superlative or token.word in words.NOMINAL_ADJECTIVES
@@ -170,7 +176,11 @@ def _build_phrases(
 
 def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int) -> Phrase | None:
     """Return the cheapest reading of the token at `index` as a modifier of a later noun."""
-    token, previous, following = (context.tokens[index + offset] for offset in (0, -1, 1))
+    token, previous, following = (
+        context.tokens[index],
+        context.tokens[index - 1],
+        context.tokens[index + 1],
+    )
     is_before_adjective = Tag.ADJECTIVE in following.tags
     is_after_noun = not is_first and Tag.ADJECTIVE not in previous.tags and bool(previous.tags)
     if token.word in {"and", ","}:
@@ -178,11 +188,9 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
         return Phrase(index + 1, SECONDARY_COST) if is_list else None
     if token.word == "very" and previous.word in {"this", "that", "the"}:
         return Phrase(index + 1, SECONDARY_COST)
-    if token.word in words.DEGREE_ADVERBS - {"as", "pretty", "far"}:
+    if token.word in _ATTRIBUTIVE_DEGREE_ADVERBS:
         return Phrase(index + 1, PREFERENCE_COST) if is_before_adjective else None
-    if token.word in DEICTIC_DAYS | {"will", "may"} or (
-        token.word in {"last", "next"} and not is_first
-    ):
+    if token.word in _NON_MODIFIERS or (token.word in {"last", "next"} and not is_first):
         return None
     if token.word in nouns.TITLES and following.tags:
         return Phrase(index + 1, 0.0 if Tag.NAME in following.tags else SECONDARY_COST)

@@ -44,6 +44,7 @@ from grammar.words.verb_classes import (
 )
 
 EXISTENTIAL_SUBJECTS = frozenset({"there", "here"})
+_TRANSITIVE_PREPOSITIONS = PREPOSITIONS - PARTICLES - PLAIN_ADVERBS
 AGREEMENT_RULES = frozenset({Rule.THIRD_PERSON_S, Rule.NO_THIRD_PERSON_S, Rule.AUXILIARY_AGREEMENT})
 
 
@@ -119,9 +120,8 @@ def _find_fault(
         return None
     if subject.is_number_neutral and any(agrees_with(first, p) for p in (Person.HE, Person.THEY)):
         return None
-    if first.word == "are" and is_inverted and chain.negation == first.position + 1:
-        if subject.person is Person.FIRST_SINGULAR:
-            return None
+    if context.words[first.position : first.position + 3] == ["are", "not", "i"]:
+        return None
     if first.base in AUXILIARIES:
         return Rule.AUXILIARY_AGREEMENT
     return Rule.THIRD_PERSON_S if subject.person is Person.HE else Rule.NO_THIRD_PERSON_S
@@ -174,10 +174,7 @@ def _is_doubtful(
     is_operator = len(chain.verbs) == 1 and (is_inverted or chain.negation is not None)
     if main.base in MODALS or (is_operator and main.base in {"do", "have"} and not fault):
         return tail.end > chain.end or has_gap or is_inverted
-    is_stranded = (
-        context.words[tail.end - 1] in PREPOSITIONS - PARTICLES - PLAIN_ADVERBS
-        and tail.end > chain.end
-    )
+    is_stranded = tail.end > chain.end and context.words[tail.end - 1] in _TRANSITIVE_PREPOSITIONS
     if is_stranded and not (
         has_gap or is_passive(chain) or tail.non_finite_start or following in WH_WORDS
     ):
@@ -188,7 +185,9 @@ def _is_doubtful(
     if main.base == "be":
         return tail.end == chain.end and not {"yes", "no", "than", "as"} & set(context.words)
     is_bare = tail.complement in {Complement.NONE, Complement.OTHER}
-    is_phrasal = main.base in LINKING_VERBS | {"take"} and tail.end > chain.end
+    is_phrasal = tail.end > chain.end and (
+        main.base in LINKING_VERBS or context.words[chain.end] in PARTICLES
+    )
     return main.base in TRANSITIVE_VERBS and is_bare and not is_phrasal
 
 

@@ -4,7 +4,7 @@ The parser accepts learners' mistakes at a cost and returns the cheapest analysi
 ordered so that a rare but grammatical reading beats a doubt, and a doubt beats a mistake.
 """
 
-from enum import Enum, auto
+from enum import Enum, IntEnum, auto
 from typing import NamedTuple
 
 from grammar.lexicon import Slot, VerbReading
@@ -15,6 +15,8 @@ PREFERENCE_COST = 0.2
 DOUBT_COST = 3.0
 MISTAKE_COST = 4.0
 IMPLAUSIBLE_COST = 5.0
+# The connector of a clause that follows skipped tokens or runs on from another clause.
+SKIPPED = "<skipped>"
 _EXPANSIONS = {
     ("'s", "be"): "is",
     ("'s", "have"): "has",
@@ -85,7 +87,7 @@ class Chain(NamedTuple):
     has_stray_to: bool = False
 
 
-class Complement(Enum):
+class Complement(IntEnum):
     NONE = auto()
     OBJECT = auto()
     ADJECTIVE = auto()

@@ -105,7 +105,8 @@ def _get_verb_lookalike_cost(context: Context, tail: Tail, phrase: NounPhrase) -
         return 0.0
     is_weather = reading.base in verbs.WEATHER_VERBS and "it" in earlier_words
     if is_weather or reading.base in verbs.COMMON_VERBS or first.entry.is_mainly_verb:
-        is_attributive = is_participle and (tail.verb == "have" or phrase.head > phrase.start)
+        is_modifier = phrase.head > phrase.start and not first.word.endswith("ing")
+        is_attributive = is_participle and (tail.verb == "have" or is_modifier)
         is_noun = tail.verb == "have" and (first.word in MASS_NOUNS or Tag.PLURAL in first.tags)
         is_personal = tail.verb == "be" and bool(OBJECT_CASE.keys() & set(earlier_words) - {"they"})
         return (

@@ -3,7 +3,7 @@
 from grammar.parsing.syntax import Complement, Role
 from grammar.rules.scopes import Scope
 from grammar.tenses import Tense, Time
-from grammar.time_expressions import Cue, list_mentioned_times
+from grammar.time_expressions import Cue, find_time_expressions, list_mentioned_times
 from grammar.words import function_words as words
 from grammar.words import verb_classes as verbs
 from grammar.words.nouns import POSSESSIONS
@@ -101,9 +101,17 @@ def _has_doubtful_aspect(scope: Scope) -> bool:
     is_unscheduled = plan.verb not in verbs.TIMETABLE_VERBS
     return (
         is_measured
+        or (_follows_past_sentence(scope) and plan.verb not in verbs.MOSTLY_STATIVE_VERBS)
         or (is_unscheduled and scope.has_cue(Cue.FUTURE))
         or (is_action and is_unscheduled and scope.has_cue(Cue.TODAY))
         or (is_action and scope.has_cue(Cue.NOW, Cue.UP_TO_NOW))
+    )
+
+
+def _follows_past_sentence(scope: Scope) -> bool:
+    return any(
+        expression.cue is Cue.FINISHED and expression.end <= scope.sentence.start
+        for expression in find_time_expressions(scope.context)
     )
 
 
@@ -111,7 +119,8 @@ def _has_mixed_times(scope: Scope, other: Scope) -> bool:
     """Return whether `other` is past and this clause is not, with nothing to explain it."""
     plan, clause = scope.plan, scope.clause
     is_other_past = other.plan.time is Time.PAST or other.plan.modal == "could"
-    if plan.time is Time.PAST or not is_other_past:
+    is_quoted = scope.context.words[clause.start - 1] == '"'
+    if plan.time is Time.PAST or not is_other_past or is_quoted:
         return False
     if scope.get_time_connector(other) in words.FUTURE_BARRING_CONNECTORS:
         return True

@@ -1,12 +1,11 @@
 """Decides whether a clause was analysed well enough for its mistakes to be reported."""
 
-from grammar.lexicon import Tag
 from grammar.parsing.predicates import AGREEMENT_RULES
-from grammar.parsing.sentences import SKIPPED
+from grammar.parsing.syntax import SKIPPED
 from grammar.results import Rule
 from grammar.rules.scopes import Scope
-from grammar.words.function_words import OBJECT_CASE
-from grammar.words.verb_classes import SUBJUNCTIVE_TRIGGERS
+from grammar.words.function_words import OBJECT_CASE, PERSONAL_PRONOUNS, PREPOSITIONS
+from grammar.words.verb_classes import PREPOSITIONAL_VERBS, SUBJUNCTIVE_TRIGGERS
 
 
 def is_reliable(scope: Scope) -> bool:
@@ -40,10 +39,28 @@ def _has_other_reading(scope: Scope) -> bool:
         for token in context.tokens[scope.sentence.start : clause.start]
     )
     is_modal_as_name = scope.subject_word in {"will", "may"} and _get_terminator(scope) == "?"
-    # In "a hat and watch", the last word is as likely a noun as a second predicate.
-    is_lone_word = clause.shares_subject and clause.end == clause.chain.start + 1
-    is_noun = is_lone_word and Tag.NOUN in context.tokens[clause.chain.start].tags
-    return is_subjunctive or is_modal_as_name or is_noun
+    return is_subjunctive or is_modal_as_name or _may_be_modifier(scope) or _may_be_noun(scope)
+
+
+def _may_be_modifier(scope: Scope) -> bool:
+    """Recognise "He sat there, reading" and the prepositional passive "I was laughed at"."""
+    clause = scope.clause
+    if clause.fault in {Rule.MISSING_BE, Rule.MISSING_HAVE}:
+        return clause.shares_subject
+    has_preposition = not PREPOSITIONS.isdisjoint(scope.tail_words[:1])
+    is_passive = clause.fault is Rule.EXTRA_BE and scope.plan.is_passive
+    return is_passive and has_preposition and clause.verb in PREPOSITIONAL_VERBS
+
+
+def _may_be_noun(scope: Scope) -> bool:
+    """Recognise "a hat and watch" and "one error message", whose last word need not be a verb."""
+    clause, first = scope.clause, scope.clause.chain.verbs[0]
+    has_other_tag = bool(scope.context.tokens[first.position].tags)
+    is_rare_verb = first.reading.cost > 0 and scope.subject_word not in PERSONAL_PRONOUNS
+    if clause.fault is Rule.NEGATION:
+        return is_rare_verb or (clause.subject is None and has_other_tag)
+    is_last_word = clause.end == first.position + 1
+    return has_other_tag and is_last_word and (clause.shares_subject or is_rare_verb)
 
 
 def _is_direct_question(scope: Scope) -> bool:

@@ -9,7 +9,8 @@ IRREGULAR_PLURALS = dict(
         person:people knife:knives leaf:leaves wolf:wolves shelf:shelves wife:wives life:lives
         thief:thieves half:halves loaf:loaves policeman:policemen fireman:firemen postman:postmen
         snowman:snowmen potato:potatoes tomato:tomatoes cactus:cacti/cactuses
-        fungus:fungi/funguses hero:heroes echo:echoes mango:mangoes/mangos volcano:volcanoes/volcanos
+        fungus:fungi/funguses hero:heroes echo:echoes mango:mangoes/mangos
+        volcano:volcanoes/volcanos
         mosquito:mosquitoes/mosquitos scarf:scarves/scarfs hoof:hooves/hoofs dwarf:dwarfs/dwarves
         quiz:quizzes louse:lice phenomenon:phenomena bacterium:bacteria criterion:criteria
         stomach:stomachs elf:elves calf:calves domino:dominoes buffalo:buffaloes/buffalo
@@ -47,9 +48,11 @@ MEASURE_NOUNS = split_words(
     meter kilometre kilometer mile centimetre kilo kilogram gram litre degree time"""
 )
 TITLES = split_words("mr mrs ms miss dr uncle aunt auntie aunty sir")
-ADDITIONAL_NAMES = split_words("hop")
-KINSHIP_NAMES = split_words(
-    "mum mom mummy mommy dad daddy grandma grandpa granny grandad mother father santa"
+MASCOT_NAME = "hop"
+# Words that are names even in lower case.
+NAMES = split_words(
+    """mum mom mummy mommy dad daddy grandma grandpa granny grandad mother father santa peter tom
+    ben jack john sam bob max nick sue ken lily daisy ruby ivy amy mary tim jenny kitty billy"""
 )
 
 # Nouns that are grammatical in the singular without a determiner.
@@ -75,7 +78,7 @@ MASS_NOUNS = split_words(
     pain magic colour color red blue green yellow black white pink purple orange brown grey service
     business quality land soil earth oxygen fuel coal stone rock flu fever weight speed stationery
     uniform make-up jewellery drama poetry calligraphy origami dictation revision training lego
-    goodbye hello goodnight thanks sorry yes no pollution transport travel success truth freedom
+    goodbye hello goodnight sorry yes no pollution transport travel success truth freedom
     control interest support use access change credit damage respect courage comfort culture
     language software internet wifi cardboard string tape wheat seaweed nectar pollen daylight
     moonlight sound shade shelter laundry waste playtime lunchtime bedtime dinnertime midday

@@ -12,6 +12,8 @@ INTRANSITIVE_VERBS = split_words(
     appear disappear stay rain snow belong exist seem become agree talk chat bark sneeze cough swim
     lie travel reply complain"""
 )
+# Intransitive verbs that form a passive with their preposition: "was looked after".
+PREPOSITIONAL_VERBS = split_words("look laugh listen talk wait agree sleep live smile reply sit")
 # Intransitive verbs that still take some noun phrases: "swim ten laps", "become a doctor".
 OCCASIONALLY_TRANSITIVE_VERBS = split_words("become seem swim travel sit")
 TRANSITIVE_VERBS = split_words(
