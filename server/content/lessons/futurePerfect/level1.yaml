@@ -6,8 +6,8 @@
   verb: finish
   distractors: [will have finishing, will had finishing]
   reason:
-    en: It will be done by tonight. After will have, use finished.
-    zh: 到今晚會已完成；will have 後面用 finished。
+    en: It will be done by tonight. After “will have”, use “finished”.
+    zh: 到今晚便已完成；will have 後面用 finished。
 
 - id: 2
   type: choice
@@ -17,7 +17,7 @@
   verb: cook
   distractors: [will has cooked, will has cook, will have cook]
   reason:
-    en: After will, use have, even for Mum. Then add cooked.
+    en: After “will”, use “have”, even for Mum. Then add “cooked”.
     zh: will 後面用 have，不用 has，再加 cooked。
 
 - id: 3
@@ -28,8 +28,8 @@
   verb: stop
   distractors: [has stopped, will having stopped]
   reason:
-    en: '"By tomorrow morning" is in the future: will have stopped.'
-    zh: 到明早是將來，用 will have stopped。
+    en: '“By tomorrow morning” is in the future: “will have stopped”.'
+    zh: 明早是將來，用 will have stopped。
 
 - id: 4
   type: choice
@@ -39,7 +39,7 @@
   verb: clean
   distractors: [will cleaned, will have cleaning]
   reason:
-    en: Put have between will and cleaned.
+    en: Put “have” between “will” and “cleaned”.
     zh: will 和 cleaned 中間要加 have。
 
 - id: 5
@@ -50,8 +50,8 @@
   verb: close
   distractors: [will has closed, will have closing]
   reason:
-    en: It will be shut by nine. After will, use have closed.
-    zh: 到九時會已關門；will 後面用 have closed。
+    en: It will be shut by nine. After “will”, use “have closed”.
+    zh: 到九時便已關門；will 後面用 have closed。
 
 - id: 6
   type: choice
@@ -61,7 +61,7 @@
   verb: paint
   distractors: [had painted, will had painted]
   reason:
-    en: '"By next Friday" is in the future, so use will have painted.'
+    en: “By next Friday” is in the future, so use “will have painted”.
     zh: 下星期五是將來，用 will have painted。
 
 - id: 7
@@ -72,8 +72,8 @@
   verb: walk
   distractors: [will have walks, will has walks]
   reason:
-    en: Two laps will be done by eight. After will have, use walked.
-    zh: 到八時會已走完；will have 後面用 walked。
+    en: Two laps will be done by eight. After “will have”, use “walked”.
+    zh: 到八時便已走完；will have 後面用 walked。
 
 - id: 8
   type: choice
@@ -83,7 +83,7 @@
   verb: arrive
   distractors: [will arrived, will having arrived]
   reason:
-    en: Put have between will and arrived.
+    en: Put “have” between “will” and “arrived”.
     zh: will 和 arrived 中間要加 have。
 
 - id: 9
@@ -94,8 +94,8 @@
   verb: plant
   distractors: [will have planting, will are planting]
   reason:
-    en: Ten trees will be in by Sunday. After will have, use planted.
-    zh: 到星期日會已種好；will have 後面用 planted。
+    en: The planting will be done by Sunday. After “will have”, use “planted”.
+    zh: 到星期日便已種好；will have 後面用 planted。
 
 - id: 10
   type: choice
@@ -105,7 +105,7 @@
   verb: move
   distractors: [have will moved, has will moved]
   reason:
-    en: Will comes first, then have, then moved.
+    en: “Will” comes first, then “have”, then “moved”.
     zh: 次序是先 will，再 have，最後 moved。
 
 - id: 11
@@ -116,7 +116,7 @@
   verb: melt
   distractors: [had melted, will had melted]
   reason:
-    en: We are not home yet, so use will have melted.
+    en: We are not home yet, so use “will have melted”.
     zh: 我們還未到家，是將來，用 will have melted。
 
 - id: 12
@@ -127,8 +127,8 @@
   verb: ask
   distractors: [will have ask, will having ask]
   reason:
-    en: We count up to bedtime. After will have, use asked.
-    zh: 數算到睡覺時；will have 後面用 asked。
+    en: We count up to bedtime. After “will have”, use “asked”.
+    zh: 計算到睡覺時為止；will have 後面用 asked。
 
 - id: 13
   type: choice
@@ -138,7 +138,7 @@
   verb: wash
   distractors: [has washed, will has washed]
   reason:
-    en: '"By noon tomorrow" is in the future. After will, use have.'
+    en: “By noon tomorrow” is in the future. After “will”, use “have”.
     zh: 明天中午是將來；will 後面用 have。
 
 - id: 14
@@ -149,7 +149,7 @@
   verb: change
   distractors: [will changed, will have changing]
   reason:
-    en: Use will have, and then changed.
+    en: Use “will have”, and then “changed”.
     zh: 先用 will have，再加 changed。
 
 - id: 15
@@ -160,7 +160,7 @@
   verb: mark
   distractors: [wills have marked, wills have mark]
   reason:
-    en: Will never takes an s. Use will have marked.
+    en: “Will” never takes an s. Use “will have marked”.
     zh: will 不用加 s，用 will have marked。
 
 - id: 16
@@ -171,8 +171,8 @@
   verb: use
   distractors: [am have used, will having used]
   reason:
-    en: 'The glue will be gone by the end of today: will have used.'
-    zh: 到今天結束時會已用完，用 will have used。
+    en: 'The glue will be gone by the end of today: “will have used”.'
+    zh: 到今天結束時便已用完，用 will have used。
 
 - id: 17
   type: choice
@@ -182,8 +182,8 @@
   verb: end
   distractors: [will has ended, will has ending, will have ending]
   reason:
-    en: It will be over by ten. Use will have, then ended.
-    zh: 到十時會已結束，用 will have ended。
+    en: It will be over by ten. Use “will have”, then “ended”.
+    zh: 到十時便已結束，用 will have ended。
 
 - id: 18
   type: choice
@@ -193,7 +193,7 @@
   verb: eat
   distractors: [will have eated, will has eated]
   reason:
-    en: 'Use will have. Eat is special: eat, ate, eaten.'
+    en: 'Use “will have”. “Eat” is special: “eat, ate, eaten”.'
     zh: 先用 will have，再把 eat 變成 eaten。
 
 - id: 19
@@ -204,8 +204,8 @@
   verb: pack
   distractors: [will has packed, will have packing]
   reason:
-    en: It will be done by tomorrow. After will, use have packed.
-    zh: 到明天會已收拾好；will 後面用 have packed。
+    en: It will be done by tomorrow. After “will”, use “have packed”.
+    zh: 到明天便已收拾好；will 後面用 have packed。
 
 - id: 20
   type: blank
@@ -215,8 +215,8 @@
   verb: play
   distractors: [will played, will have playing]
   reason:
-    en: 'We count the matches up to five o''clock: will have played.'
-    zh: 數算到五時的場數，用 will have played。
+    en: 'We count the matches up to five o''clock: “will have played”.'
+    zh: 計算到五時為止的場數，用 will have played。
 
 - id: 21
   type: blank
@@ -226,8 +226,8 @@
   verb: bake
   distractors: [will have baking, will having baked]
   reason:
-    en: The baking will be done first. After will have, use baked.
-    zh: 開幕前會已焗好；will have 後面用 baked。
+    en: The baking will be done first. After “will have”, use “baked”.
+    zh: 開幕前便已焗好；will have 後面用 baked。
 
 - id: 22
   type: blank
@@ -237,7 +237,7 @@
   verb: save
   distractors: [has saved, will has saved]
   reason:
-    en: '"By next summer" is in the future, so use will have saved.'
+    en: “By next summer” is in the future, so use “will have saved”.
     zh: 下個夏天是將來，用 will have saved。
 
 - id: 23
@@ -248,8 +248,8 @@
   verb: open
   distractors: [will having opened, will opened]
   reason:
-    en: 'They will be open by New Year''s Day: will have opened.'
-    zh: 到元旦花會已開了，用 will have opened。
+    en: 'They will be open by New Year''s Day: “will have opened”.'
+    zh: 到了元旦，花便已經開了，用 will have opened。
 
 - id: 24
   type: blank
@@ -259,7 +259,7 @@
   verb: do
   distractors: [will have did, will had did]
   reason:
-    en: '"By then" means by four. Do is special: do, did, done.'
+    en: '“By then” means by four. “Do” is special: “do, did, done”.'
     zh: by then 即是到四時；do 要變成 done。
 
 - id: 25
@@ -270,7 +270,7 @@
   verb: fix
   distractors: [have will fixed, have will fix]
   reason:
-    en: Will comes first, then have, then fixed.
+    en: “Will” comes first, then “have”, then “fixed”.
     zh: 次序是先 will，再 have，最後 fixed。
 
 - id: 26
@@ -281,8 +281,8 @@
   verb: climb
   distractors: [will have climbing, will having climbed]
   reason:
-    en: 'The climb will be done by sunset: will have climbed.'
-    zh: 到日落時會已爬完，用 will have climbed。
+    en: 'The climb will be done by sunset: “will have climbed”.'
+    zh: 到日落時便已爬完，用 will have climbed。
 
 - id: 27
   type: blank
@@ -292,7 +292,7 @@
   verb: start
   distractors: [will has started, has started]
   reason:
-    en: '"By next October" is in the future. After will, use have.'
+    en: “By next October” is in the future. After “will”, use “have”.
     zh: 下個十月是將來；will 後面用 have。
 
 - id: 28
@@ -303,7 +303,7 @@
   verb: chew
   distractors: [will have chewing, will has chewing]
   reason:
-    en: '"Soon" looks ahead. After will have, use chewed.'
+    en: “Soon” looks ahead. After “will have”, use “chewed”.
     zh: Soon 指將來；will have 後面用 chewed。
 
 - id: 29
@@ -314,8 +314,8 @@
   verb: visit
   distractors: [will visited, will had visited]
   reason:
-    en: 'The visits will be done by Saturday: will have visited.'
-    zh: 到星期六會已探訪完，用 will have visited。
+    en: 'The visits will be done by Saturday: “will have visited”.'
+    zh: 到星期六便已探訪完，用 will have visited。
 
 - id: 30
   type: blank
@@ -325,5 +325,5 @@
   verb: reach
   distractors: [will has reached, will has reach]
   reason:
-    en: It will be there by half past two. After will, use have.
-    zh: 到二時半會已到達；will 後面用 have。
+    en: It will be there by half past two. After “will”, use “have”.
+    zh: 到兩時半便已到達；will 後面用 have。

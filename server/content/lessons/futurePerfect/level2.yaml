@@ -7,7 +7,7 @@
   form: negative
   distractors: [will not have wrote, will not had wrote]
   reason:
-    en: 'After will not have, use written: write, wrote, written.'
+    en: 'After “will not have”, use “written”: “write, wrote, written”.'
     zh: will not have 後面用 written。
 
 - id: 2
@@ -19,7 +19,7 @@
   form: question
   distractors: [Will you eaten, Have you will eaten]
   reason:
-    en: Put Will before you, and have eaten after it.
+    en: Put “Will” before “you”, and “have eaten” after it.
     zh: Will 放在 you 前面，have eaten 放在後面。
 
 - id: 3
@@ -30,7 +30,7 @@
   verb: grow
   distractors: [will have growed, will has growed, will has grown]
   reason:
-    en: 'Use will have. Grow is special: grow, grew, grown.'
+    en: 'Use “will have”. “Grow” is special: “grow, grew, grown”.'
     zh: 先用 will have，再把 grow 變成 grown。
 
 - id: 4
@@ -42,7 +42,7 @@
   form: negative
   distractors: [won't has cooled, doesn't have cooled]
   reason:
-    en: After won't, use have, then cooled.
+    en: After “won't”, use “have”, then “cooled”.
     zh: won't 後面用 have，再加 cooled。
 
 - id: 5
@@ -54,7 +54,7 @@
   form: question
   distractors: [Amy will have read, Amy will have readed]
   reason:
-    en: In this question, will goes before Amy. Read keeps its spelling.
+    en: In this question, “will” goes before “Amy”. “Read” keeps its spelling.
     zh: 這個問句把 will 放在 Amy 前；read 拼法不變。
 
 - id: 6
@@ -65,7 +65,7 @@
   verb: fly
   distractors: [will have flew, will had flew]
   reason:
-    en: 'Use will have. Fly is special: fly, flew, flown.'
+    en: 'Use “will have”. “Fly” is special: “fly, flew, flown”.'
     zh: 先用 will have，再把 fly 變成 flown。
 
 - id: 7
@@ -77,7 +77,7 @@
   form: question
   distractors: [Will Dad has come, Will Dad has came, Will Dad have came]
   reason:
-    en: 'After Will Dad, use have. Come is special: come, came, come.'
+    en: 'After “Will Dad”, use “have”. “Come” is special: “come, came, come”.'
     zh: Will Dad 後面用 have；come 保持不變。
 
 - id: 8
@@ -89,7 +89,7 @@
   form: negative
   distractors: [not will have sold, will not have selled]
   reason:
-    en: 'Put not after will. Sell is special: sell, sold, sold.'
+    en: 'Put “not” after “will”. “Sell” is special: “sell, sold, sold”.'
     zh: not 放在 will 後面；sell 要變成 sold。
 
 - id: 9
@@ -100,7 +100,7 @@
   verb: try
   distractors: [will have tryed, will has tryed]
   reason:
-    en: 'Use will have. The y in try changes to i: tried.'
+    en: 'Use “will have”. The y in “try” changes to i: “tried”.'
     zh: 用 will have；try 的 y 變成 i，再加 ed。
 
 - id: 10
@@ -112,7 +112,7 @@
   form: negative
   distractors: [won't woken, won't having woken]
   reason:
-    en: Put have between won't and woken.
+    en: Put “have” between “won't” and “woken”.
     zh: won't 和 woken 中間要加 have。
 
 - id: 11
@@ -124,7 +124,7 @@
   form: question
   distractors: [Does the show have begun, Will the show have beginned]
   reason:
-    en: 'Start with Will. Begin is special: begin, began, begun.'
+    en: 'Start with “Will”. “Begin” is special: “begin, began, begun”.'
     zh: 問句用 Will 開頭；begin 要變成 begun。
 
 - id: 12
@@ -135,7 +135,7 @@
   verb: chop
   distractors: [will have choped, will having choped]
   reason:
-    en: 'Use will have. Double the p in chop: chopped.'
+    en: 'Use “will have”. Double the p in “chop”: “chopped”.'
     zh: 用 will have；chop 要重複 p，再加 ed。
 
 - id: 13
@@ -147,7 +147,7 @@
   form: question
   distractors: [will they have builded, have they will builded]
   reason:
-    en: 'Put will before they. Build is special: build, built, built.'
+    en: 'Put “will” before “they”. “Build” is special: “build, built, built”.'
     zh: 把 will 放在 they 前面；build 變成 built。
 
 - id: 14
@@ -159,7 +159,7 @@
   form: negative
   distractors: [will not has had, has not had]
   reason:
-    en: After will not, use have. The verb have then changes to had.
+    en: After “will not”, use “have”. Then the main verb “have” changes to “had”.
     zh: will not 後面用 have，再加 had。
 
 - id: 15
@@ -170,7 +170,7 @@
   verb: forget
   distractors: [will has forgotten, will has forgetted]
   reason:
-    en: After will, use have. Forget changes to forgotten.
+    en: After “will”, use “have”. “Forget” changes to “forgotten”.
     zh: will 後面用 have；forget 變成 forgotten。
 
 - id: 16
@@ -182,7 +182,7 @@
   form: question
   distractors: [Will we have leaved, Are we have leaved]
   reason:
-    en: 'Start with Will. Leave is special: leave, left, left.'
+    en: 'Start with “Will”. “Leave” is special: “leave, left, left”.'
     zh: 問句用 Will 開頭；leave 要變成 left。
 
 - id: 17
@@ -192,7 +192,7 @@
   person: he
   verb: swim
   reason:
-    en: 'Use will have. Swim is special: swim, swam, swum.'
+    en: 'Use “will have”. “Swim” is special: “swim, swam, swum”.'
     zh: 先用 will have，再把 swim 變成 swum。
 
 - id: 18
@@ -203,7 +203,7 @@
   verb: tidy
   form: negative
   reason:
-    en: 'Use will not have. The y in tidy changes to i: tidied.'
+    en: 'Use “will not have”. The y in “tidy” changes to i: “tidied”.'
     zh: 用 will not have；tidy 要變成 tidied。
 
 - id: 19
@@ -214,7 +214,7 @@
   verb: make
   form: question
   reason:
-    en: Put Will before you, then have. Make changes to made.
+    en: Put “Will” before “you”, then “have”. “Make” changes to “made”.
     zh: Will 放在 you 前面，再加 have made。
 
 - id: 20
@@ -224,7 +224,7 @@
   person: he
   verb: fall
   reason:
-    en: 'Use will have. Fall is special: fall, fell, fallen.'
+    en: 'Use “will have”. “Fall” is special: “fall, fell, fallen”.'
     zh: 先用 will have，再把 fall 變成 fallen。
 
 - id: 21
@@ -235,7 +235,7 @@
   verb: arrive
   form: negative
   reason:
-    en: Use won't have. Arrive ends in e, so just add d.
+    en: Use “won't have”. “Arrive” ends in e, so just add d.
     zh: 用 won't have；arrive 以 e 結尾，只加 d。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: run
   form: question
   reason:
-    en: 'Put will before we, then have. Run is special: run, ran, run.'
+    en: 'Put “will” before “we”, then “have”. “Run” is special: “run, ran, run”.'
     zh: will 放在 we 前面，再加 have run。
 
 - id: 23
@@ -256,7 +256,7 @@
   person: he
   verb: give
   reason:
-    en: 'Use will have. Give is special: give, gave, given.'
+    en: 'Use “will have”. “Give” is special: “give, gave, given”.'
     zh: 先用 will have，再把 give 變成 given。
 
 - id: 24
@@ -267,7 +267,7 @@
   verb: spend
   form: negative
   reason:
-    en: 'Use will not have. Spend is special: spend, spent, spent.'
+    en: 'Use “will not have”. “Spend” is special: “spend, spent, spent”.'
     zh: 用 will not have；spend 要變成 spent。
 
 - id: 25
@@ -278,7 +278,7 @@
   verb: choose
   form: question
   reason:
-    en: 'Start with Will. Choose is special: choose, chose, chosen.'
+    en: 'Start with “Will”. “Choose” is special: “choose, chose, chosen”.'
     zh: 問句用 Will 開頭；choose 要變成 chosen。
 
 - id: 26
@@ -288,7 +288,7 @@
   person: they
   verb: drink
   reason:
-    en: 'Use will have. Drink is special: drink, drank, drunk.'
+    en: 'Use “will have”. “Drink” is special: “drink, drank, drunk”.'
     zh: 先用 will have，再把 drink 變成 drunk。
 
 - id: 27
@@ -299,7 +299,7 @@
   verb: see
   form: negative
   reason:
-    en: 'Use won''t have. See is special: see, saw, seen.'
+    en: 'Use “won''t have”. “See” is special: “see, saw, seen”.'
     zh: 先用 won't have，再把 see 變成 seen。
 
 - id: 28
@@ -310,7 +310,7 @@
   verb: take
   form: question
   reason:
-    en: Put will before Dad, then have. Take changes to taken.
+    en: Put “will” before “Dad”, then “have”. “Take” changes to “taken”.
     zh: will 放在 Dad 前面，再加 have taken。
 
 - id: 29
@@ -320,7 +320,7 @@
   person: we
   verb: plan
   reason:
-    en: 'Use will have. Double the n in plan: planned.'
+    en: 'Use “will have”. Double the n in “plan”: “planned”.'
     zh: 用 will have；plan 要重複 n，再加 ed。
 
 - id: 30
@@ -331,5 +331,5 @@
   verb: go
   form: question
   reason:
-    en: Start with Will, then add have. Go changes to gone.
+    en: Start with “Will”, then add “have”. “Go” changes to “gone”.
     zh: 問句用 Will 開頭，再加 have gone。

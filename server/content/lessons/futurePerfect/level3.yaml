@@ -6,8 +6,8 @@
   verb: do
   distractors: [had done, has been doing]
   reason:
-    en: 'They will be done before you wake up tomorrow: will have done.'
-    zh: 明天你醒來前會已做完，用 will have done。
+    en: 'They will be done before you wake up tomorrow: “will have done”.'
+    zh: 你明天醒來前，爺爺便已做完，用 will have done。
 
 - id: 2
   type: choice
@@ -18,8 +18,8 @@
   tense: pastPerfect
   distractors: [will have sold, will have selled]
   reason:
-    en: 'They sold them before we got there yesterday: had sold.'
-    zh: 昨天我們到達前已賣光，用 had sold。
+    en: 'They sold them before we got there yesterday: “had sold”.'
+    zh: 昨天我們到達前，蛋撻已賣光，用 had sold。
 
 - id: 3
   type: choice
@@ -29,8 +29,8 @@
   verb: know
   distractors: [will be knowing, had known]
   reason:
-    en: 'We count the five years up to next June: will have known.'
-    zh: 數算到下個六月，用 will have known。
+    en: 'We count the five years up to next June: “will have known”.'
+    zh: 計算到下個六月為止，用 will have known。
 
 - id: 4
   type: choice
@@ -40,8 +40,8 @@
   verb: have
   distractors: [was having, had been having]
   reason:
-    en: 'We count the total after one more dumpling: will have had.'
-    zh: 再吃一隻後的總數，用 will have had。
+    en: 'We count the total after one more dumpling: “will have had”.'
+    zh: 計算再吃一隻餃子後的總數，用 will have had。
 
 - id: 5
   type: choice
@@ -52,8 +52,8 @@
   tense: futureSimple
   distractors: [will have seen, had seen]
   reason:
-    en: This is an offer to do something next, so use will see.
-    zh: 這是提出接着去幫忙，用 will see。
+    en: This is an offer to do something next, so use “will see”.
+    zh: 這是主動提出幫忙，接着才做，用 will see。
 
 - id: 6
   type: choice
@@ -63,8 +63,8 @@
   verb: go
   distractors: [had gone, was going]
   reason:
-    en: '"Before then" means before eleven tonight: will have gone.'
-    zh: 今晚十一時前會已去睡，用 will have gone。
+    en: '“Before then” means before eleven tonight: “will have gone”.'
+    zh: 今晚十一時前，大家便已睡了，用 will have gone。
 
 - id: 7
   type: choice
@@ -74,7 +74,7 @@
   verb: train
   distractors: [had trained, will has trained]
   reason:
-    en: '"By then" means by next month. After will, use have.'
+    en: “By then” means by next month. After “will”, use “have”.
     zh: By then 即是到下個月；will 後面用 have。
 
 - id: 8
@@ -85,7 +85,7 @@
   verb: sail
   distractors: [had sailed, was sailing, will has sailed]
   reason:
-    en: We are not at the pier yet, so use will have sailed.
+    en: We are not at the pier yet, so use “will have sailed”.
     zh: 我們還未到碼頭，用 will have sailed。
 
 - id: 9
@@ -97,7 +97,7 @@
   tense: presentPerfect
   distractors: [will have found, will has found]
   reason:
-    en: '"She is wearing it now" shows it is done already: has found.'
+    en: '“She is wearing it now” shows it is done already: “has found”.'
     zh: 她現在已戴着手套，所以用 has found。
 
 - id: 10
@@ -107,9 +107,9 @@
   person: you
   verb: lose
   form: question
-  distractors: [had you lost, were you losing]
+  distractors: [have you lost, were you losing]
   reason:
-    en: '"By your next birthday" is in the future, so use will.'
+    en: “By your next birthday” is in the future, so use “will”.
     zh: 下個生日是將來，用 will 加 have lost。
 
 - id: 11
@@ -121,8 +121,8 @@
   form: negative
   distractors: [haven't found, hadn't been finding]
   reason:
-    en: '"By tomorrow night" is in the future: won''t have found.'
-    zh: 到明晚是將來，用 won't have found。
+    en: '“By tomorrow night” is in the future: “won''t have found”.'
+    zh: 明晚是將來，用 won't have found。
 
 - id: 12
   type: choice
@@ -132,8 +132,8 @@
   verb: teach
   distractors: [had taught, has been teaching]
   reason:
-    en: 'We count the words up to next week: will have taught.'
-    zh: 數算到下星期的總數，用 will have taught。
+    en: 'We count the words up to next week: “will have taught”.'
+    zh: 計算到下星期為止的總數，用 will have taught。
 
 - id: 13
   type: choice
@@ -144,7 +144,7 @@
   tense: pastSimple
   distractors: [will have dropped, has dropped]
   reason:
-    en: '"Last night" is a finished time, so use dropped.'
+    en: “Last night” is a finished time, so use “dropped”.
     zh: last night 是已結束的時間，用 dropped。
 
 - id: 14
@@ -155,7 +155,7 @@
   verb: become
   distractors: [has become, will have became]
   reason:
-    en: '"By next month" is in the future. After will have, use become.'
+    en: “By next month” is in the future. After “will have”, use “become”.
     zh: 下個月是將來；will have 後面用 become。
 
 - id: 15
@@ -167,7 +167,7 @@
   form: question
   distractors: [Had the builders finished, Have the builders been finishing]
   reason:
-    en: '"Next term" is in the future, so start with Will.'
+    en: “Next term” is in the future, so start with “Will”.
     zh: next term 是將來，問句用 Will 開頭。
 
 - id: 16
@@ -178,8 +178,8 @@
   verb: reach
   distractors: [had reached, was reaching]
   reason:
-    en: '"By next Sunday" is in the future: will have reached.'
-    zh: 到下星期日是將來，用 will have reached。
+    en: '“By next Sunday” is in the future: “will have reached”.'
+    zh: 下星期日是將來，用 will have reached。
 
 - id: 17
   type: blank
@@ -189,7 +189,7 @@
   verb: hide
   contrast: pastPerfect
   reason:
-    en: Mum is not home yet, so use will have hidden.
+    en: Mum is not home yet, so use “will have hidden”.
     zh: 媽媽今晚才回家，用 will have hidden。
 
 - id: 18
@@ -201,8 +201,8 @@
   tense: pastPerfect
   contrast: futurePerfect
   reason:
-    en: 'It began before we arrived last Friday: had begun.'
-    zh: 上星期五我們到達前已開始，用 had begun。
+    en: 'It began before we arrived last Friday: “had begun”.'
+    zh: 上星期五我們到達前，電影已開始，用 had begun。
 
 - id: 19
   type: blank
@@ -212,8 +212,8 @@
   verb: own
   contrast: futureContinuous
   reason:
-    en: 'We count the forty years up to next Tuesday: will have owned.'
-    zh: 數算到下星期二，用 will have owned。
+    en: 'We count the forty years up to next Tuesday: “will have owned”.'
+    zh: 計算到下星期二為止，用 will have owned。
 
 - id: 20
   type: blank
@@ -223,7 +223,7 @@
   verb: run
   contrast: presentPerfect
   reason:
-    en: '"In another minute" is in the future, so use will have run.'
+    en: “In another minute” is in the future, so use “will have run”.
     zh: 再過一分鐘是將來，用 will have run。
 
 - id: 21
@@ -235,7 +235,7 @@
   tense: futureSimple
   contrast: futurePerfect
   reason:
-    en: '"Wait a moment" shows the help is coming next: will bring.'
+    en: '“Wait a moment” shows the help is coming next: “will bring”.'
     zh: Wait a moment 表示接着才做，用 will bring。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: double
   contrast: pastSimple
   reason:
-    en: '"By next spring" is in the future: will have doubled.'
+    en: '“By next spring” is in the future: “will have doubled”.'
     zh: 下個春天是將來，用 will have doubled。
 
 - id: 23
@@ -258,7 +258,7 @@
   form: negative
   contrast: pastPerfect
   reason:
-    en: '"By nine tonight" is still to come: will not have eaten.'
+    en: '“By nine tonight” is still to come: “will not have eaten”.'
     zh: 今晚九時還未到，用 will not have eaten。
 
 - id: 24
@@ -270,7 +270,7 @@
   tense: futureContinuous
   contrast: futurePerfect
   reason:
-    en: 'Dinner will still be going on at eight: will be having.'
+    en: 'Dinner will still be going on at eight: “will be having”.'
     zh: 今晚八時正在吃飯，用 will be having。
 
 - id: 25
@@ -281,7 +281,7 @@
   verb: say
   contrast: presentPerfect
   reason:
-    en: '"By this time next year" is in the future: will have said.'
+    en: '“By this time next year” is in the future: “will have said”.'
     zh: 明年這個時候是將來，用 will have said。
 
 - id: 26
@@ -293,7 +293,7 @@
   form: question
   contrast: pastPerfect
   reason:
-    en: '"Next week" is in the future, so use will, then have folded.'
+    en: “Next week” is in the future, so use “will”, then “have folded”.
     zh: next week 是將來，用 will 加 have folded。
 
 - id: 27
@@ -304,8 +304,8 @@
   verb: break
   contrast: pastContinuous
   reason:
-    en: 'We count the total after one more cup: will have broken.'
-    zh: 再打破一隻後的總數，用 will have broken。
+    en: 'We count the total after one more cup: “will have broken”.'
+    zh: 計算再打破一隻杯後的總數，用 will have broken。
 
 - id: 28
   type: blank
@@ -316,8 +316,8 @@
   tense: presentPerfect
   contrast: futurePerfect
   reason:
-    en: '"So far" counts the times up to now, so use have asked.'
-    zh: so far 數算到現在的次數，用 have asked。
+    en: “So far” counts the times up to now, so use “have asked”.
+    zh: so far 表示到現在為止，用 have asked。
 
 - id: 29
   type: blank
@@ -327,8 +327,8 @@
   verb: visit
   contrast: presentPerfect
   reason:
-    en: 'We count the islands after tomorrow''s trip: will have visited.'
-    zh: 數算明天旅程後的總數，用 will have visited。
+    en: 'We count the islands after tomorrow''s trip: “will have visited”.'
+    zh: 計算明天旅程後的總數，用 will have visited。
 
 - id: 30
   type: blank
@@ -338,5 +338,5 @@
   verb: invent
   contrast: pastSimple
   reason:
-    en: '"By the time I am twenty" is in the future: will have invented.'
-    zh: 到我二十歲是將來，用 will have invented。
+    en: '“By the time I am twenty” is in the future: “will have invented”.'
+    zh: 我二十歲是將來的事，用 will have invented。

@@ -6,7 +6,7 @@
   verb: play
   distractors: [will has been playing, will having been playing]
   reason:
-    en: After will, use have, even for Ben. Then add been playing.
+    en: After “will”, use “have”, even for Ben. Then add “been playing”.
     zh: will 後面用 have，再加 been playing。
 
 - id: 2
@@ -17,7 +17,7 @@
   verb: wait
   distractors: [will have been wait, will having been waiting]
   reason:
-    en: '"Soon" looks ahead. After will have been, use waiting.'
+    en: “Soon” looks ahead. After “will have been”, use “waiting”.
     zh: Soon 指將來；been 後面用 waiting。
 
 - id: 3
@@ -28,8 +28,8 @@
   verb: sleep
   distractors: [will been sleeping, will have being sleeping]
   reason:
-    en: 'We count the hours up to morning: will have been sleeping.'
-    zh: 數算到早上，用 will have been sleeping。
+    en: 'We count the hours up to morning: “will have been sleeping”.'
+    zh: 計算到早上為止，用 will have been sleeping。
 
 - id: 4
   type: choice
@@ -39,7 +39,7 @@
   verb: learn
   distractors: [had been learning, will had been learning]
   reason:
-    en: '"Next month" is in the future, so use will have been.'
+    en: “Next month” is in the future, so use “will have been”.
     zh: Next month 是將來，用 will have been。
 
 - id: 5
@@ -50,8 +50,8 @@
   verb: rain
   distractors: [will has been raining, will has raining, will have raining]
   reason:
-    en: We count up to tomorrow. Use will have been, then raining.
-    zh: 數算到明天，用 will have been raining。
+    en: We count up to tomorrow. Use “will have been”, then “raining”.
+    zh: 計算到明天為止，用 will have been raining。
 
 - id: 6
   type: choice
@@ -61,7 +61,7 @@
   verb: cook
   distractors: [will have been cooks, will have being cooking]
   reason:
-    en: It goes on until dinner. After will have been, use cooking.
+    en: It goes on until dinner. After “will have been”, use “cooking”.
     zh: 一直煮到晚飯時；been 後面用 cooking。
 
 - id: 7
@@ -72,7 +72,7 @@
   verb: walk
   distractors: [have will been walking, will been have walking]
   reason:
-    en: The order is will, have, been, and then walking.
+    en: The order is “will”, “have”, “been”, and then “walking”.
     zh: 次序是 will、have、been，最後 walking。
 
 - id: 8
@@ -83,7 +83,7 @@
   verb: teach
   distractors: [wills have been teaching, wills have been teach]
   reason:
-    en: Will never takes an s. Use will have been teaching.
+    en: “Will” never takes an s. Use “will have been teaching”.
     zh: will 不用加 s，後面是 have been teaching。
 
 - id: 9
@@ -94,7 +94,7 @@
   verb: read
   distractors: [will have reading, will have being reading]
   reason:
-    en: Put been between will have and reading.
+    en: Put “been” between “will have” and “reading”.
     zh: will have 和 reading 中間要加 been。
 
 - id: 10
@@ -105,7 +105,7 @@
   verb: bark
   distractors: [will have been bark, will be have been barking]
   reason:
-    en: It goes on until lunchtime. After will have been, use barking.
+    en: It goes on until lunchtime. After “will have been”, use “barking”.
     zh: 一直吠到午餐時；been 後面用 barking。
 
 - id: 11
@@ -116,7 +116,7 @@
   verb: wear
   distractors: [was been wearing, will has been wearing]
   reason:
-    en: '"Next week" is in the future, so use will have been.'
+    en: “Next week” is in the future, so use “will have been”.
     zh: Next week 是將來，用 will have been。
 
 - id: 12
@@ -127,8 +127,8 @@
   verb: work
   distractors: [will been working, will be been working]
   reason:
-    en: We count up to eight tonight. Put have between will and been.
-    zh: 數算到今晚八時；will 和 been 中間加 have。
+    en: We count up to eight tonight. Put “have” between “will” and “been”.
+    zh: 計算到今晚八時為止；will 和 been 中間加 have。
 
 - id: 13
   type: choice
@@ -138,8 +138,8 @@
   verb: fish
   distractors: [will has been fishing, will has been fish, will have been fish]
   reason:
-    en: 'We count the hours up to sunset: will have been fishing.'
-    zh: 數算到日落，用 will have been fishing。
+    en: 'We count the hours up to sunset: “will have been fishing”.'
+    zh: 計算到日落為止，用 will have been fishing。
 
 - id: 14
   type: choice
@@ -149,7 +149,7 @@
   verb: stand
   distractors: [am have been standing, will have being standing]
   reason:
-    en: '"In one minute" looks ahead, so start with will.'
+    en: “In one minute” looks ahead, so start with “will”.
     zh: In one minute 指將來，要用 will 開頭。
 
 - id: 15
@@ -160,7 +160,7 @@
   verb: sing
   distractors: [will have singing, will having been singing]
   reason:
-    en: 'It goes on until sunrise: will have been singing.'
+    en: 'It goes on until sunrise: “will have been singing”.'
     zh: 一直唱到日出，用 will have been singing。
 
 - id: 16
@@ -171,8 +171,8 @@
   verb: build
   distractors: [will having been building, will have being building]
   reason:
-    en: We count up to Friday. After will have been, use building.
-    zh: 數算到星期五；been 後面用 building。
+    en: We count up to Friday. After “will have been”, use “building”.
+    zh: 計算到星期五為止；been 後面用 building。
 
 - id: 17
   type: choice
@@ -182,7 +182,7 @@
   verb: live
   distractors: [had been living, will had been living]
   reason:
-    en: '"Next year" is in the future, so use will have been.'
+    en: “Next year” is in the future, so use “will have been”.
     zh: Next year 是將來，用 will have been。
 
 - id: 18
@@ -193,8 +193,8 @@
   verb: jump
   distractors: [will been jumping, will have being jumping]
   reason:
-    en: 'We count the time up to three: will have been jumping.'
-    zh: 數算到三時，用 will have been jumping。
+    en: 'We count the time up to three: “will have been jumping”.'
+    zh: 計算到三時為止，用 will have been jumping。
 
 - id: 19
   type: blank
@@ -204,7 +204,7 @@
   verb: draw
   distractors: [will has been drawing, will has been draw]
   reason:
-    en: After will, use have, even for Mia. Then add been drawing.
+    en: After “will”, use “have”, even for Mia. Then add “been drawing”.
     zh: will 後面用 have，再加 been drawing。
 
 - id: 20
@@ -215,7 +215,7 @@
   verb: talk
   distractors: [will have been talk, will have being talking]
   reason:
-    en: '"Soon" looks ahead. After will have been, use talking.'
+    en: “Soon” looks ahead. After “will have been”, use “talking”.
     zh: Soon 指將來；been 後面用 talking。
 
 - id: 21
@@ -226,7 +226,7 @@
   verb: clean
   distractors: [will been cleaning, will have being cleaning]
   reason:
-    en: 'It goes on until Sunday night: will have been cleaning.'
+    en: 'It goes on until Sunday night: “will have been cleaning”.'
     zh: 一直打掃到星期日晚；been 後面用 cleaning。
 
 - id: 22
@@ -237,7 +237,7 @@
   verb: fly
   distractors: [will have flying, will have being flying]
   reason:
-    en: Put been between will have and flying.
+    en: Put “been” between “will have” and “flying”.
     zh: will have 和 flying 中間要加 been。
 
 - id: 23
@@ -248,7 +248,7 @@
   verb: feed
   distractors: [had been feeding, will had been feeding]
   reason:
-    en: '"Tomorrow" is in the future, so use will have been.'
+    en: “Tomorrow” is in the future, so use “will have been”.
     zh: Tomorrow 是將來，用 will have been。
 
 - id: 24
@@ -259,8 +259,8 @@
   verb: eat
   distractors: [will have been eat, will has been eat]
   reason:
-    en: We count up to noon. After will have been, use eating.
-    zh: 數算到中午；been 後面用 eating。
+    en: We count up to noon. After “will have been”, use “eating”.
+    zh: 計算到中午為止；been 後面用 eating。
 
 - id: 25
   type: blank
@@ -270,7 +270,7 @@
   verb: grow
   distractors: [have will been growing, will have being growing]
   reason:
-    en: The order is will, have, been, and then growing.
+    en: The order is “will”, “have”, “been”, and then “growing”.
     zh: 次序是 will、have、been，最後 growing。
 
 - id: 26
@@ -281,8 +281,8 @@
   verb: watch
   distractors: [will been watching, are have been watching]
   reason:
-    en: We count the hours up to nine. Start with will have been.
-    zh: 數算到九時，先用 will have been。
+    en: We count the hours up to nine. Start with “will have been”.
+    zh: 計算到九時為止，先用 will have been。
 
 - id: 27
   type: blank
@@ -292,7 +292,7 @@
   verb: burn
   distractors: [will has been burning, will has burning]
   reason:
-    en: It goes on until bedtime. After will, use have been burning.
+    en: It goes on until bedtime. After “will”, use “have been burning”.
     zh: 一直燒到睡覺時；will 後面用 have been。
 
 - id: 28
@@ -303,8 +303,8 @@
   verb: help
   distractors: [will having been helping, will be have been helping]
   reason:
-    en: We count up to Easter. After will have been, use helping.
-    zh: 數算到復活節；been 後面用 helping。
+    en: We count up to Easter. After “will have been”, use “helping”.
+    zh: 計算到復活節為止；been 後面用 helping。
 
 - id: 29
   type: blank
@@ -314,7 +314,7 @@
   verb: climb
   distractors: [will have climbing, will have being climbing]
   reason:
-    en: Put been between will have and climbing.
+    en: Put “been” between “will have” and “climbing”.
     zh: will have 和 climbing 中間要加 been。
 
 - id: 30
@@ -325,5 +325,5 @@
   verb: blow
   distractors: [will has been blowing, will having been blowing]
   reason:
-    en: 'We count the days up to tonight: will have been blowing.'
-    zh: 數算到今晚，用 will have been blowing。
+    en: 'We count the days up to tonight: “will have been blowing”.'
+    zh: 計算到今晚為止，用 will have been blowing。

@@ -6,7 +6,7 @@
   verb: run
   distractors: [will have been runing, will having been runing]
   reason:
-    en: 'Use will have been. Double the n in run: running.'
+    en: 'Use “will have been”. Double the n in “run”: “running”.'
     zh: 用 will have been；run 要重複 n。
 
 - id: 2
@@ -18,7 +18,7 @@
   form: question
   distractors: [you will have been studying, you will have been study]
   reason:
-    en: In this question, will goes before you.
+    en: In this question, “will” goes before “you”.
     zh: 在這個問句裏，will 要放在 you 前面。
 
 - id: 3
@@ -30,7 +30,7 @@
   form: negative
   distractors: [not will have been walking, will not been walking]
   reason:
-    en: Put not after will, then add have been walking.
+    en: Put “not” after “will”, then add “have been walking”.
     zh: not 放在 will 後面，再加 have been walking。
 
 - id: 4
@@ -42,7 +42,7 @@
   form: question
   distractors: [Will Mia has been dancing, Will Mia has been danceing, Will Mia have been danceing]
   reason:
-    en: 'After Will Mia, use have been. Drop the e in dance: dancing.'
+    en: 'After “Will Mia”, use “have been”. Drop the e in “dance”: “dancing”.'
     zh: Will Mia 後面用 have been；dance 去掉 e。
 
 - id: 5
@@ -53,7 +53,7 @@
   verb: lie
   distractors: [will have been lieing, will have being lieing]
   reason:
-    en: 'Use will have been. The ie in lie changes to y: lying.'
+    en: 'Use “will have been”. The ie in “lie” changes to y: “lying”.'
     zh: 用 will have been；lie 要變成 lying。
 
 - id: 6
@@ -65,7 +65,7 @@
   form: negative
   distractors: [won't has been boiling, doesn't have been boiling]
   reason:
-    en: After won't, use have been, then boiling.
+    en: After “won't”, use “have been”, then “boiling”.
     zh: won't 後面用 have been，再加 boiling。
 
 - id: 7
@@ -77,7 +77,7 @@
   form: question
   distractors: [Will they been rowing, Have they will been rowing]
   reason:
-    en: Put Will before they, and have been rowing after it.
+    en: Put “Will” before “they”, and “have been rowing” after it.
     zh: Will 放在 they 前面，再加 have been rowing。
 
 - id: 8
@@ -88,7 +88,7 @@
   verb: save
   distractors: [will have been saveing, will has been saveing]
   reason:
-    en: 'Use will have been. Drop the e in save: saving.'
+    en: 'Use “will have been”. Drop the e in “save”: “saving”.'
     zh: 用 will have been；save 要去掉 e。
 
 - id: 9
@@ -100,7 +100,7 @@
   form: negative
   distractors: [will not have been sleep, will not have being sleeping]
   reason:
-    en: Use will not have been, and then sleeping.
+    en: Use “will not have been”, and then “sleeping”.
     zh: 先用 will not have been，再加 sleeping。
 
 - id: 10
@@ -112,7 +112,7 @@
   form: question
   distractors: [will Dad has been driving, does Dad have been driving]
   reason:
-    en: Put will before Dad, then use have been driving.
+    en: Put “will” before “Dad”, then use “have been driving”.
     zh: will 放在 Dad 前面，再加 have been driving。
 
 - id: 11
@@ -123,7 +123,7 @@
   verb: shop
   distractors: [will have been shoping, will been shoping]
   reason:
-    en: 'Use will have been. Double the p in shop: shopping.'
+    en: 'Use “will have been”. Double the p in “shop”: “shopping”.'
     zh: 用 will have been；shop 要重複 p。
 
 - id: 12
@@ -135,7 +135,7 @@
   form: negative
   distractors: [won't have skating, won't having been skating]
   reason:
-    en: Put been between won't have and skating.
+    en: Put “been” between “won't have” and “skating”.
     zh: won't have 和 skating 中間要加 been。
 
 - id: 13
@@ -147,7 +147,7 @@
   form: question
   distractors: [Will it has been snowing, Will it has been snow]
   reason:
-    en: After Will it, use have been, then snowing.
+    en: After “Will it”, use “have been”, then “snowing”.
     zh: Will it 後面用 have been，再加 snowing。
 
 - id: 14
@@ -158,7 +158,7 @@
   verb: dig
   distractors: [will have been diging, will having been diging]
   reason:
-    en: 'Use will have been. Double the g in dig: digging.'
+    en: 'Use “will have been”. Double the g in “dig”: “digging”.'
     zh: 用 will have been；dig 要重複 g。
 
 - id: 15
@@ -170,7 +170,7 @@
   form: negative
   distractors: [will not having been waiting, will not have being waiting]
   reason:
-    en: Use will not have been, and then waiting.
+    en: Use “will not have been”, and then “waiting”.
     zh: 先用 will not have been，再加 waiting。
 
 - id: 16
@@ -182,7 +182,7 @@
   form: question
   distractors: [will the hen have been siting, the hen will have been siting]
   reason:
-    en: 'Put will before the hen. Double the t in sit: sitting.'
+    en: 'Put “will” before “the hen”. Double the t in “sit”: “sitting”.'
     zh: will 放在 the hen 前面；sit 要重複 t。
 
 - id: 17
@@ -192,18 +192,18 @@
   person: we
   verb: swim
   reason:
-    en: 'Use will have been. Double the m in swim: swimming.'
+    en: 'Use “will have been”. Double the m in “swim”: “swimming”.'
     zh: 用 will have been；swim 要重複 m。
 
 - id: 18
   type: blank
-  sentence: Amy [will not have been painting] for long by two.
+  sentence: Amy [will not have been painting] for long by noon.
   subject: Amy
   person: he
   verb: paint
   form: negative
   reason:
-    en: Use will not have been, and then painting.
+    en: Use “will not have been”, and then “painting”.
     zh: 先用 will not have been，再加 painting。
 
 - id: 19
@@ -214,7 +214,7 @@
   verb: ride
   form: question
   reason:
-    en: 'Put Will before you, then have been. Drop the e: riding.'
+    en: 'Put “Will” before “you”, then “have been”. Drop the e: “riding”.'
     zh: Will 放在 you 前面；ride 去掉 e，再加 ing。
 
 - id: 20
@@ -224,7 +224,7 @@
   person: he
   verb: write
   reason:
-    en: 'Use will have been. Drop the e in write: writing.'
+    en: 'Use “will have been”. Drop the e in “write”: “writing”.'
     zh: 用 will have been；write 要去掉 e。
 
 - id: 21
@@ -235,7 +235,7 @@
   verb: cool
   form: negative
   reason:
-    en: Use won't have been, and then cooling.
+    en: Use “won't have been”, and then “cooling”.
     zh: 先用 won't have been，再加 cooling。
 
 - id: 22
@@ -246,7 +246,7 @@
   verb: knit
   form: question
   reason:
-    en: 'Put will before Grandma. Double the t in knit: knitting.'
+    en: 'Put “will” before “Grandma”. Double the t in “knit”: “knitting”.'
     zh: will 放在 Grandma 前面；knit 要重複 t。
 
 - id: 23
@@ -256,7 +256,7 @@
   person: he
   verb: make
   reason:
-    en: 'Use will have been. Drop the e in make: making.'
+    en: 'Use “will have been”. Drop the e in “make”: “making”.'
     zh: 用 will have been；make 要去掉 e。
 
 - id: 24
@@ -267,7 +267,7 @@
   verb: play
   form: negative
   reason:
-    en: Use will not have been, and then playing.
+    en: Use “will not have been”, and then “playing”.
     zh: 先用 will not have been，再加 playing。
 
 - id: 25
@@ -278,7 +278,7 @@
   verb: take
   form: question
   reason:
-    en: 'Put Will before Ben, then have been. Drop the e: taking.'
+    en: 'Put “Will” before “Ben”, then “have been”. Drop the e: “taking”.'
     zh: Will 放在 Ben 前面；take 去掉 e，再加 ing。
 
 - id: 26
@@ -288,7 +288,7 @@
   person: he
   verb: skip
   reason:
-    en: 'Use will have been. Double the p in skip: skipping.'
+    en: 'Use “will have been”. Double the p in “skip”: “skipping”.'
     zh: 用 will have been；skip 要重複 p。
 
 - id: 27
@@ -299,7 +299,7 @@
   verb: use
   form: negative
   reason:
-    en: 'Use won''t have been. Drop the e in use: using.'
+    en: 'Use “won''t have been”. Drop the e in “use”: “using”.'
     zh: 用 won't have been；use 要去掉 e。
 
 - id: 28
@@ -310,7 +310,7 @@
   verb: camp
   form: question
   reason:
-    en: Put will before we, then add have been camping.
+    en: Put “will” before “we”, then add “have been camping”.
     zh: will 放在 we 前面，再加 have been camping。
 
 - id: 29
@@ -320,7 +320,7 @@
   person: he
   verb: plan
   reason:
-    en: 'Use will have been. Double the n in plan: planning.'
+    en: 'Use “will have been”. Double the n in “plan”: “planning”.'
     zh: 用 will have been；plan 要重複 n。
 
 - id: 30
@@ -331,5 +331,5 @@
   verb: nap
   form: question
   reason:
-    en: 'Start with Will, then add have been. Double the p: napping.'
+    en: 'Start with “Will”, then add “have been”. Double the p: “napping”.'
     zh: 問句用 Will 開頭；nap 要重複 p，再加 ing。

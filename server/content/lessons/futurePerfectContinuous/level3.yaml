@@ -6,8 +6,8 @@
   verb: snore
   distractors: [had been snoring, will has been snoring]
   reason:
-    en: We count up to tomorrow's landing. After will, use have been.
-    zh: 數算到明天降落；will 後面用 have been。
+    en: We count up to tomorrow's landing. After “will”, use “have been”.
+    zh: 計算到明天降落為止；will 後面用 have been。
 
 - id: 2
   type: choice
@@ -18,7 +18,7 @@
   tense: futurePerfect
   distractors: [will have been knowing, will be knowing]
   reason:
-    en: Knowing someone is not an action, so say will have known.
+    en: Knowing someone is not an action, so say “will have known”.
     zh: know（認識）不是動作，用 will have known。
 
 - id: 3
@@ -29,8 +29,8 @@
   verb: pour
   distractors: [had been pouring, had being pouring]
   reason:
-    en: 'We count the days up to tomorrow: will have been pouring.'
-    zh: 數算到明天，用 will have been pouring。
+    en: 'We count the days up to tomorrow: “will have been pouring”.'
+    zh: 計算到明天為止，用 will have been pouring。
 
 - id: 4
   type: choice
@@ -40,7 +40,7 @@
   verb: mark
   distractors: [had been marking, will having been marking]
   reason:
-    en: 'She will keep marking until tonight: will have been marking.'
+    en: 'She will keep marking until tonight: “will have been marking”.'
     zh: 一直批改到今晚，用 will have been marking。
 
 - id: 5
@@ -52,7 +52,7 @@
   tense: pastPerfectContinuous
   distractors: [will have been sitting, have been sitting]
   reason:
-    en: 'It went on until the ferry came yesterday: had been sitting.'
+    en: 'It went on until the ferry came yesterday: “had been sitting”.'
     zh: 一直坐到昨天渡輪來，用 had been sitting。
 
 - id: 6
@@ -63,8 +63,8 @@
   verb: play
   distractors: [had been playing, was been playing]
   reason:
-    en: 'We count the month up to next Friday: will have been playing.'
-    zh: 數算到下星期五，用 will have been playing。
+    en: 'We count the month up to next Friday: “will have been playing”.'
+    zh: 計算到下星期五為止，用 will have been playing。
 
 - id: 7
   type: choice
@@ -75,7 +75,7 @@
   form: question
   distractors: [has your uncle been selling, will your uncle have been sold]
   reason:
-    en: '"Next year" is in the future, so use will and have been selling.'
+    en: “Next year” is in the future, so use “will” and “have been selling”.
     zh: next year 是將來，問句要用 will。
 
 - id: 8
@@ -86,8 +86,8 @@
   verb: choose
   distractors: [was choosing, will have been chosen]
   reason:
-    en: '"In five more minutes" looks ahead: will have been choosing.'
-    zh: 再過五分鐘，用 will have been choosing。
+    en: '“In five more minutes” looks ahead: “will have been choosing”.'
+    zh: 五分鐘後是將來，用 will have been choosing。
 
 - id: 9
   type: choice
@@ -98,8 +98,8 @@
   tense: futurePerfect
   distractors: [will have been losing, have been losing]
   reason:
-    en: '"Exactly three" counts the result, so use will have lost.'
-    zh: exactly three 是數算結果，用 will have lost。
+    en: “Exactly three” counts the result, so use “will have lost”.
+    zh: exactly three 說的是結果，用 will have lost。
 
 - id: 10
   type: choice
@@ -109,7 +109,7 @@
   verb: race
   distractors: [were been racing, will has been racing]
   reason:
-    en: '"Will be thirsty" looks ahead, and they keep racing: will have been racing.'
+    en: 'They will keep racing from dawn until then: “will have been racing”.'
     zh: 從清晨一直跑到那時，用 will have been racing。
 
 - id: 11
@@ -120,8 +120,8 @@
   verb: leap
   distractors: [had been leaping, will have being leaping]
   reason:
-    en: 'We count the hours up to tonight: will have been leaping.'
-    zh: 數算到今晚，用 will have been leaping。
+    en: 'We count the hours up to tonight: “will have been leaping”.'
+    zh: 計算到今晚為止，用 will have been leaping。
 
 - id: 12
   type: choice
@@ -132,7 +132,7 @@
   form: negative
   distractors: [hadn't been watching, won't have being watching]
   reason:
-    en: You will come later, so use won't have been watching.
+    en: You will come later, so use “won't have been watching”.
     zh: 你稍後才來，用 won't have been watching。
 
 - id: 13
@@ -144,7 +144,7 @@
   tense: presentSimple
   distractors: [will have been saying, had been said]
   reason:
-    en: '"Every night" tells us it is a habit, so use says.'
+    en: “Every night” tells us it is a habit, so use “says”.
     zh: Every night 表示習慣，用 says。
 
 - id: 14
@@ -155,8 +155,8 @@
   verb: crawl
   distractors: [has been crawling, will have been crawled]
   reason:
-    en: '"By next spring" is in the future: will have been crawling.'
-    zh: 到下個春天，用 will have been crawling。
+    en: '“By next spring” is in the future: “will have been crawling”.'
+    zh: 下個春天是將來，用 will have been crawling。
 
 - id: 15
   type: choice
@@ -167,7 +167,7 @@
   form: question
   distractors: [Had Mia been learning, Will Mia has been learning]
   reason:
-    en: '"Next summer" is in the future. Use Will, then have been.'
+    en: “Next summer” is in the future. Use “Will”, then “have been”.
     zh: next summer 是將來，用 Will 加 have been。
 
 - id: 16
@@ -176,10 +176,10 @@
   subject: I
   person: I
   verb: beg
-  distractors: [had been begging, will had been begging, will having been begging]
+  distractors: [have been begging, will had been begging, will having been begging]
   reason:
-    en: 'We count up to my next birthday: will have been begging.'
-    zh: 數算到下個生日，用 will have been begging。
+    en: 'We count up to my next birthday: “will have been begging”.'
+    zh: 計算到下個生日為止，用 will have been begging。
 
 - id: 17
   type: blank
@@ -189,8 +189,8 @@
   verb: fix
   contrast: pastPerfectContinuous
   reason:
-    en: '"This time tomorrow" is in the future: will have been fixing.'
-    zh: 到明天這時，用 will have been fixing。
+    en: '“This time tomorrow” is in the future: “will have been fixing”.'
+    zh: 明天這個時候是將來，用 will have been fixing。
 
 - id: 18
   type: blank
@@ -201,8 +201,8 @@
   tense: futurePerfect
   contrast: futurePerfectContinuous
   reason:
-    en: '"The whole book" will be done, so use will have finished.'
-    zh: 整本書會已看完，用 will have finished。
+    en: “The whole book” will be done, so use “will have finished”.
+    zh: 到時便看完整本書了，用 will have finished。
 
 - id: 19
   type: blank
@@ -212,8 +212,8 @@
   verb: stand
   contrast: presentPerfectContinuous
   reason:
-    en: '"In another ten minutes" looks ahead: will have been standing.'
-    zh: 再過十分鐘，用 will have been standing。
+    en: '“In another ten minutes” looks ahead: “will have been standing”.'
+    zh: 十分鐘後是將來，用 will have been standing。
 
 - id: 20
   type: blank
@@ -223,8 +223,8 @@
   verb: do
   contrast: pastContinuous
   reason:
-    en: 'We count the years up to next year: will have been doing.'
-    zh: 數算到明年，用 will have been doing。
+    en: 'We count the years up to next year: “will have been doing”.'
+    zh: 計算到明年為止，用 will have been doing。
 
 - id: 21
   type: blank
@@ -235,8 +235,8 @@
   tense: pastPerfectContinuous
   contrast: futurePerfectContinuous
   reason:
-    en: 'The rolling went on before Mum saw him yesterday: had been rolling.'
-    zh: 昨天媽媽看見之前一直在滾，用 had been。
+    en: 'The rolling went on before Mum saw him yesterday: “had been rolling”.'
+    zh: 昨天媽媽看見時，他已滾了很久，用 had been rolling。
 
 - id: 22
   type: blank
@@ -246,7 +246,7 @@
   verb: hike
   contrast: pastPerfectContinuous
   reason:
-    en: We are not at the campsite yet, so use will have been hiking.
+    en: We are not at the campsite yet, so use “will have been hiking”.
     zh: 今晚才到營地，用 will have been hiking。
 
 - id: 23
@@ -257,7 +257,7 @@
   verb: hide
   contrast: pastSimple
   reason:
-    en: '"Soon" looks ahead, so use will have been hiding.'
+    en: “Soon” looks ahead, so use “will have been hiding”.
     zh: soon 指將來，用 will have been hiding。
 
 - id: 24
@@ -269,7 +269,7 @@
   tense: futureSimple
   contrast: futurePerfectContinuous
   reason:
-    en: '"Stand still" shows the help is coming next, so use will tie.'
+    en: “Stand still” shows the help is coming next, so use “will tie”.
     zh: Stand still 表示接着才幫忙，用 will tie。
 
 - id: 25
@@ -281,7 +281,7 @@
   form: question
   contrast: pastPerfectContinuous
   reason:
-    en: '"Next month" is in the future, so use will and have been flying.'
+    en: “Next month” is in the future, so use “will” and “have been flying”.
     zh: next month 是將來，問句要用 will。
 
 - id: 26
@@ -292,8 +292,8 @@
   verb: sing
   contrast: presentPerfectContinuous
   reason:
-    en: 'We count the years up to next term: will have been singing.'
-    zh: 數算到下學期，用 will have been singing。
+    en: 'We count the years up to next term: “will have been singing”.'
+    zh: 計算到下學期為止，用 will have been singing。
 
 - id: 27
   type: blank
@@ -304,7 +304,7 @@
   form: negative
   contrast: pastContinuous
   reason:
-    en: '"Tomorrow" is in the future: will not have been working.'
+    en: '“Tomorrow” is in the future: “will not have been working”.'
     zh: 明天是將來，用 will not have been working。
 
 - id: 28
@@ -316,7 +316,7 @@
   tense: futurePerfect
   contrast: futurePerfectContinuous
   reason:
-    en: Belonging is not an action, so say will have belonged.
+    en: Belonging is not an action, so say “will have belonged”.
     zh: belong（屬於）不是動作，用 will have belonged。
 
 - id: 29
@@ -327,7 +327,7 @@
   verb: run
   contrast: pastPerfect
   reason:
-    en: The sun is not up yet, so use will have been running.
+    en: The sun is not up yet, so use “will have been running”.
     zh: 太陽還未升起，用 will have been running。
 
 - id: 30
@@ -338,5 +338,5 @@
   verb: copy
   contrast: presentPerfectContinuous
   reason:
-    en: '"Next week" is in the future: will have been copying.'
-    zh: 數算到下星期，用 will have been copying。
+    en: '“Next week” is in the future: “will have been copying”.'
+    zh: 計算到下星期為止，用 will have been copying。

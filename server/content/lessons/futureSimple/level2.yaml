@@ -251,7 +251,7 @@
   verb: break
   reason:
     en: "This warns about what comes next, so say “will break”."
-    zh: "這是提醒將會發生的事，用 will break。"
+    zh: "提醒別人接着會發生甚麼事，用 will break。"
 
 - id: 21
   type: choice

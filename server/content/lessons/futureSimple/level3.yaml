@@ -61,7 +61,7 @@
     - melting
   reason:
     en: "This warns about what comes next, so say “will melt”."
-    zh: "這是提醒將會發生的事，用 will melt。"
+    zh: "提醒別人接着會發生甚麼事，用 will melt。"
 
 - id: 6
   type: blank
@@ -83,7 +83,7 @@
   verb: be
   form: negative
   distractors:
-    - wasn't
+    - isn't be
     - won't is
     - doesn't be
   reason:
@@ -98,7 +98,7 @@
   verb: like
   contrast: presentContinuous
   reason:
-    en: "This is a guess about how she feels “tomorrow”: “will like”."
+    en: "This is a guess about how she will feel “tomorrow”: “will like”."
     zh: "這是猜測她明天的感受，用 will like。"
 
 - id: 9
@@ -117,7 +117,7 @@
 
 - id: 10
   type: choice
-  sentence: "Look at my new goldfish! Mum [bought] them for me two days ago."
+  sentence: "Look at my new goldfish! Mum [bought] it for me two days ago."
   subject: Mum
   person: he
   verb: buy
@@ -192,7 +192,7 @@
   contrast: pastSimple
   reason:
     en: "It is still broken. The mending is “tomorrow”: “will mend”."
-    zh: "飛機明天才修理，所以用 will mend。"
+    zh: "爺爺明天才修理模型飛機，用 will mend。"
 
 - id: 16
   type: choice
@@ -296,7 +296,7 @@
   verb: know
   contrast: presentContinuous
   reason:
-    en: "We don't know yet. Knowing comes “tomorrow”: “will know”."
+    en: "We don't know yet. “By tomorrow” is after now, so say “will know”."
     zh: "現在還不知道，明天才知道，用 will know。"
 
 - id: 24

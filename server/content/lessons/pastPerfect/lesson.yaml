@@ -29,7 +29,7 @@ commonMistake:
   wrong: When we arrived, the bus has left.
   right: When we arrived, the bus had left.
   reason:
-    en: The bus left before we arrived. Both are in the past, so use had.
+    en: The bus left before we arrived. Both are in the past, so use “had”.
     zh: 巴士在我們到達前已開走。兩件事都在過去，所以用 had。
 
 examples:

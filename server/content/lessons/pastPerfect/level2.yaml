@@ -7,7 +7,7 @@
   form: negative
   distractors: [had not did, has not did]
   reason:
-    en: 'After had not, use done: do, did, done.'
+    en: 'After “had not”, use “done”: “do, did, done”.'
     zh: had not 後面用 done：do、did、done。
 
 - id: 2
@@ -19,7 +19,7 @@
   form: question
   distractors: [Have you eaten, Have you ate, Had you ate]
   reason:
-    en: '"Before you left" is in the past, so use Had. Eat changes to eaten.'
+    en: “Before you left” is in the past, so use “Had”. “Eat” changes to “eaten”.
     zh: 問離家之前的事，用 Had；eat 要變成 eaten。
 
 - id: 3
@@ -30,7 +30,7 @@
   verb: fly
   distractors: [had flied, had flew]
   reason:
-    en: 'Fly is special: fly, flew, flown. After had, use flown.'
+    en: '“Fly” is special: “fly, flew, flown”. After “had”, use “flown”.'
     zh: had 後面用 flown：fly、flew、flown。
 
 - id: 4
@@ -42,7 +42,7 @@
   adverb: never
   distractors: [had never saw, was never saw]
   reason:
-    en: After "had never", see changes to seen.
+    en: After “had never”, “see” changes to “seen”.
     zh: 在 had never 後面，see 要變成 seen。
 
 - id: 5
@@ -54,7 +54,7 @@
   form: negative
   distractors: [didn't brought, hadn't bringed]
   reason:
-    en: 'Put hadn''t before brought. Bring is special: bring, brought, brought.'
+    en: 'Put “hadn''t” before “brought”. “Bring” is special: “bring, brought, brought”.'
     zh: hadn't 後面用 brought，bring 是不規則動詞。
 
 - id: 6
@@ -66,7 +66,7 @@
   form: question
   distractors: [had Grandpa putted, did Grandpa putted]
   reason:
-    en: 'Put had before Grandpa. The verb put stays the same: put, put, put.'
+    en: '“Had” goes before “Grandpa”. The verb “put” stays the same: “put, put, put”.'
     zh: put 的三個形式都一樣：put、put、put。
 
 - id: 7
@@ -77,8 +77,8 @@
   verb: dry
   distractors: [had dryed, has dryed, has dried]
   reason:
-    en: It dried before we got outside, so use had. The y changes to i.
-    zh: 我們出去前已乾，用 had；dry 的 y 變成 i。
+    en: It dried before we got outside, so use “had”. The y changes to i.
+    zh: 我們出去前衣服已乾，用 had；dry 的 y 變成 i。
 
 - id: 8
   type: choice
@@ -89,7 +89,7 @@
   form: question
   distractors: [Has the race begun, Has the race began]
   reason:
-    en: '"When you got there" is in the past, so use Had, then begun.'
+    en: “When you got there” is in the past, so use “Had”, then “begun”.
     zh: 問你到達之前的事，用 Had，再加 begun。
 
 - id: 9
@@ -100,7 +100,7 @@
   verb: tear
   distractors: [had teared, was teared]
   reason:
-    en: 'Tear is special: tear, tore, torn. After had, use torn.'
+    en: '“Tear” is special: “tear, tore, torn”. After “had”, use “torn”.'
     zh: had 後面用 torn：tear、tore、torn。
 
 - id: 10
@@ -112,7 +112,7 @@
   form: negative
   distractors: [had not came, not had came, not had come]
   reason:
-    en: 'Put not after had. Come is special: come, came, come.'
+    en: 'Put “not” after “had”. “Come” is special: “come, came, come”.'
     zh: not 放在 had 後面；come 保持不變。
 
 - id: 11
@@ -124,7 +124,7 @@
   form: question
   distractors: [Mia had swum, Mia had swimmed]
   reason:
-    en: In this question, had goes before Mia. Swim changes to swum.
+    en: In this question, “had” goes before “Mia”. “Swim” changes to “swum”.
     zh: 這個問句把 had 放在 Mia 前；swim 變成 swum。
 
 - id: 12
@@ -136,8 +136,8 @@
   adverb: already
   distractors: [has already hidden, has already hided]
   reason:
-    en: Tom hid before I counted, so use had. Hide changes to hidden.
-    zh: 數到十之前已躲好，用 had 和 hidden。
+    en: Tom hid before I counted, so use “had”. “Hide” changes to “hidden”.
+    zh: 我數到十之前，Tom 已躲好，用 had 和 hidden。
 
 - id: 13
   type: choice
@@ -148,7 +148,7 @@
   form: negative
   distractors: [hadn't sleeped, wasn't sleeped]
   reason:
-    en: 'Sleep is special: sleep, slept, slept. Put hadn''t before it.'
+    en: '“Sleep” is special: “sleep, slept, slept”. Put “hadn''t” before it.'
     zh: hadn't 後面用 slept，sleep 是不規則動詞。
 
 - id: 14
@@ -161,7 +161,7 @@
   adverb: ever
   distractors: [Did they ever ridden, Were they ever ride]
   reason:
-    en: '"Before that day" is in the past. Start with Had, then use ridden.'
+    en: “Before that day” is in the past. Start with “Had”, then use “ridden”.
     zh: 問那天之前的經歷，用 Had，再加 ridden。
 
 - id: 15
@@ -172,7 +172,7 @@
   verb: drop
   distractors: [had droped, was droped]
   reason:
-    en: 'The honey fell first. Double the p in drop: had dropped.'
+    en: 'The honey fell first. Double the p in “drop”: “had dropped”.'
     zh: 蜜糖先掉下；drop 要重複 p，再加 ed。
 
 - id: 16
@@ -184,7 +184,7 @@
   form: negative
   distractors: [did not worn, had not weared]
   reason:
-    en: 'Use had not. Wear is special: wear, wore, worn.'
+    en: 'Use “had not”. “Wear” is special: “wear, wore, worn”.'
     zh: 先用 had not，再把 wear 變成 worn。
 
 - id: 17
@@ -194,7 +194,7 @@
   person: he
   verb: leave
   reason:
-    en: 'The ferry left first. Leave is special: leave, left, left.'
+    en: 'The ferry left first. “Leave” is special: “leave, left, left”.'
     zh: 渡輪先開走；leave 要變成 left。
 
 - id: 18
@@ -205,7 +205,7 @@
   verb: meet
   form: negative
   reason:
-    en: 'Use had not. Meet is special: meet, met, met.'
+    en: 'Use “had not”. “Meet” is special: “meet, met, met”.'
     zh: 先用 had not，再把 meet 變成 met。
 
 - id: 19
@@ -216,7 +216,7 @@
   verb: feed
   form: question
   reason:
-    en: 'Put Had before Ben. Feed is special: feed, fed, fed.'
+    en: 'Put “Had” before “Ben”. “Feed” is special: “feed, fed, fed”.'
     zh: 把 Had 放在 Ben 前面；feed 要變成 fed。
 
 - id: 20
@@ -226,7 +226,7 @@
   person: I
   verb: spend
   reason:
-    en: 'The spending came first. Spend is special: spend, spent, spent.'
+    en: 'The spending came first. “Spend” is special: “spend, spent, spent”.'
     zh: 錢先花光了；spend 要變成 spent。
 
 - id: 21
@@ -237,7 +237,7 @@
   verb: give
   form: negative
   reason:
-    en: 'Use hadn''t. Give is special: give, gave, given.'
+    en: 'Use “hadn''t”. “Give” is special: “give, gave, given”.'
     zh: 先用 hadn't，再把 give 變成 given。
 
 - id: 22
@@ -248,7 +248,7 @@
   verb: do
   form: question
   reason:
-    en: 'Put had before the puppy. Do is special: do, did, done.'
+    en: 'Put “had” before “the puppy”. “Do” is special: “do, did, done”.'
     zh: 把 had 放在 the puppy 前面；do 變成 done。
 
 - id: 23
@@ -258,7 +258,7 @@
   person: he
   verb: copy
   reason:
-    en: 'Amy copied it first. The y in copy changes to i: had copied.'
+    en: 'Amy copied it first. The y in “copy” changes to i: “had copied”.'
     zh: Amy 先抄好；copy 的 y 變成 i，再加 ed。
 
 - id: 24
@@ -269,7 +269,7 @@
   verb: take
   form: negative
   reason:
-    en: 'Use had not. Take is special: take, took, taken.'
+    en: 'Use “had not”. “Take” is special: “take, took, taken”.'
     zh: 先用 had not，再把 take 變成 taken。
 
 - id: 25
@@ -280,7 +280,7 @@
   verb: tell
   form: question
   reason:
-    en: 'Put Had before you. Tell is special: tell, told, told.'
+    en: 'Put “Had” before “you”. “Tell” is special: “tell, told, told”.'
     zh: 把 Had 放在 you 前面；tell 要變成 told。
 
 - id: 26
@@ -290,7 +290,7 @@
   person: he
   verb: fall
   reason:
-    en: The tree fell before we saw it. Fall changes to fallen.
+    en: The tree fell before we saw it. “Fall” changes to “fallen”.
     zh: 我們看見之前樹已倒下；fall 要變成 fallen。
 
 - id: 27
@@ -301,7 +301,7 @@
   verb: sell
   form: negative
   reason:
-    en: 'Use hadn''t. Sell is special: sell, sold, sold.'
+    en: 'Use “hadn''t”. “Sell” is special: “sell, sold, sold”.'
     zh: 先用 hadn't，再把 sell 變成 sold。
 
 - id: 28
@@ -312,7 +312,7 @@
   verb: draw
   form: question
   reason:
-    en: 'Put had before Tom. Draw is special: draw, drew, drawn.'
+    en: 'Put “had” before “Tom”. “Draw” is special: “draw, drew, drawn”.'
     zh: 把 had 放在 Tom 前面；draw 要變成 drawn。
 
 - id: 29
@@ -322,7 +322,7 @@
   person: he
   verb: wrap
   reason:
-    en: 'Dad wrapped it first. Double the p in wrap: had wrapped.'
+    en: 'Dad wrapped it first. Double the p in “wrap”: “had wrapped”.'
     zh: 爸爸先包好；wrap 要重複 p，再加 ed。
 
 - id: 30
@@ -333,5 +333,5 @@
   verb: freeze
   form: question
   reason:
-    en: 'Start with Had. Freeze is special: freeze, froze, frozen.'
+    en: 'Start with “Had”. “Freeze” is special: “freeze, froze, frozen”.'
     zh: 問句用 Had 開頭；freeze 要變成 frozen。

@@ -6,8 +6,8 @@
   verb: eat
   distractors: [have eaten, are eating]
   reason:
-    en: 'They ate it before we got there, in the past: had eaten.'
-    zh: 我們到達之前已吃光，用 had eaten。
+    en: 'They ate it before we got there, in the past: “had eaten”.'
+    zh: 我們到達前，其他人已吃光薄餅，用 had eaten。
 
 - id: 2
   type: choice
@@ -18,7 +18,7 @@
   tense: presentPerfect
   distractors: [had lived, had living]
   reason:
-    en: '"Will never move" shows he is still there now, so use has lived.'
+    en: “Will never move” shows he is still there now, so use “has lived”.
     zh: 他到現在仍住在那裏，用 has lived。
 
 - id: 3
@@ -29,8 +29,8 @@
   verb: leave
   distractors: [will leave, had leaved, has leaving]
   reason:
-    en: 'He left the key before last night''s trouble: had left.'
-    zh: 他先忘了拿鑰匙，昨晚才進不去，用 had left。
+    en: 'He left the key before last night''s trouble: “had left”.'
+    zh: 他先把鑰匙留在學校，所以昨晚進不了門，用 had left。
 
 - id: 4
   type: choice
@@ -41,7 +41,7 @@
   adverb: never
   distractors: [never sings, is never singing]
   reason:
-    en: '"Before" means earlier than that past morning: had never sung.'
+    en: '“Before” means earlier than that past morning: “had never sung”.'
     zh: 說那個早上之前的經歷，用 had never sung。
 
 - id: 5
@@ -51,9 +51,9 @@
   person: I
   verb: brush
   tense: pastContinuous
-  distractors: [had brushed, had brushing]
+  distractors: [have brushed, had brushing]
   reason:
-    en: '"At that very moment" means it was going on then: was brushing.'
+    en: '“At that very moment” means it was going on then: “was brushing”.'
     zh: 那一刻正在刷牙，用 was brushing。
 
 - id: 6
@@ -64,8 +64,8 @@
   verb: turn
   distractors: [has turned, will turn]
   reason:
-    en: 'It turned black before Tom opened the box: had turned.'
-    zh: 昨天 Tom 打開飯盒前已變黑，用 had turned。
+    en: 'It turned black before Tom opened the box: “had turned”.'
+    zh: 昨天 Tom 打開飯盒前，香蕉已變黑，用 had turned。
 
 - id: 7
   type: choice
@@ -76,7 +76,7 @@
   adverb: already
   distractors: [has already risen, was already rose]
   reason:
-    en: 'The sun rose before we reached the top: had already risen.'
+    en: 'The sun rose before we reached the top: “had already risen”.'
     zh: 我們到山頂前太陽已升起，用 had 和 risen。
 
 - id: 8
@@ -88,7 +88,7 @@
   tense: futureSimple
   distractors: [had carried, have carried]
   reason:
-    en: '"Wait there" shows the help is coming next: will carry.'
+    en: '“Wait there” shows the help is coming next: “will carry”.'
     zh: Wait there 表示接着才幫忙，用 will carry。
 
 - id: 9
@@ -99,7 +99,7 @@
   verb: have
   distractors: [has had, is having]
   reason:
-    en: 'She had it from January until last week, not until now: had had.'
+    en: 'She had it from January until last week, not until now: “had had”.'
     zh: 從一月到上星期，不是到現在，用 had had。
 
 - id: 10
@@ -112,7 +112,7 @@
   adverb: ever
   distractors: [Do you ever try, Will you ever try]
   reason:
-    en: This asks about the time before last summer, so start with Had.
+    en: This asks about the time before last summer, so start with “Had”.
     zh: 問去年夏天之前的經歷，用 Had 開頭。
 
 - id: 11
@@ -123,7 +123,7 @@
   verb: steal
   distractors: [is stealing, had stealed]
   reason:
-    en: 'The cat stole the fish before it looked pleased: had stolen.'
+    en: 'The cat stole the fish before it looked pleased: “had stolen”.'
     zh: 貓先偷了魚，才那麼得意，用 had stolen。
 
 - id: 12
@@ -135,7 +135,7 @@
   tense: presentSimple
   distractors: [had walked, had walk]
   reason:
-    en: '"Every morning these days" tells us it is a habit now: walks.'
+    en: '“Every morning these days” tells us it is a habit now: “walks”.'
     zh: every morning 表示現在的習慣，用 walks。
 
 - id: 13
@@ -147,7 +147,7 @@
   form: negative
   distractors: [do not stop, will not stop, have not stopped]
   reason:
-    en: '"Yesterday''s lesson" ended in the past, so use had not stopped.'
+    en: “Yesterday's lesson” ended in the past, so use “had not stopped”.
     zh: 說到昨天下課時為止，用 had not stopped。
 
 - id: 14
@@ -158,8 +158,8 @@
   verb: move
   distractors: [has moved, is moving]
   reason:
-    en: 'The moves came before Grandma was ten, long ago: had moved.'
-    zh: 在奶奶十歲之前已搬過，用 had moved。
+    en: 'The moves came before Grandma was ten, long ago: “had moved”.'
+    zh: 奶奶十歲前已搬了四次家，用 had moved。
 
 - id: 15
   type: choice
@@ -169,7 +169,7 @@
   verb: grow
   distractors: [was grew, had grew]
   reason:
-    en: He grew before last night. After had, use grown.
+    en: He grew before last night. After “had”, use “grown”.
     zh: 他在昨晚之前已長高；had 後面用 grown。
 
 - id: 16
@@ -180,8 +180,8 @@
   verb: climb
   distractors: [has climbed, will climb]
   reason:
-    en: 'It climbed down before the firefighters arrived: had climbed.'
-    zh: 消防員到達前已爬下來，用 had climbed。
+    en: 'It climbed down before the firefighters arrived: “had climbed”.'
+    zh: 消防員到達前，小貓已爬下來，用 had climbed。
 
 - id: 17
   type: blank
@@ -191,8 +191,8 @@
   verb: finish
   contrast: presentPerfect
   reason:
-    en: 'The lesson ended before I found them, in the past: had finished.'
-    zh: 我找到之前課堂已完結，用 had finished。
+    en: 'The lesson ended before I found them, in the past: “had finished”.'
+    zh: 我找到泳鏡前，游泳課已結束，用 had finished。
 
 - id: 18
   type: blank
@@ -204,7 +204,7 @@
   tense: presentPerfect
   contrast: pastPerfect
   reason:
-    en: '"Now" and "since breakfast" mean up to now: have not eaten.'
+    en: '“Now” and “since breakfast” mean up to now: “have not eaten”.'
     zh: 從早餐到現在都沒吃，用 have not eaten。
 
 - id: 19
@@ -215,8 +215,8 @@
   verb: forget
   contrast: presentPerfect
   reason:
-    en: 'He forgot them before he got to school last Monday: had forgotten.'
-    zh: 上星期一到校之前已忘了，用 had forgotten。
+    en: 'He forgot them before he got to school last Monday: “had forgotten”.'
+    zh: 他上星期一到校前已忘了穿鞋，用 had forgotten。
 
 - id: 20
   type: blank
@@ -226,7 +226,7 @@
   verb: know
   contrast: pastContinuous
   reason:
-    en: The ten years came before the wedding, so use had known.
+    en: The ten years came before the wedding, so use “had known”.
     zh: 結婚之前已認識十年，用 had known。
 
 - id: 21
@@ -238,7 +238,7 @@
   tense: pastSimple
   contrast: pastPerfect
   reason:
-    en: '"Then" tells us what happened next, not earlier: opened.'
+    en: '“Then” tells us what happened next, not earlier: “opened”.'
     zh: Then 說的是接着發生的事，用 opened。
 
 - id: 22
@@ -249,7 +249,7 @@
   verb: take
   contrast: presentSimple
   reason:
-    en: 'Somebody took it before we opened the box: had taken.'
+    en: 'Somebody took it before we opened the box: “had taken”.'
     zh: 我們打開之前已有人拿走，用 had taken。
 
 - id: 23
@@ -260,8 +260,8 @@
   verb: win
   contrast: presentPerfect
   reason:
-    en: '"Then" is a past time, and he won them before it: had won.'
-    zh: 在他六歲那時之前已贏得，用 had won。
+    en: '“Then” is a past time, and he won them before it: “had won”.'
+    zh: 他六歲那時已經贏了三面獎牌，用 had won。
 
 - id: 24
   type: blank
@@ -272,8 +272,8 @@
   tense: presentPerfect
   contrast: pastPerfect
   reason:
-    en: '"So far" counts the stickers up to now, so use have collected.'
-    zh: So far 數算到現在的數量，用 have collected。
+    en: “So far” counts the stickers up to now, so use “have collected”.
+    zh: So far 表示到現在為止，用 have collected。
 
 - id: 25
   type: blank
@@ -283,8 +283,8 @@
   verb: score
   contrast: pastContinuous
   reason:
-    en: 'The four goals came before the match ended: had scored.'
-    zh: 昨天比賽結束前已入四球，用 had scored。
+    en: 'The four goals came before the match ended: “had scored”.'
+    zh: 昨天比賽結束前，Mia 已射入四球，用 had scored。
 
 - id: 26
   type: blank
@@ -295,7 +295,7 @@
   form: question
   contrast: presentPerfect
   reason:
-    en: This asks about the time before you woke up, so start with Had.
+    en: This asks about the time before you woke up, so start with “Had”.
     zh: 問上星期六醒來之前的事，用 Had 開頭。
 
 - id: 27
@@ -306,8 +306,8 @@
   verb: put
   contrast: futureSimple
   reason:
-    en: 'The salt went in first, and he felt silly later: had put.'
-    zh: 先放錯了鹽，後來才尷尬，用 had put。
+    en: 'The salt went in first, and he felt silly later: “had put”.'
+    zh: 爺爺先誤放了鹽，後來才覺得尷尬，用 had put。
 
 - id: 28
   type: blank
@@ -318,7 +318,7 @@
   tense: pastSimple
   contrast: pastPerfect
   reason:
-    en: '"Two minutes ago" counts back from now, so use saw.'
+    en: “Two minutes ago” counts back from now, so use “saw”.
     zh: two minutes ago 從現在往回數，用 saw。
 
 - id: 29
@@ -330,7 +330,7 @@
   form: negative
   contrast: presentPerfect
   reason:
-    en: 'Dad did not look first, so we got lost later: had not looked.'
+    en: 'First Dad did not check the map, and then we got lost: “had not looked”.'
     zh: 之前沒看地圖，才迷路，用 had not looked。
 
 - id: 30
@@ -341,5 +341,5 @@
   verb: disappear
   contrast: presentContinuous
   reason:
-    en: 'He disappeared before the lights came on: had disappeared.'
+    en: 'He disappeared before the lights came on: “had disappeared”.'
     zh: 燈亮之前他已消失，用 had disappeared。

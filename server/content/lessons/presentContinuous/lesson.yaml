@@ -34,7 +34,7 @@ examples:
     illustration: musical-keyboard
   - text: "Look! {The monkeys|s} {are|a} {climbing|v} a tree."
     verb: climb
-    zh: 看！猴子們正在爬樹。
+    zh: 看！那些猴子正在爬樹。
     illustration: monkey
   - text: "{It|s} {is|a} {raining|v} right now."
     verb: rain
@@ -54,7 +54,7 @@ examples:
     illustration: bird
   - text: "{The baby|s} {is not|a} {sleeping|v} now."
     verb: sleep
-    zh: 寶寶現在不是在睡覺。
+    zh: 寶寶現在沒有在睡覺。
     illustration: baby
   - text: "{Are|a} {you|s} {making|v} a cake?"
     verb: make
@@ -63,17 +63,17 @@ examples:
 scenes:
   football:
     statement: {text: "{Hop|s} {is|a} {playing|v} football.", zh: Hop 現在正在踢足球。}
-    negative: {text: "{Hop|s} {is not|a} {playing|v} football.", zh: Hop 現在不是在踢足球。}
+    negative: {text: "{Hop|s} {is not|a} {playing|v} football.", zh: Hop 現在沒有在踢足球。}
     question: {text: "{Is|a} {Hop|s} {playing|v} football?", zh: Hop 現在正在踢足球嗎？}
   eating:
     statement: {text: "{Hop|s} {is|a} {eating|v} carrots.", zh: Hop 現在正在吃紅蘿蔔。}
-    negative: {text: "{Hop|s} {is not|a} {eating|v} carrots.", zh: Hop 現在不是在吃紅蘿蔔。}
+    negative: {text: "{Hop|s} {is not|a} {eating|v} carrots.", zh: Hop 現在沒有在吃紅蘿蔔。}
     question: {text: "{Is|a} {Hop|s} {eating|v} carrots?", zh: Hop 現在正在吃紅蘿蔔嗎？}
   painting:
     statement: {text: "{Hop|s} {is|a} {painting|v} pictures.", zh: Hop 現在正在畫畫。}
-    negative: {text: "{Hop|s} {is not|a} {painting|v} pictures.", zh: Hop 現在不是在畫畫。}
+    negative: {text: "{Hop|s} {is not|a} {painting|v} pictures.", zh: Hop 現在沒有在畫畫。}
     question: {text: "{Is|a} {Hop|s} {painting|v} pictures?", zh: Hop 現在正在畫畫嗎？}
   riding:
     statement: {text: "{Hop|s} {is|a} {riding|v} a bike.", zh: Hop 現在正在騎單車。}
-    negative: {text: "{Hop|s} {is not|a} {riding|v} a bike.", zh: Hop 現在不是在騎單車。}
+    negative: {text: "{Hop|s} {is not|a} {riding|v} a bike.", zh: Hop 現在沒有在騎單車。}
     question: {text: "{Is|a} {Hop|s} {riding|v} a bike?", zh: Hop 現在正在騎單車嗎？}

@@ -216,7 +216,7 @@
     - plays
     - are play
   reason:
-    en: "“My friends” go with “are”, and “play” needs ing."
+    en: "“My friends” goes with “are”, and “play” needs ing."
     zh: "My friends 配 are，play 要加 ing。"
 
 - id: 18

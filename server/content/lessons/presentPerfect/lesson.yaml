@@ -31,7 +31,7 @@ commonMistake:
   wrong: I have seen a panda yesterday.
   right: I saw a panda yesterday.
   reason:
-    en: 'Yesterday is finished, so use the Past Simple: saw.'
+    en: '“Yesterday” is finished, so use the Past Simple: “saw”.'
     zh: yesterday 是已經結束的時間，要用簡單過去式 saw。
 
 examples:

@@ -6,8 +6,8 @@
   verb: eat
   distractors: [have eaten, has eated]
   reason:
-    en: Ben is one boy, so use has. Eat changes to eaten.
-    zh: Ben 是一個人，用 has；eat 要變成 eaten。
+    en: Ben is a “he”, so use “has”. “Eat” changes to “eaten”.
+    zh: Ben 即是 he，用 has；eat 要變成 eaten。
 
 - id: 2
   type: choice
@@ -17,7 +17,7 @@
   verb: wash
   distractors: [has washed, has wash]
   reason:
-    en: '"I" goes with have, and wash changes to washed.'
+    en: “I” goes with “have”, and “wash” changes to “washed”.
     zh: I 配 have，wash 要變成 washed。
 
 - id: 3
@@ -28,8 +28,8 @@
   verb: cook
   distractors: [have cooked, have cook, has cook]
   reason:
-    en: Mum is one person, so use has, then cooked.
-    zh: Mum 是一個人，用 has，再加 cooked。
+    en: Mum is a “she”, so use “has”, then “cooked”.
+    zh: Mum 即是 she，用 has，再加 cooked。
 
 - id: 4
   type: choice
@@ -39,7 +39,7 @@
   verb: stop
   distractors: [have stopped, is stop]
   reason:
-    en: The rain is "it", so use has, then stopped.
+    en: The rain is an “it”, so use “has”, then “stopped”.
     zh: The rain 即是 it，用 has stopped。
 
 - id: 5
@@ -50,7 +50,7 @@
   verb: clean
   distractors: [has cleaned, has clean]
   reason:
-    en: '"We" goes with have, and clean changes to cleaned.'
+    en: “We” goes with “have”, and “clean” changes to “cleaned”.
     zh: We 配 have，clean 要變成 cleaned。
 
 - id: 6
@@ -61,7 +61,7 @@
   verb: paint
   distractors: [has painting, is paint]
   reason:
-    en: After has, paint changes to painted.
+    en: After “has”, “paint” changes to “painted”.
     zh: 在 has 後面，paint 要變成 painted。
 
 - id: 7
@@ -72,7 +72,7 @@
   verb: finish
   distractors: [has finished, are finish]
   reason:
-    en: There is more than one boy, so use have finished.
+    en: There is more than one boy, so use “have finished”.
     zh: 男孩不止一個，用 have finished。
 
 - id: 8
@@ -83,8 +83,8 @@
   verb: open
   distractors: [has open, have open]
   reason:
-    en: Dad is one person, so use has, then opened.
-    zh: Dad 是一個人，用 has，再加 opened。
+    en: Dad is a “he”, so use “has”, then “opened”.
+    zh: Dad 即是 he，用 has，再加 opened。
 
 - id: 9
   type: choice
@@ -94,7 +94,7 @@
   verb: jump
   distractors: [have jumped, have jumping]
   reason:
-    en: There is one cat, so use has, then jumped.
+    en: There is one cat, so use “has”, then “jumped”.
     zh: 貓只有一隻，用 has，再加 jumped。
 
 - id: 10
@@ -105,7 +105,7 @@
   verb: answer
   distractors: [has answered, has answering, have answering]
   reason:
-    en: '"You" goes with have, and answer changes to answered.'
+    en: “You” goes with “have”, and “answer” changes to “answered”.
     zh: You 配 have，再加 answered。
 
 - id: 11
@@ -116,8 +116,8 @@
   verb: water
   distractors: [have watered, is water]
   reason:
-    en: Grandpa is one person, so use has, then watered.
-    zh: Grandpa 是一個人，用 has watered。
+    en: Grandpa is a “he”, so use “has”, then “watered”.
+    zh: Grandpa 即是 he，用 has watered。
 
 - id: 12
   type: choice
@@ -127,7 +127,7 @@
   verb: brush
   distractors: [have brushing, am brush]
   reason:
-    en: After have, brush changes to brushed.
+    en: After “have”, “brush” changes to “brushed”.
     zh: 在 have 後面，brush 要變成 brushed。
 
 - id: 13
@@ -138,7 +138,7 @@
   verb: arrive
   distractors: [have arrived, having arrive]
   reason:
-    en: There is one train, so use has, then arrived.
+    en: There is one train, so use “has”, then “arrived”.
     zh: 列車只有一班，用 has，再加 arrived。
 
 - id: 14
@@ -149,7 +149,7 @@
   verb: visit
   distractors: [has visited, have visiting]
   reason:
-    en: Tom and Mia are two people, so use have visited.
+    en: Tom and Mia are two people, so use “have visited”.
     zh: Tom 和 Mia 是兩個人，用 have visited。
 
 - id: 15
@@ -160,7 +160,7 @@
   verb: pack
   distractors: [has packs, have packs]
   reason:
-    en: '"She" goes with has, and pack changes to packed.'
+    en: “She” goes with “has”, and “pack” changes to “packed”.
     zh: She 配 has，pack 要變成 packed。
 
 - id: 16
@@ -171,7 +171,7 @@
   verb: move
   distractors: [has moved, has moving]
   reason:
-    en: '"They" goes with have, and move changes to moved.'
+    en: “They” goes with “have”, and “move” changes to “moved”.
     zh: They 配 have，move 要變成 moved。
 
 - id: 17
@@ -182,7 +182,7 @@
   verb: watch
   distractors: [have watch, has watch]
   reason:
-    en: '"I" goes with have, and watch changes to watched.'
+    en: “I” goes with “have”, and “watch” changes to “watched”.
     zh: I 配 have，watch 要變成 watched。
 
 - id: 18
@@ -193,8 +193,8 @@
   verb: bake
   distractors: [has baking, have baking, have baked]
   reason:
-    en: Grandma is one person, so use has, then baked.
-    zh: Grandma 是一個人，用 has，再加 baked。
+    en: Grandma is a “she”, so use “has”, then “baked”.
+    zh: Grandma 即是 she，用 has，再加 baked。
 
 - id: 19
   type: blank
@@ -204,7 +204,7 @@
   verb: start
   distractors: [have started, has starting]
   reason:
-    en: The show is "it", so use has, then started.
+    en: The show is an “it”, so use “has”, then “started”.
     zh: The show 即是 it，用 has started。
 
 - id: 20
@@ -215,7 +215,7 @@
   verb: live
   distractors: [are live, has lived]
   reason:
-    en: '"We" goes with have. "For six years" counts up to now.'
+    en: “We” goes with “have”. “For six years” counts up to now.
     zh: We 配 have lived，表示到現在已住了六年。
 
 - id: 21
@@ -226,7 +226,7 @@
   verb: kick
   distractors: [has kicking, have kicking]
   reason:
-    en: '"He" goes with has, and kick changes to kicked.'
+    en: “He” goes with “has”, and “kick” changes to “kicked”.
     zh: He 配 has，kick 要變成 kicked。
 
 - id: 22
@@ -237,7 +237,7 @@
   verb: walk
   distractors: [has walked, have walking]
   reason:
-    en: There is more than one duck, so use have walked.
+    en: There is more than one duck, so use “have walked”.
     zh: 鴨子不止一隻，用 have walked。
 
 - id: 23
@@ -248,8 +248,8 @@
   verb: mark
   distractors: [have marked, is mark]
   reason:
-    en: Miss Lee is one person, so use has, then marked.
-    zh: Miss Lee 是一個人，用 has marked。
+    en: Miss Lee is a “she”, so use “has”, then “marked”.
+    zh: Miss Lee 即是 she，用 has marked。
 
 - id: 24
   type: blank
@@ -259,7 +259,7 @@
   verb: help
   distractors: [has helped, have helping]
   reason:
-    en: '"You" goes with have, and help changes to helped.'
+    en: “You” goes with “have”, and “help” changes to “helped”.
     zh: You 配 have，help 要變成 helped。
 
 - id: 25
@@ -270,7 +270,7 @@
   verb: turn
   distractors: [has turned, has turning]
   reason:
-    en: There are many leaves, so use have, then turned.
+    en: There are many leaves, so use “have”, then “turned”.
     zh: 葉子有很多片，用 have，再加 turned。
 
 - id: 26
@@ -281,8 +281,8 @@
   verb: play
   distractors: [has play, have played]
   reason:
-    en: My sister is one person, so use has, then played.
-    zh: My sister 是一個人，用 has played。
+    en: My sister is a “she”, so use “has”, then “played”.
+    zh: My sister 即是 she，用 has played。
 
 - id: 27
   type: choice
@@ -292,7 +292,7 @@
   verb: see
   distractors: [have seed, has seed]
   reason:
-    en: '"I" goes with have. See is special: see, saw, seen.'
+    en: '“I” goes with “have”. “See” is special: “see, saw, seen”.'
     zh: I 配 have；see 的變化是 see、saw、seen。
 
 - id: 28
@@ -303,7 +303,7 @@
   verb: close
   distractors: [has closing, is close]
   reason:
-    en: After has, close changes to closed.
+    en: After “has”, “close” changes to “closed”.
     zh: 在 has 後面，close 要變成 closed。
 
 - id: 29
@@ -314,7 +314,7 @@
   verb: pick
   distractors: [has picked, has picking]
   reason:
-    en: There is more than one girl, so use have picked.
+    en: There is more than one girl, so use “have picked”.
     zh: 女孩不止一個，用 have picked。
 
 - id: 30
@@ -325,5 +325,5 @@
   verb: do
   distractors: [has did, have did]
   reason:
-    en: 'Hop goes with has. Do is special: do, did, done.'
+    en: 'Hop goes with “has”. “Do” is special: “do, did, done”.'
     zh: Hop 配 has；do 的變化是 do、did、done。

@@ -6,7 +6,7 @@
   verb: know
   distractors: [know, am knowing, was knowing]
   reason:
-    en: '"Since we were three" means from then until now: have known.'
+    en: '“Since we were three” means from then until now: “have known”.'
     zh: since 表示從三歲到現在，用 have known。
 
 - id: 2
@@ -18,7 +18,7 @@
   tense: pastSimple
   distractors: [have gone, have been going]
   reason:
-    en: '"Last Sunday" is a finished time, so use went.'
+    en: “Last Sunday” is a finished time, so use “went”.
     zh: last Sunday 是已結束的時間，用 went。
 
 - id: 3
@@ -29,7 +29,7 @@
   verb: have
   distractors: [is having, was having]
   reason:
-    en: '"Since he was a boy" means from then until now: has had.'
+    en: '“Since he was a boy” means from then until now: “has had”.'
     zh: since 表示從小時候到現在，用 has had。
 
 - id: 4
@@ -40,7 +40,7 @@
   verb: be
   distractors: [is being, will be]
   reason:
-    en: '"Since Monday" means from Monday until now: has been.'
+    en: '“Since Monday” means from Monday until now: “has been”.'
     zh: since Monday 表示從星期一到現在，用 has been。
 
 - id: 5
@@ -53,7 +53,7 @@
   tense: pastSimple
   distractors: [have you lost, has you lost]
   reason:
-    en: '"When" asks about a finished time here, so use did you lose.'
+    en: “When” asks about a finished time here, so use “did you lose”.
     zh: 這裏的 When 問已結束的時間，用 did you lose。
 
 - id: 6
@@ -64,7 +64,7 @@
   verb: buy
   distractors: [buys, is buying, will buy]
   reason:
-    en: '"Since last week" means from then until now: has bought.'
+    en: '“Since last week” means from then until now: “has bought”.'
     zh: since 表示從上星期到現在，用 has bought。
 
 - id: 7
@@ -75,8 +75,8 @@
   verb: read
   distractors: [am reading, was reading]
   reason:
-    en: '"So far" counts the times up to now, so use have read.'
-    zh: So far 數算到現在的次數，用 have read。
+    en: “So far” counts the times up to now, so use “have read”.
+    zh: So far 表示到現在為止，用 have read。
 
 - id: 8
   type: choice
@@ -87,7 +87,7 @@
   form: negative
   distractors: [don't see, aren't seeing]
   reason:
-    en: '"Since Christmas" means from then until now: haven''t seen.'
+    en: '“Since Christmas” means from then until now: “haven''t seen”.'
     zh: since 表示從聖誕節到現在，用 haven't seen。
 
 - id: 9
@@ -99,7 +99,7 @@
   tense: pastSimple
   distractors: [has caught, is catching]
   reason:
-    en: '"Two days ago" is a finished time, so use caught.'
+    en: “Two days ago” is a finished time, so use “caught”.
     zh: two days ago 是已結束的時間，用 caught。
 
 - id: 10
@@ -112,8 +112,8 @@
   adverb: ever
   distractors: [Are you ever eaten, Did you ever ate, Have you ever ate]
   reason:
-    en: '"Ever" asks about your life up to now. After Have, use eaten.'
-    zh: ever 問到現在為止的經歷；Have 後面用 eaten。
+    en: “Ever” asks about your life up to now. After “Have”, use “eaten”.
+    zh: ever 問的是至今的經歷；Have 後面用 eaten。
 
 - id: 11
   type: choice
@@ -123,7 +123,7 @@
   verb: lose
   distractors: [was losing, have lost]
   reason:
-    en: 'The key went missing before now and is still missing: has lost.'
+    en: 'The key went missing before now and is still missing: “has lost”.'
     zh: 鑰匙之前不見了，現在還未找到，用 has lost。
 
 - id: 12
@@ -135,7 +135,7 @@
   tense: presentContinuous
   distractors: [has slept, have slept]
   reason:
-    en: '"At the moment" means it is happening now: is sleeping.'
+    en: '“At the moment” means it is happening now: “is sleeping”.'
     zh: at the moment 表示正在發生，用 is sleeping。
 
 - id: 13
@@ -146,7 +146,7 @@
   verb: grow
   distractors: [will grow, has grown]
   reason:
-    en: '"Since the summer" means up to now. Two feet, so use have grown.'
+    en: “Since the summer” means from then until now. Two feet, so use “have grown”.
     zh: since 表示從夏天到現在；feet 配 have grown。
 
 - id: 14
@@ -158,8 +158,8 @@
   adverb: never
   distractors: [is never being, have never been]
   reason:
-    en: '"Never" and "before" look at Ben''s life up to now. He goes with has.'
-    zh: never 和 before 說到現在為止的經歷；He 配 has。
+    en: “Never” and “before” look at Ben's life up to now. “He” goes with “has”.
+    zh: never 和 before 指至今的經歷；He 配 has。
 
 - id: 15
   type: choice
@@ -170,7 +170,7 @@
   form: negative
   distractors: [do not play, are not played]
   reason:
-    en: '"Since the storm began" means up to now: have not played.'
+    en: '“Since the storm began” means from then until now: “have not played”.'
     zh: since 表示從那時到現在，用 have not played。
 
 - id: 16
@@ -181,7 +181,7 @@
   verb: finish
   distractors: [are finish, has finished]
   reason:
-    en: The vegetables are gone now. "You" goes with have finished.
+    en: The vegetables are gone now. “You” goes with “have finished”.
     zh: 蔬菜現在已吃完；you 配 have finished。
 
 - id: 17
@@ -192,7 +192,7 @@
   verb: live
   contrast: pastSimple
   reason:
-    en: '"Ever since" means from then until now, so use has lived.'
+    en: “Ever since” means from then until now, so use “has lived”.
     zh: ever since 表示從那時到現在，用 has lived。
 
 - id: 18
@@ -204,7 +204,7 @@
   tense: pastSimple
   contrast: presentPerfect
   reason:
-    en: '"Last winter" is a finished time, so use broke.'
+    en: “Last winter” is a finished time, so use “broke”.
     zh: last winter 是已結束的時間，用 broke。
 
 - id: 19
@@ -215,7 +215,7 @@
   verb: be
   contrast: pastSimple
   reason:
-    en: '"Still" and "since" show it is true up to now: have been.'
+    en: '“Still” and “since” show it is true up to now: “have been”.'
     zh: still 和 since 表示到現在仍是，用 have been。
 
 - id: 20
@@ -226,7 +226,7 @@
   verb: want
   contrast: presentSimple
   reason:
-    en: '"Since my fifth birthday" means up to now: have wanted.'
+    en: '“Since my fifth birthday” means from then until now: “have wanted”.'
     zh: since 表示從五歲生日到現在，用 have wanted。
 
 - id: 21
@@ -238,7 +238,7 @@
   tense: presentSimple
   contrast: presentPerfect
   reason:
-    en: '"Right now" tells us how Amy feels now, so use wants.'
+    en: “Right now” tells us how Amy feels now, so use “wants”.
     zh: Right now 說的是現在的想法，用 wants。
 
 - id: 22
@@ -249,8 +249,8 @@
   verb: eat
   contrast: presentContinuous
   reason:
-    en: '"So far" counts the dumplings up to now, so use has eaten.'
-    zh: so far 數算到現在吃了多少，用 has eaten。
+    en: “So far” counts the dumplings up to now, so use “has eaten”.
+    zh: so far 表示到現在為止，用 has eaten。
 
 - id: 23
   type: blank
@@ -261,7 +261,7 @@
   form: negative
   contrast: pastSimple
   reason:
-    en: '"Since Friday" means from Friday until now: has not worked.'
+    en: '“Since Friday” means from Friday until now: “has not worked”.'
     zh: since 表示從星期五到現在，用 has not worked。
 
 - id: 24
@@ -273,7 +273,7 @@
   tense: pastSimple
   contrast: presentPerfect
   reason:
-    en: '"Yesterday" is a finished time, so use took.'
+    en: “Yesterday” is a finished time, so use “took”.
     zh: Yesterday 是已結束的時間，用 took。
 
 - id: 25
@@ -284,8 +284,8 @@
   verb: make
   contrast: presentSimple
   reason:
-    en: '"Since October" counts the scarves up to now: has made.'
-    zh: since October 數算到現在的數量，用 has made。
+    en: 'We count the scarves from October up to now: “has made”.'
+    zh: 計算從十月到現在的數量，用 has made。
 
 - id: 26
   type: blank
@@ -295,7 +295,7 @@
   verb: love
   contrast: pastSimple
   reason:
-    en: '"Still" and "ever since" show it is true up to now: has loved.'
+    en: '“Still” and “ever since” show it is true up to now: “has loved”.'
     zh: still 和 ever since 表示直到現在，用 has loved。
 
 - id: 27
@@ -306,7 +306,7 @@
   verb: belong
   contrast: pastContinuous
   reason:
-    en: '"Since Grandpa was young" means up to now: has belonged.'
+    en: '“Since Grandpa was young” means from then until now: “has belonged”.'
     zh: since 表示從那時到現在，用 has belonged。
 
 - id: 28
@@ -319,7 +319,7 @@
   tense: pastSimple
   contrast: presentPerfect
   reason:
-    en: '"Last night" is a finished time, so use did you get.'
+    en: “Last night” is a finished time, so use “did you get”.
     zh: last night 是已結束的時間，用 did you get。
 
 - id: 29
@@ -331,7 +331,7 @@
   form: question
   contrast: presentSimple
   reason:
-    en: '"Since lunch" counts the boxes up to now: have you carried.'
+    en: 'We count the boxes from lunch up to now: “have you carried”.'
     zh: since 表示從午餐到現在，用 have you carried。
 
 - id: 30
@@ -343,5 +343,5 @@
   form: negative
   contrast: futureSimple
   reason:
-    en: '"Since yesterday" means from then until now: have not given.'
+    en: '“Since yesterday” means from then until now: “have not given”.'
     zh: since 表示從昨天到現在，用 have not given。
