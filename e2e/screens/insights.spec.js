@@ -5,11 +5,11 @@ describeScreenStates(
   'Parent insights',
   async ({ page, preview, learner, capture }) => {
     const parent = createParent(learner, page);
-    const scrollToHeading = key =>
-      page
-        .getByRole('heading', { name: learner.t(key) })
-        .evaluate(element => element.scrollIntoView());
     await learner.chooseLanguage();
+    await parent.openParentCorner();
+    await capture('insights-empty');
+    await learner.tap('common.back');
+
     await learner.startTense('pastSimple');
     await learner.startLevel(1);
     await learner.answerRound(4);
@@ -19,15 +19,15 @@ describeScreenStates(
     await preview.restart();
 
     await parent.openParentCorner();
-    await scrollToHeading('insights.week.title');
     await capture('insights-week');
-    await scrollToHeading('insights.mistakes.title');
+    await page
+      .getByRole('heading', { name: learner.t('insights.mistakes.title') })
+      .evaluate(element => element.scrollIntoView());
     await capture('insights-mistakes');
 
     await preview.updateSettings({ clockOffsetDays: 9 });
     await preview.restart();
     await parent.openParentCorner();
-    await scrollToHeading('insights.week.title');
     await capture('insights-no-practice');
   },
 );

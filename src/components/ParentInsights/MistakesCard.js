@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BLANK_MARKER } from '../../config/constants';
 import { colors, palettes, sizes, spacing } from '../../config/theme';
-import { AppText, Badge, Card, Notice, RichText, Row } from '../shared';
+import { AppText, Badge, Button, Card, Notice, Row } from '../shared';
 import TitleRow from './TitleRow';
 
 function Mistake({ kind, count, example }) {
@@ -11,10 +12,9 @@ function Mistake({ kind, count, example }) {
   return (
     <View style={styles.mistake}>
       <TitleRow note={t('insights.mistakes.count', { count })}>
-        <RichText
-          variant="label"
-          text={t(`insights.mistakeKinds.${kind}.title`)}
-        />
+        <AppText variant="label">
+          {t(`insights.mistakeKinds.${kind}.title`)}
+        </AppText>
       </TitleRow>
       <AppText
         variant="detail"
@@ -46,6 +46,8 @@ function Mistake({ kind, count, example }) {
 /** `mistakes` is the `commonMistakes` of summarizeWeek. */
 export default function MistakesCard({ mistakes }) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleMistakes = isExpanded ? mistakes : mistakes.slice(0, 1);
   return (
     <Card>
       <TitleRow note={t('insights.week.title')}>
@@ -53,9 +55,24 @@ export default function MistakesCard({ mistakes }) {
           {t('insights.mistakes.title')}
         </AppText>
       </TitleRow>
-      {mistakes.map(mistake => (
+      {visibleMistakes.map(mistake => (
         <Mistake key={mistake.kind} {...mistake} />
       ))}
+      {mistakes.length > 1 && (
+        <Button
+          isCompact
+          variant="outlined"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={t(
+            isExpanded
+              ? 'insights.mistakes.showLess'
+              : 'insights.mistakes.showMore',
+            { hiddenCount: mistakes.length - 1 },
+          )}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
     </Card>
   );
 }

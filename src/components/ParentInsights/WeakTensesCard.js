@@ -13,9 +13,7 @@ function WeakTense({ tenseId, answerCount, correctCount, accuracy }) {
       <TitleRow
         note={t('insights.weakTenses.score', { correctCount, answerCount })}
       >
-        <View style={styles.name}>
-          <TenseName tenseId={tenseId} variant="label" />
-        </View>
+        <TenseName tenseId={tenseId} variant="label" />
       </TitleRow>
       <ProgressBar
         label={t(`tenses.${tenseId}`)}
@@ -44,6 +42,5 @@ export default function WeakTensesCard({ tenses }) {
 
 const styles = StyleSheet.create({
   tense: { gap: spacing.xs },
-  name: { flexShrink: 1 },
   bar: { height: 10 },
 });

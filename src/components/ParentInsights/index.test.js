@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { configureStore } from '@reduxjs/toolkit';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { emitAppState } from '../../../dev/jest/appState';
@@ -26,10 +26,10 @@ const MISTAKE_KINDS = [
   'wrongTense',
 ];
 
-async function renderInsights(results) {
+async function renderInsights(results, kinds = ['regularizedIrregular']) {
   const store = configureStore({ reducer: { activity: activityReducer } });
   const clock = { now: () => SUNDAY_NOON };
-  results.forEach(isCorrect =>
+  results.forEach((isCorrect, index) =>
     store.dispatch(
       answerChecked({
         question: {
@@ -39,7 +39,7 @@ async function renderInsights(results) {
         },
         input: isCorrect ? 'went' : 'goed',
         isCorrect,
-        mistake: isCorrect ? null : { kind: 'regularizedIrregular' },
+        mistake: isCorrect ? null : { kind: kinds[index % kinds.length] },
         checkedAt: SUNDAY_NOON,
       }),
     ),
@@ -87,6 +87,13 @@ it('shows a mistake with the child’s answer and a tip', async () => {
   await renderInsights([false]);
   expect(screen.getByText('Answered: goed')).toBeOnTheScreen();
   expect(screen.getByText(/go, went, gone/)).toBeOnTheScreen();
+});
+
+it('shows less frequent mistakes on request', async () => {
+  await renderInsights([false, false, false], ['spelling', 'wordOrder']);
+  expect(screen.queryByText('Word order')).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Show 1 more' }));
+  expect(screen.getByText('Word order')).toBeOnTheScreen();
 });
 
 it('shifts the chart when the app resumes on the next day', async () => {

@@ -16,7 +16,7 @@ const listPosts = server =>
 async function openChat() {
   const services = await renderHome();
   await pressButton('Ask Hop');
-  await findText('20 questions left');
+  await findText('20 questions left today');
   return { services, ...services.fakes };
 }
 
@@ -50,7 +50,7 @@ describe('asking', () => {
   it('announces the reply without markup', async () => {
     await openChat();
     await sendQuestion('Has?');
-    await findText('19 questions left');
+    await findText('19 questions left today');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Use has with he, she and it.\nShe has a cat.',
     );
@@ -169,10 +169,17 @@ describe('the daily limit', () => {
     expect(screen.queryByRole('button', { name: /Try again/ })).toBeNull();
   });
 
+  it('is announced', async () => {
+    await sendRefusedQuestion();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('No questions left today'),
+    );
+  });
+
   it('renews at resetsAt while the screen stays open', async () => {
     const { clock } = await sendRefusedQuestion();
     clock.advance(DAY_MS);
-    await findText('20 questions left');
+    await findText('20 questions left today');
     await pressButton('Try again: One more?');
     expect(await findText('She has a cat.')).toBeOnTheScreen();
   });

@@ -9,6 +9,9 @@ function describeMessage({ role, text, status, failure }, t) {
   if (role === 'tutor') {
     return removeReplyMarkup(text);
   }
+  if (failure === 'limit') {
+    return `${t('tutor.remaining', { count: 0 })}\n${t('tutor.failures.limit')}`;
+  }
   return t(
     status === 'failed' ? `tutor.failures.${failure}` : 'tutor.thinking',
   );
