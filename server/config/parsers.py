@@ -1,20 +1,22 @@
 from collections.abc import Mapping
-from io import BytesIO
 from typing import IO, Any
 
-from django.conf import settings
-from rest_framework import status
-from rest_framework.exceptions import APIException, ParseError
+from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 
+MAX_NESTING_DEPTH = 16
+NESTING_MESSAGE = f"JSON body is nested too deeply; the limit is {MAX_NESTING_DEPTH} levels."
 
-class RequestTooLargeError(APIException):
-    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
-    default_code = "request_too_large"
+
+def exceeds_depth(value: Any, max_depth: int) -> bool:
+    if not isinstance(value, dict | list):
+        return False
+    children = value.values() if isinstance(value, dict) else value
+    return max_depth == 0 or any(exceeds_depth(child, max_depth - 1) for child in children)
 
 
 class BoundedJSONParser(JSONParser):
-    """JSONParser that rejects oversized and deeply nested bodies with a 4xx status."""
+    """JSONParser that rejects bodies nested deeply enough to exhaust the stack later."""
 
     def parse(
         self,
@@ -22,11 +24,10 @@ class BoundedJSONParser(JSONParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        max_size = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
-        body = stream.read(max_size + 1)
-        if len(body) > max_size:
-            raise RequestTooLargeError(f"Request body must be at most {max_size} bytes.")
         try:
-            return super().parse(BytesIO(body), media_type, parser_context)
+            data = super().parse(stream, media_type, parser_context)
         except RecursionError as error:
-            raise ParseError("JSON body is nested too deeply.") from error
+            raise ParseError(NESTING_MESSAGE) from error
+        if exceeds_depth(data, MAX_NESTING_DEPTH):
+            raise ParseError(NESTING_MESSAGE)
+        return data

@@ -6,6 +6,8 @@ CELERY_BROKER_URL = env.str("CELERY_BROKER_URL", default="")
 CELERY_TASK_ALWAYS_EAGER = not CELERY_BROKER_URL
 CELERY_TASK_EAGER_PROPAGATES = True
 CELERY_TASK_IGNORE_RESULT = True
+# Keeps the redacting formatter of LOGGING.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 # Publishing fails fast, because POST /purchases publishes. Workers reconnect without limit.
 CELERY_TASK_PUBLISH_RETRY = False
