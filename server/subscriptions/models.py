@@ -47,7 +47,10 @@ class Subscription(models.Model):
 
     class Meta:
         constraints = (
-            models.UniqueConstraint(fields=("store", "store_id"), name="unique_store_subscription"),
+            # Apple's transaction IDs belong to one environment, sandbox or production.
+            models.UniqueConstraint(
+                fields=("store", "store_id", "is_sandbox"), name="unique_store_subscription"
+            ),
         )
 
     def __str__(self) -> str:

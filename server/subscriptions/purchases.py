@@ -44,7 +44,9 @@ def enqueue_acknowledgement(subscription: Subscription) -> None:
     try:
         acknowledge_purchase.delay(subscription.pk)
     except OperationalError:
-        logger.warning("Broker unreachable; 1 acknowledgement is deferred to the next recheck.")
+        # Rechecks need the broker too, and Google refunds a purchase unacknowledged for 3 days.
+        logger.warning("Broker unreachable; 1 acknowledgement runs in its request.")
+        acknowledge_purchase(subscription.pk)
 
 
 def process_apple_notification(signed_payload: str) -> None:

@@ -14,6 +14,8 @@ from subscriptions.snapshots import Snapshot
 RECHECK_INTERVAL = timedelta(days=1)
 RETRY_INTERVAL = timedelta(minutes=15)
 PRE_EXPIRY_INTERVAL = timedelta(hours=1)
+# Google keeps a purchase token for this long after its expiry.
+UNRECOGNIZED_RECHECK_PERIOD = timedelta(days=60)
 
 
 def calculate_next_check(snapshot: Snapshot, now: datetime) -> datetime | None:
@@ -37,7 +39,6 @@ def calculate_next_check(snapshot: Snapshot, now: datetime) -> datetime | None:
 def apply_snapshot(snapshot: Snapshot) -> Subscription:
     """Store `snapshot` unless a newer one is stored, which makes replays and disorder harmless."""
     values = {
-        "is_sandbox": snapshot.is_sandbox,
         "plan": snapshot.plan,
         "state": snapshot.state,
         "expires_at": snapshot.expires_at,
@@ -47,13 +48,19 @@ def apply_snapshot(snapshot: Snapshot) -> Subscription:
         "next_check_at": calculate_next_check(snapshot, timezone.now()),
     }
     subscription, is_created = Subscription.objects.get_or_create(
-        store=snapshot.store, store_id=snapshot.store_id, defaults=values
+        store=snapshot.store,
+        store_id=snapshot.store_id,
+        is_sandbox=snapshot.is_sandbox,
+        defaults=values,
     )
     if not is_created:
         Subscription.objects.filter(
             pk=subscription.pk, observed_at__lte=snapshot.observed_at
         ).exclude(state=State.REPLACED).update(**values)
         subscription.refresh_from_db()
+    if snapshot.state == State.ACTIVE and subscription.state in (State.ENDED, State.SUSPENDED):
+        # The stored state can be newer yet stale: a store's lookup lags behind a new purchase.
+        schedule_rechecks(Subscription.objects.filter(pk=subscription.pk), delay=RETRY_INTERVAL)
     if snapshot.replaced_store_id and subscription.state == State.ACTIVE:
         replace_subscription(store_id=snapshot.replaced_store_id, replacement=subscription)
     return subscription
@@ -79,9 +86,11 @@ def record_purchase(*, install_id: UUID, snapshot: Snapshot) -> Subscription:
     return subscription
 
 
-def schedule_rechecks(subscriptions: QuerySet[Subscription]) -> int:
-    """Make `subscriptions` due at the scheduler's next run and return their count."""
-    return subscriptions.exclude(state=State.REPLACED).update(next_check_at=timezone.now())
+def schedule_rechecks(
+    subscriptions: QuerySet[Subscription], *, delay: timedelta = timedelta()
+) -> int:
+    """Make `subscriptions` due after `delay` and return their count."""
+    return subscriptions.exclude(state=State.REPLACED).update(next_check_at=timezone.now() + delay)
 
 
 @transaction.atomic
@@ -102,11 +111,18 @@ def claim_due_subscriptions(*, max_count: int) -> list[int]:
 
 
 def stop_renewal(subscription: Subscription) -> None:
-    """Let a subscription that its store no longer recognizes end at its stored expiry."""
+    """Let a subscription that its store no longer recognizes end at its stored expiry.
+
+    The store can be wrong for a while, so rechecks continue and restore a renewed subscription.
+    """
     now = timezone.now()
-    is_paid_up = subscription.expires_at is not None and subscription.expires_at > now
+    expires_at = subscription.expires_at
+    next_check_at = None
+    if expires_at and now < expires_at + UNRECOGNIZED_RECHECK_PERIOD:
+        is_near_expiry = abs(expires_at - now) <= RECHECK_INTERVAL
+        next_check_at = now + (RETRY_INTERVAL if is_near_expiry else RECHECK_INTERVAL)
     Subscription.objects.filter(pk=subscription.pk, observed_at=subscription.observed_at).update(
-        will_renew=False, next_check_at=now + RECHECK_INTERVAL if is_paid_up else None
+        will_renew=False, next_check_at=next_check_at
     )
 
 

@@ -23,9 +23,11 @@ entitlement_serializer = EntitlementSerializer()
 class EntitlementView(APIView):
     """The install's trial or subscription status. The first request starts the trial."""
 
+    throttle_classes = (AddressThrottle,)
+
     @extend_schema(
         operation_id="getEntitlement",
-        responses={200: EntitlementSerializer, **dict.fromkeys((401, 503), ErrorSerializer)},
+        responses={200: EntitlementSerializer, **dict.fromkeys((401, 429, 503), ErrorSerializer)},
     )
     def get(self, request: Request) -> Response:
         entitlement = resolve_entitlement(install_id=get_install_id(request))

@@ -2,6 +2,8 @@
 
 import logging
 from collections.abc import Collection
+from functools import cache
+from ssl import SSLContext
 from typing import Any, TypeVar
 
 import httpx
@@ -32,12 +34,20 @@ def load_private_key(setting_name: str, algorithm: str) -> jwt.Key:
         raise StoreUnavailableError(f"{setting_name} is not a PEM key for {algorithm}.") from None
 
 
+@cache
+def get_ssl_context() -> SSLContext:
+    """Shared, because loading the certificate authorities costs more than a store request."""
+    return httpx.create_ssl_context()
+
+
 def send_request(
     method: str, url: str, *, expected_errors: Collection[int] = (), **options: Any
 ) -> httpx.Response:
     """Raise StoreUnavailableError unless the status is 2xx or one of `expected_errors`."""
     try:
-        response = httpx.request(method, url, timeout=settings.STORE_TIMEOUT_SECONDS, **options)
+        response = httpx.request(
+            method, url, timeout=settings.STORE_TIMEOUT_SECONDS, verify=get_ssl_context(), **options
+        )
     except httpx.HTTPError as error:
         raise StoreUnavailableError(f"The store request failed: {type(error).__name__}.") from None
     if not response.is_success and response.status_code not in expected_errors:

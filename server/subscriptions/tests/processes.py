@@ -1,15 +1,13 @@
 """Runs the server's code in other processes, with production settings and the test database."""
 
 import json
-import os
 import subprocess
 import sys
-from urllib.parse import quote, urlsplit
 
 from django.conf import settings
-from django.db import connection
 
 from config.env import BASE_DIR
+from tests.support import build_test_environment
 
 STORE_SETTING_NAMES = (
     "APPLE_API_URL",
@@ -33,17 +31,8 @@ print(json.dumps(response.json()))
 
 
 def build_environment(**variables):
-    url = urlsplit(os.environ["DATABASE_URL"])
-    database_name = quote(connection.settings_dict["NAME"])
-    return {
-        **os.environ,
-        **{name: getattr(settings, name) for name in STORE_SETTING_NAMES},
-        "DJANGO_SETTINGS_MODULE": "config.settings",
-        "SECRET_KEY": "test-only",
-        "ALLOWED_HOSTS": "testserver",
-        "DATABASE_URL": f"{url.scheme}://{url.netloc}/{database_name}?{url.query}",
-        **variables,
-    }
+    store_variables = {name: getattr(settings, name) for name in STORE_SETTING_NAMES}
+    return build_test_environment(**store_variables, **variables)
 
 
 def post_receipt_in_production(store, receipt, *, directory=BASE_DIR, **variables):
@@ -51,7 +40,7 @@ def post_receipt_in_production(store, receipt, *, directory=BASE_DIR, **variable
     output = subprocess.check_output(
         [sys.executable, "-c", POST_RECEIPT_SCRIPT, store, receipt],
         cwd=directory,
-        env=build_environment(**variables),
+        env=build_environment(DJANGO_SETTINGS_MODULE="config.settings", **variables),
         timeout=60,
     )
     return json.loads(output)

@@ -43,6 +43,14 @@ def test_refund_expires_the_install(subscriber, app_store):
     assert subscriber.get_status() == "expired"
 
 
+def test_sandbox_notification_leaves_a_production_subscription_with_its_id(subscriber, app_store):
+    post_notification(
+        sign_refund(app_store, environment="Sandbox", data={"environment": "Sandbox"})
+    )
+
+    assert subscriber.get_status() == "active"
+
+
 def test_refund_of_an_earlier_period_keeps_the_current_one(subscriber, app_store):
     post_notification(sign_refund(app_store, AppleStatus.ACTIVE, expires_in_days=-1))
 

@@ -146,6 +146,44 @@ def test_token_unknown_to_google_ends_at_the_stored_expiry(
     assert google_subscriber.get_status() == expected_status
 
 
+def test_renewal_is_found_after_a_wrong_not_found_answer(
+    google_subscriber, google_play, run_rechecks
+):
+    google_play.lookup_error = build_error(404)
+    run_rechecks(days=30)
+    google_play.lookup_error = None
+    google_play.set_purchase()
+
+    run_rechecks(minutes=15)
+
+    assert google_subscriber.get_status() == "active"
+
+
+def test_unknown_token_is_not_rechecked_60_days_after_its_expiry(
+    google_subscriber, google_play, run_rechecks
+):
+    google_play.lookup_error = build_error(404)
+    run_rechecks(days=90)
+
+    assert run_rechecks(days=2) == 0
+
+
+def test_resubscription_is_found_after_a_lagging_lookup(
+    expired_app, app_store, clock, run_rechecks
+):
+    old_receipt = app_store.sign_transaction(expires_in_days=-5)
+    new_receipt = app_store.sign_transaction()
+    app_store.set_status(AppleStatus.EXPIRED, expires_in_days=-5)
+    clock.shift(1)
+    expired_app.post_transaction(old_receipt)
+    expired_app.post_transaction(new_receipt)
+    app_store.set_status()
+
+    run_rechecks(minutes=15)
+
+    assert expired_app.get_status() == "active"
+
+
 def test_subscription_unknown_to_apple_does_not_renew(apple_subscriber, app_store, run_rechecks):
     app_store.set_response({"errorCode": 4040010}, 404)
 
