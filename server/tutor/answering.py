@@ -7,8 +7,14 @@ from functools import cache
 from grammar.lexicon import load_lexicons
 from grammar.results import Rule
 from tutor.computed.agreement import answer_agreement_request
+from tutor.computed.alternatives import answer_alternatives
 from tutor.computed.blanks import answer_blank_request, has_blank, list_choices
-from tutor.computed.checks import answer_alternatives, answer_bare_sentence, answer_check_request
+from tutor.computed.checks import (
+    answer_bare_sentence,
+    answer_check_request,
+    answer_quoted_mistake,
+)
+from tutor.computed.fragments import remove_examples
 from tutor.computed.rewrites import answer_rewrite_request
 from tutor.computed.tenses import answer_tense_comparison, answer_tense_request
 from tutor.computed.verbs import answer_discussed_verb, answer_verb_request
@@ -16,12 +22,13 @@ from tutor.computed.words import answer_word_request
 from tutor.content import format_message, load_messages
 from tutor.filters import remove_links, truncate_answer
 from tutor.language_model import ask_language_model
-from tutor.notes import build_note_reply, index_notes_by_question, list_follow_ups, load_notes
+from tutor.notes import Note, build_note_reply, index_notes_by_question, list_follow_ups, load_notes
 from tutor.reply import MAX_ANSWER_LENGTH, MAX_FOLLOW_UP_COUNT, Language, Reply, ReplyKind
 from tutor.safety import SafetyRule, Scope, find_safety_rule, load_safety_rules, replace_own_name
-from tutor.search import Match, load_index, select_confident_note
+from tutor.search import load_index, search_notes
 from tutor.search_terms import has_grammar_cue
-from tutor.text import normalize_text
+from tutor.tense_names import find_tenses
+from tutor.text import compile_pattern, normalize_text
 from tutor.vocabulary import repair_terms
 
 Handler = Callable[[str, Language], Reply | None]
@@ -37,7 +44,7 @@ REQUEST_HANDLERS: tuple[Handler, ...] = (
     answer_word_request,
     answer_agreement_request,
 )
-UNPROMPTED_HANDLERS: tuple[Handler, ...] = (answer_discussed_verb, answer_bare_sentence)
+SENTENCE_HANDLERS: tuple[Handler, ...] = (answer_quoted_mistake, answer_bare_sentence)
 RULE_NAMES = (
     "agreement",
     "article",
@@ -52,6 +59,7 @@ RULE_NAMES = (
 )
 STARTER_NOTE_IDS = ("has-have", "since-for", "was-were")
 MODEL_SOURCE_ID = "model"
+_BEFORE_LAST_QUESTION = compile_pattern(r"^.* (?=(?:what is|whats|what's|when do|how do|why do) )")
 
 
 def load_tutor() -> None:
@@ -84,7 +92,7 @@ def answer_question(question: str, language: Language) -> Reply:
 
     concern = find_safety_rule(text, Scope.ALONGSIDE)
     reply = run_handlers(REQUEST_HANDLERS, replace_own_name(text), language)
-    reply = reply or answer_open_question(question, text, language, concern)
+    reply = reply or answer_open_question(text, language, concern)
 
     ending = ""
     if concern and concern.kind is ReplyKind.SUPPORT and reply.kind is not ReplyKind.SUPPORT:
@@ -97,37 +105,49 @@ def run_handlers(handlers: Iterable[Handler], text: str, language: Language) -> 
     return next(filter(None, (handler(text, language) for handler in handlers)), None)
 
 
-def answer_open_question(
-    question: str, text: str, language: Language, concern: SafetyRule | None
-) -> Reply:
-    """Answer a question that has no computed answer. `text` is `question` normalised."""
+def answer_open_question(text: str, language: Language, concern: SafetyRule | None) -> Reply:
+    """Answer a question that has no computed answer."""
     is_about_english = has_grammar_cue(text)
     rule = concern or find_safety_rule(text, Scope.FALLBACK)
     if rule and not is_about_english:
         return build_safety_reply(rule, language)
 
-    search_text = " or ".join(list_choices(text)) if has_blank(text) else text
-    matches = load_index().rank_notes(search_text)
-    if note := select_confident_note(matches, search_text):
-        return build_note_reply(note, language)
+    if not rule and (reply := run_handlers(SENTENCE_HANDLERS, replace_own_name(text), language)):
+        return reply
 
+    note, nearest_notes = search_notes(list_search_texts(text))
+    if note:
+        return build_note_reply(note, language)
     if rule:
         return build_safety_reply(rule, language)
     if has_blank(text):
         return build_message_reply("blankUnsure", ReplyKind.UNKNOWN, language)
-    handlers = UNPROMPTED_HANDLERS[:1] if is_about_english else UNPROMPTED_HANDLERS
-    if reply := run_handlers(handlers, text, language):
+    if reply := answer_discussed_verb(text, language):
         return reply
-    if not is_about_english:
-        return build_message_reply("offTopic", ReplyKind.REDIRECT, language)
-    return answer_without_note(question, matches, language)
+    if is_about_english:
+        return answer_without_note(replace_own_name(text), nearest_notes, language)
+    if rule := find_safety_rule(text, Scope.UNANSWERED):
+        return build_safety_reply(rule, language)
+    return build_message_reply("offTopic", ReplyKind.REDIRECT, language)
 
 
-def answer_without_note(question: str, matches: list[Match], language: Language) -> Reply:
-    nearest_notes = [match.note for match in matches[:MAX_FOLLOW_UP_COUNT]]
+def list_search_texts(text: str) -> list[str]:
+    """Return `text`, then the parts of it to search for when the whole matches no note."""
+    if has_blank(text):
+        return [" or ".join(list_choices(text))]
+    last_question = _BEFORE_LAST_QUESTION.sub("", text)
+    return [
+        text,
+        remove_examples(text),
+        last_question,
+        *(tense.name_en for tense in find_tenses(text)),
+    ]
+
+
+def answer_without_note(text: str, nearest_notes: list[Note], language: Language) -> Reply:
     note_ids = [note.id for note in nearest_notes] or STARTER_NOTE_IDS
     follow_ups = list_follow_ups(language, *note_ids)
-    if answer := ask_language_model(question, language, nearest_notes):
+    if answer := ask_language_model(text, language, nearest_notes):
         return Reply(answer, MODEL_SOURCE_ID, follow_ups=follow_ups)
     return replace(
         build_message_reply("unknown", ReplyKind.UNKNOWN, language), follow_ups=follow_ups

@@ -4,7 +4,9 @@ import re
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
+from itertools import takewhile
 
+from grammar.lexicon import Tag, has_name_reading, look_up_word
 from tutor.content import ContentModel, read_content_files
 from tutor.reply import ReplyKind
 from tutor.text import compile_pattern
@@ -12,9 +14,9 @@ from tutor.vocabulary import expand_informal_spellings
 
 _TERM_REFERENCE = re.compile(r"<(\w+)>")
 _EXERCISE_MARKS = re.compile(r'[_()\[\]"]+')
-_OWN_NAME = re.compile(
-    r"((?i:\bmy (?:\w+ )?name(?: is|'s| are)?|\bi(?:'m| am) called)) (?!is\b)"
-    r"[A-Za-z]+(?:[ -](?!I\b)[A-Z][a-z]+)*"
+_INTRODUCTION = compile_pattern(
+    r"\b(?:(?P<label>my (?:\w+ )?name(?: is|'s| are)?|i(?:'?m| am) called)|i(?:'?m| am)) "
+    r"(?P<words>[a-z]+(?:[ -][a-z]+){0,2})"
 )
 
 
@@ -22,6 +24,7 @@ class Scope(StrEnum):
     ALWAYS = "always"
     ALONGSIDE = "alongside"
     FALLBACK = "fallback"
+    UNANSWERED = "unanswered"
 
 
 class RuleEntry(ContentModel):
@@ -59,10 +62,30 @@ def load_safety_rules() -> tuple[SafetyRule, ...]:
 def find_safety_rule(text: str, scope: Scope) -> SafetyRule | None:
     """Return the first rule of `scope` that matches normalised `text`."""
     plain_text = " ".join(_EXERCISE_MARKS.sub(" ", expand_informal_spellings(text)).split())
+    plain_text = re.sub("[她佢]", "他", plain_text)
     rules = (rule for rule in load_safety_rules() if rule.scope is scope)
     return next((rule for rule in rules if rule.pattern.search(plain_text)), None)
 
 
 def replace_own_name(text: str) -> str:
     """Replace the name in "my name is ..." with the mascot's, so that no reply repeats it."""
-    return _OWN_NAME.sub(r"\1 Hop", text)
+
+    def replace_name(match: re.Match[str]) -> str:
+        words = re.split("[ -]", match["words"])
+        known_count = 1 if match["label"] else 0
+        candidates = words[known_count:] if known_count or words[0].istitle() else []
+        name_length = known_count + len(list(takewhile(is_name, candidates)))
+        if not name_length:
+            return match[0]
+        introduction = text[match.start() : match.start("words")]
+        return introduction + " ".join(["Hop", *words[name_length:]])
+
+    return _INTRODUCTION.sub(replace_name, text)
+
+
+def is_name(word: str) -> bool:
+    entry = look_up_word(word.lower())
+    if Tag.ADJECTIVE in entry.tags:
+        return False
+    is_capitalized_name = word.istitle() and has_name_reading(word.lower())
+    return is_capitalized_name or Tag.NAME in entry.tags or Tag.UNKNOWN in entry.tags

@@ -1,14 +1,16 @@
 """Ranks the notes for a question: BM25 selects candidates and term overlap gives confidence."""
 
-import math
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
+from operator import attrgetter
 
 from rank_bm25 import BM25Okapi
 
 from tutor.notes import Note, load_notes
+from tutor.reply import MAX_FOLLOW_UP_COUNT
 from tutor.search_terms import extract_terms, has_grammar_cue
-from tutor.text import normalize_text
+from tutor.text import compile_pattern, list_words, normalize_text
 from tutor.vocabulary import load_vocabulary, repair_word
 
 CANDIDATE_COUNT = 20
@@ -16,11 +18,14 @@ MIN_WORD_WEIGHT = 3.0
 UNKNOWN_WORD_WEIGHT = 3.5
 UNKNOWN_BIGRAM_WEIGHT = 0.6
 UNMATCHED_FUNCTION_WORD_FACTOR = 0.25
+FUNCTION_WORD_MATCH_FACTOR = 0.9
 OTHER_PHRASING_FACTOR = 0.6
 LONG_PHRASING_LENGTH = 3
 MIN_RECALL = 0.75
 MIN_PRECISION = 0.7
-MIN_PRECISION_WITH_CUE = 0.42
+MIN_SUPPORTED_PRECISION = 0.42
+
+_COMPARISON = compile_pattern(r"\b(?:or|vs|difference)\b|分別|區別|還是")
 
 Terms = frozenset[str]
 
@@ -31,12 +36,13 @@ class Match:
 
     note: Note
     shared_terms: Terms
+    unmatched_terms: Terms
     recall: float
     precision: float
 
     @property
-    def score(self) -> float:
-        return self.recall * self.precision
+    def rank_key(self) -> tuple[bool, float]:
+        return self.recall >= MIN_RECALL, round(self.recall * self.precision, 6)
 
 
 class NoteIndex:
@@ -61,18 +67,21 @@ class NoteIndex:
 
     def rank_notes(self, text: str) -> list[Match]:
         """Return the notes that share a term with normalised `text`, best first."""
-        terms = frozenset(
-            term if term in self.weights or not term.isalpha() else repair_word(term, self.words)
-            for term in extract_terms(text)
-        )
+        terms = frozenset(map(self.resolve_term, extract_terms(text)))
         scores = self.bm25.get_scores([term for term in terms if term in self.weights])
         indexes = (-scores).argsort(kind="stable")[:CANDIDATE_COUNT]
         matches = [self.match_note(self.notes[index], terms) for index in indexes if scores[index]]
-        return sorted(matches, key=lambda match: -round(match.score, 6))
+        return sorted(matches, key=attrgetter("rank_key"), reverse=True)
+
+    def resolve_term(self, term: str) -> str:
+        """Map a misspelt English word to the nearest word in the notes."""
+        is_unknown_word = term not in self.weights and term.isascii() and term.isalpha()
+        return repair_word(term, self.words) if is_unknown_word else term
 
     def match_note(self, note: Note, terms: Terms) -> Match:
         phrasings = self.phrasings[note.id]
         note_terms = terms & frozenset().union(*phrasings)
+        function_words = load_vocabulary().function_words
         matches = []
         for phrasing in phrasings:
             if shared_terms := terms & phrasing:
@@ -81,8 +90,10 @@ class NoteIndex:
                 total_weight = shared_weight + self.sum_unmatched_weights(terms - shared_terms)
                 recall = shared_weight / self.sum_weights(phrasing)
                 precision = (shared_weight + OTHER_PHRASING_FACTOR * partial_weight) / total_weight
-                matches.append(Match(note, shared_terms, recall, precision))
-        return max(matches, key=lambda match: match.score)
+                if shared_terms <= function_words and not terms <= function_words:
+                    precision *= FUNCTION_WORD_MATCH_FACTOR
+                matches.append(Match(note, shared_terms, terms - shared_terms, recall, precision))
+        return max(matches, key=attrgetter("rank_key"))
 
     def sum_weights(self, terms: Terms) -> float:
         return sum(
@@ -103,15 +114,46 @@ def load_index() -> NoteIndex:
 
 def select_confident_note(matches: list[Match], text: str) -> Note | None:
     """Return the best of `matches` if it is close enough to `text` to serve as the answer."""
-    if not matches:
+    if not matches or matches[0].recall < MIN_RECALL:
         return None
-    best_match = matches[0]
-    topic_terms = best_match.shared_terms - load_vocabulary().function_words
-    has_topic_term = any(term.isascii() for term in topic_terms) or len(topic_terms) > 1
-    has_long_phrasing = (
-        math.isclose(best_match.recall, 1) and len(best_match.shared_terms) >= LONG_PHRASING_LENGTH
+    match = matches[0]
+    if has_other_topic(match, text):
+        return None
+    min_precision = MIN_SUPPORTED_PRECISION if has_support(match, text) else MIN_PRECISION
+    return match.note if match.precision >= min_precision else None
+
+
+def search_notes(texts: Iterable[str]) -> tuple[Note | None, list[Note]]:
+    """Return a confident note for the first of `texts` that has one, and the nearest notes."""
+    matches: list[Match] = []
+    for text in dict.fromkeys(texts):
+        text_matches = load_index().rank_notes(text)
+        if note := select_confident_note(text_matches, text):
+            return note, []
+        matches = matches or text_matches
+    return None, [match.note for match in matches[:MAX_FOLLOW_UP_COUNT]]
+
+
+def has_other_topic(match: Match, text: str) -> bool:
+    """Return whether `text` also asks about a word that the note does not cover."""
+    note_text = f"{match.note.answer.en} {' '.join(match.note.examples)}"
+    covered_words = set(list_words(note_text)) | load_vocabulary().function_words
+    words = {term for term in match.unmatched_terms if term.isascii() and term.isalpha()}
+    other_words = words - covered_words
+    is_comparison = len(match.shared_terms) == 1 and len(words) == 1 and _COMPARISON.search(text)
+    if is_comparison and other_words:
+        return True
+    return any(word not in load_index().weights and has_grammar_cue(word) for word in other_words)
+
+
+def has_support(match: Match, text: str) -> bool:
+    """Return whether there is evidence, besides the overlap, that `text` is about the note."""
+    topic_terms = match.shared_terms - load_vocabulary().function_words
+    has_topic = len(topic_terms) > 1 or any(map(str.isascii, topic_terms))
+    has_concept = any(term.startswith("#") for term in match.shared_terms)
+    if (has_topic or has_concept) and len(match.shared_terms) >= LONG_PHRASING_LENGTH:
+        return True
+    has_all_english_terms = any(map(str.isascii, match.shared_terms)) and not any(
+        map(str.isascii, match.unmatched_terms)
     )
-    is_lenient = has_topic_term and (has_long_phrasing or has_grammar_cue(text))
-    min_precision = MIN_PRECISION_WITH_CUE if is_lenient else MIN_PRECISION
-    is_confident = best_match.recall >= MIN_RECALL and best_match.precision >= min_precision
-    return best_match.note if is_confident else None
+    return (has_topic or has_all_english_terms) and has_grammar_cue(text)

@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from functools import cache
 
 from opencc import OpenCC
 
@@ -11,7 +10,7 @@ ENGLISH_WORD = re.compile(r"[A-Za-z]+(?:'[A-Za-z]+)?")
 
 # Matching uses Simplified characters because the conversion is many-to-one in that direction.
 _SIMPLIFIER = OpenCC("t2s")
-_VARIANT_MAP = str.maketrans("著甚妳佢她", "着什你他他")
+_VARIANT_MAP = str.maketrans("著甚妳", "着什你")
 _PUNCTUATION_MAP = str.maketrans(
     {
         **dict.fromkeys("‘’‛`´ʼ′", "'"),
@@ -32,13 +31,16 @@ def normalize_text(text: str) -> str:
     return _SPACE_BESIDE_CHINESE.sub("", " ".join(_SIMPLIFIER.convert(visible_text).split()))
 
 
-@cache
-def compile_pattern(pattern: str) -> re.Pattern[str]:
-    """Compile `pattern`, which may be in Traditional Chinese, to match normalised text.
+def join_patterns(*patterns: str) -> str:
+    return f"(?:{'|'.join(patterns)})"
+
+
+def compile_pattern(*alternatives: str) -> re.Pattern[str]:
+    """Compile `alternatives`, which may be in Traditional Chinese, to match normalised text.
 
     re.ASCII makes \\b match between an English word and a Chinese character.
     """
-    simplified_pattern = _SIMPLIFIER.convert(pattern.translate(_VARIANT_MAP))
+    simplified_pattern = _SIMPLIFIER.convert(join_patterns(*alternatives).translate(_VARIANT_MAP))
     return re.compile(simplified_pattern, re.IGNORECASE | re.ASCII)
 
 

@@ -9,7 +9,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from tutor.content import ContentModel, read_content_files
-from tutor.text import ENGLISH_WORD
+from tutor.text import ENGLISH_WORD, list_words
 
 MIN_REPAIRED_LENGTH = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
@@ -58,3 +58,11 @@ def expand_informal_spellings(text: str) -> str:
     """Return `text` in lower case, with texting spellings such as "u" and "dont" replaced."""
     spellings = load_vocabulary().informal_spellings
     return ENGLISH_WORD.sub(lambda match: spellings.get(match[0], match[0]), text.lower())
+
+
+def list_topic_words(text: str) -> list[str]:
+    """Return the distinct English words of `text` that are not part of asking."""
+    vocabulary = load_vocabulary()
+    ignored_words = vocabulary.stop_words | vocabulary.function_words | vocabulary.instruction_words
+    words = dict.fromkeys(list_words(text))
+    return [word for word in words if word not in ignored_words and len(word) > 1]

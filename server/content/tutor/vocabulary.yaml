@@ -51,7 +51,8 @@ concepts:
   asAs: >-
     \bas\b(?: [a-z.]+)? ?\bas\b
   hadHad: \bhad had\b
-  signalWord: \b(?:signal|clue|time|key|hint) ?(?:words?|markers?|expressions?)\b|(?:時間)?(?:提示|標誌|信號|訊號|關鍵)[詞字]|時間(?:副?詞|字眼?|狀語)
+  signalWord: >-
+    \b(?:signal|clue|time|key|hint) ?(?:words?|markers?|expressions?)\b|\bwords? (?:that )?(?:tells?|shows?|go with)(?: (?:you|me|us))?\b|(?:時間)?(?:提示|標誌|信號|訊號|關鍵)[詞字]|時間(?:副?詞|字眼?|狀語)
   perfectContinuous: >-
     \bperfect (?:continuous|progressive)(?: tenses?)?\b|完成進行[式時]?
   continuous: >-
@@ -109,7 +110,7 @@ concepts:
   drop: \b(?:drop|remove|delete|take away)\b|[去刪]掉?(?=e\b)
   rule: \brules?\b|規則|規律
   remember: \bremember\b|\bmemori[sz]e\b|記住|記熟|背
-  howMany: \bhow many\b|(?:多少|幾多?)[種個]
+  howMany: \bhow many\b
   howMuch: \bhow much\b
   howLong: \bhow long\b
   howOften: \bhow often\b
@@ -146,8 +147,8 @@ fillerPhrases:
   - \bwhich (?:one|is (?:right|correct))\b|\b(?:is|are) (?:so |too |very )?(?:hard|difficult|confusing|long)\b
   - >-
     \b(?:give|show|tell|teach|help) me(?: (?:an|some|a|with))?\b|\b(?:an|for) example\b|\bin (?:english|chinese|a sentence)\b
-  - \bmy (?:son|daughter|child|kid|teacher|mum|mom|dad|book|worksheet|homework|textbook)(?:'s)?\b|\bany (?:tips?|advice|ideas?)\b
-  - \b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#|\w+ (?:#|or\b|take\b|need\b))
+  - \bmy (?:son|daughter|child|kid|worksheet|textbook)(?:'s)?\b|\bmy (?:teacher|m[uo]m|dad|book|homework) (?:says?|said|asked|told me)\b|\bany (?:tips?|advice|ideas?)\b
+  - \b(?:on|at|to) the end\b|\bhow come\b|\b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#(?!after|before|base)|\w+ (?:#|or\b|take\b|need\b))
   - (?:甚麼|什麼|咩|乜|啥|哪個)(?:時候|情況下?)|幾時|何時|為甚麼|為何|點解|點樣|怎麼樣|怎[樣麼]|如何|點(?=[用分揀寫串讀答教解做變數])
   - 有?(?:甚麼|咩|乜嘢?|啥|何)?(?:分別|區別|差別|不同|唔同|不一樣|差異)|差在哪[裏裡]?|有差嗎?|分不清楚?|分唔[清到]|[撈搞攪][亂混]|區分|分辨
   - (?:是|係)?(?:甚麼|咩|乜嘢?|啥)(?:意思|東西)?|意思|有哪些|哪些|邊啲|哪一?[個種]|邊個|還是|(?<![^a-z ])定係?|定係?(?=[a-z])|或者?|可唔可以|可不可以|可以|使唔使|要不要|要唔要|需要|是不是|係咪|係唔係
@@ -155,14 +156,14 @@ fillerPhrases:
   - '[的嘅了嗎呢啊呀㗎啦喇吖嘛吧喔哦我你]'
 
 # Removed from either end of a run of Chinese. Inside a run they may be part of a word.
-edgeCharacters: 和同跟與及是係要用他這那個都又才在喺配分揀有就會能寫說講
+edgeCharacters: 和同跟與及是係要用他她佢這那個都又才在喺配分揀有就會能寫說講
 
 stopWords: [
   or, vs, versus, please, use, uses, using, used, mean, means, meaning, explain, example, examples,
   about, help, hi, hello, hey, hop, thanks, ok, okay, lol, um, english, grammar, word, words,
   form, forms, know, understand, confused, confusing, mix, mixes, mixed, up, tip, tips, says,
   teacher, worksheet, exactly, really, actually, again, kind, thing, things, correct, of, with,
-  take, takes, need, needs, way, structure, formula, pattern, called, goes, compare, compared,
+  take, takes, need, needs, way, structure, formula, pattern, called, goes, compare, compared, instead,
 ]
 
 # Topics of some notes, but more often the ordinary words of a question. Unmatched, they count little.
@@ -170,7 +171,7 @@ functionWords: [
   a, an, the, i, you, he, she, it, we, they, me, my, your, this, that, is, are, am, was, do, does,
   can, to, in, "on", at, for, and, but, so, if, not, "no", what, when, where, which, who, why, how,
   one, there, have, be, should, will, like, say, make, "don't", "can't", "i'm", always, some, any,
-  sentence, sentences, only, just, "#rule", "#verb", "#whichTense", "#tense", "#question", put, go, right, very,
+  sentence, sentences, only, just, "#rule", "#verb", "#whichTense", "#tense", "#question", "#add", "#after", "#before", "#noun", its, together, put, go, right, very,
 ]
 
 # The words around the one word that a question asks about, as in "whats the plural of box".
@@ -185,7 +186,7 @@ instructionWords: [
 grammarCues:
   - \b(?:tenses?|grammar|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|conjunctions?|plurals?|singular|participles?|sentences?|clauses?|phrases?|vowels?|consonants?|syllables?|punctuation|apostrophes?|commas?|colons?|semicolons?|hyphens?|prefix(?:es)?|suffix(?:es)?|synonyms?|antonyms?|homophones?|idioms?|similes?|metaphors?|determiners?|quantifiers?|interjections?|infinitives?|gerunds?|modals?|auxiliary|articles?|comparatives?|superlatives?|countable|uncountable|passive|conditionals?|subjunctive|transitive|intransitive|inversion|possessive|contractions?|spell|spelling|spelt|pronounce|continuous|progressive|negative|ing|ed|es)\b
   - >-
-    \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
+    \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\b(?:after|before) (?:if|to|did|does|will|can|has|have)\b|^(?:\S+ ){1,3}or (?:\S+ ){0,2}(?:i|me)\W*$|\bin (?:a )?questions?\b|\bhow (?:many|much) or how\b|\b(?:past|present|future) (?:or|and|vs) (?:past|present|future)\b|\b(?:comes?|goes|go) (?:after|before|together)\b|^what is \w+n't\b|\bthe [a-z] in\b|\bdo you add\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
   - >-
     \b(?:i|we|you|to) (?:use|say)\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
   - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節

@@ -19,7 +19,8 @@ PLURAL_AUXILIARIES = frozenset({"are", "were", "have", "do"})
 _AUXILIARY = r"\b(?:am|is|are|was|were|has|have|do|does)\b"
 _CHOICE = compile_pattern(rf"({_AUXILIARY})(?: or | ?/ ?|還是|定係?|或)({_AUXILIARY})")
 _FRAME = compile_pattern(
-    r"\b(?:(?:do|should) (?:i|we|you) (?:use|say|put)|is it|use|takes?|with|for|after)\b|^does\b|[,?]"
+    r"\b(?:(?:do|should) (?:i|we|you) (?:use|say|put)|is it|use|takes?|with|for|after)\b",
+    r"^does\b|[,?]",
 )
 
 

@@ -7,7 +7,7 @@ from grammar.results import BlankAnswer, BlankReason, BlankResult
 from grammar.tenses import Tense
 from tutor.computed.fragments import list_fragments, list_quotations, tidy_sentence
 from tutor.computed.wording import format_tense_name
-from tutor.computed.words import describe_article
+from tutor.computed.words import describe_article, describe_degrees, describe_plural, find_adjective
 from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, format_example
@@ -18,21 +18,34 @@ MAX_ALTERNATIVE_COUNT = 2
 _BLANK = compile_pattern(r"_|\([a-z' ,/]+\)|[a-z] ?/ ?[a-z]")
 _GAP = compile_pattern(r"_+|(?:\.{3,}|-{2,}|\bblank\b|\( *\)|\?{2,})(?= ?\(| [a-z]+ )")
 _INSTRUCTION = compile_pattern(
-    rf"\(?(?:\b(?:use|using|in|with) )?(?:the )?{TENSE_NAME}\)?"
-    r"|\b(?:fill in|complete)(?: (?:the|this))?(?: (?:blanks?|gaps?|sentence))?\b"
-    r"|\b(?:(?:what'?s|what is) )?the answer(?: (?:to|for))?\b|\bwhat (?:goes|do i (?:put|write|fill)|should i (?:put|write))(?: (?:in the (?:blank|gap)|here|in))?"
-    r"|^(?:please |pls |can (?:you|u) )?help(?: me)?(?: with)?(?: this| my homework)?\b|^(?:homework|hw)\b"
-    r"|\b(?:help(?: me)?|which one|how to do)\W*$|\bchoose\b(?= *:)|(?<=[.?!] )(?:is it|should i use|do i use)\b"
+    rf"\(?(?:\b(?:use|using|in|with) )?(?:the )?{TENSE_NAME}\)?",
+    r"\b(?:fill in|complete)(?: (?:the|this))?(?: (?:blanks?|gaps?|sentence))?\b",
+    r"\b(?:(?:what'?s|what is) )?the answer(?: (?:to|for))?\b",
+    r"\bwhat (?:goes|(?:do|should) i (?:put|write|fill))(?: (?:in the (?:blank|gap)|here|in))?",
+    r"^(?:please |pls |can (?:you|u) )?help(?: me)?(?: with)?(?: this| my homework)?\b",
+    r"^(?:homework|hw|which one)\b|\bchoose\b(?= *:)",
+    r"\b(?:help(?: me)?|which one|how to do)\W*$",
+    r"(?<=[.?!] )(?:is it|should i use|do i use)\b",
+)
+_ARTICLE_BLANK = compile_pattern(r"_ +(?:\([^()]*\) *)?([a-z]+)")
+_DEGREE_BLANK = compile_pattern(
+    r"\(([a-z]+)\)[_ ]* than\b", r"\bthe [_ ]*\(([a-z]+)\)[_ ]* (?:\w+ )?(?:in|of)\b"
+)
+_PLURAL_BLANK = compile_pattern(
+    r"\b(?:are|were|have|has|see|saw|bought) "
+    r"(?:two|three|four|five|six|seven|eight|nine|ten|many|[2-9]) [_ ]*\(([a-z]+)\)"
 )
 _OPTION = r"[a-z']+(?: [a-z']+){0,2}?"
+_OPTION_SEPARATOR = r"(?:,| or |還是|定係?|或)"
+_OPTION_SEPARATOR_PATTERN = compile_pattern(_OPTION_SEPARATOR)
 _LETTERED_OPTION = compile_pattern(
     rf"(?:^|(?<=[ ,:.?]))\(?[a-d][.)] ?({_OPTION})(?=[ ,]+\(?[a-d][.)]|[ ,.?]*(?:$|[^ -~]))"
 )
 _TRAILING_OPTIONS = compile_pattern(
-    rf"(?:(?<=[.?!:,])|(?<=[^ -~])) ?({_OPTION}(?:(?:,| or |還是|定係?|或) ?{_OPTION})+)[ ?.]*(?:[^ -~].*)?$"
-    r"| ([a-z']+(?: or |還是|定係?)[a-z']+)[ ?.]*$"
+    rf"(?:(?<=[.?!:,])|(?<=[^ -~])) ?({_OPTION}(?:{_OPTION_SEPARATOR} ?{_OPTION}){{1,3}})"
+    r"[ ?.]*(?:[^ -~].*)?$",
+    r" ([a-z']+(?: or |還是|定係?)[a-z']+)[ ?.]*$",
 )
-_OPTION_SEPARATOR = compile_pattern(r",| or |還是|定係?|或")
 
 
 def has_blank(text: str) -> bool:
@@ -49,9 +62,8 @@ def answer_blank_request(text: str, language: Language) -> Reply | None:
     text = _GAP.sub(" ___ ", text)
     if not _BLANK.search(text):
         return None
-    next_word = re.search(r"_ +(?:\([^()]*\) *)?([A-Za-z]+)", text)
-    if next_word and {choice.strip().lower() for choice in list_choices(text)} == {"a", "an"}:
-        return describe_article(next_word[1].lower(), language)
+    if reply := answer_word_blank(text, language):
+        return reply
     tenses = find_tenses(text)
     exercise, options = split_options(_INSTRUCTION.sub(":", text))
     fragments = list_quotations(exercise) + list_fragments(exercise)
@@ -63,6 +75,20 @@ def answer_blank_request(text: str, language: Language) -> Reply | None:
     return build_blank_reply(result, language) if result else None
 
 
+def answer_word_blank(text: str, language: Language) -> Reply | None:
+    """Answer a blank for an article, an adjective before "than", or a noun after a number."""
+    choices = {choice.strip().lower() for choice in list_choices(text)}
+    if choices == {"a", "an"} and (match := _ARTICLE_BLANK.search(text)):
+        return describe_article(match[1].lower(), language)
+    if (match := _DEGREE_BLANK.search(text)) and (
+        adjective := find_adjective((match[1] or match[2]).lower())
+    ):
+        return describe_degrees(adjective, language)
+    if match := _PLURAL_BLANK.search(text):
+        return describe_plural(match[1].lower(), language)
+    return None
+
+
 def split_options(text: str) -> tuple[str, list[str]]:
     """Separate choices written after the sentence: "A. go B. goes" or "go or goes"."""
     lettered_options = _LETTERED_OPTION.findall(text)
@@ -70,7 +96,7 @@ def split_options(text: str) -> tuple[str, list[str]]:
         return _LETTERED_OPTION.sub("", text), lettered_options
     match = _TRAILING_OPTIONS.search(text)
     if match and "_" in text[: match.start()] and "(" not in text:
-        options = _OPTION_SEPARATOR.split(match[1] or match[2])
+        options = _OPTION_SEPARATOR_PATTERN.split(match[1] or match[2])
         return text[: match.start()], [option.strip() for option in options]
     return text, []
 

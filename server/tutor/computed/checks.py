@@ -5,51 +5,58 @@ from dataclasses import replace
 from grammar.checking import check_sentence
 from grammar.results import CheckResult, Rule, Verdict
 from tutor.computed.fragments import (
-    add_default_subject,
+    THIS_SENTENCE,
     is_sentence_candidate,
     list_fragments,
+    list_quotations,
     parse_request,
     tidy_sentence,
 )
-from tutor.computed.tenses import THIS_SENTENCE, compare_tenses
 from tutor.computed.wording import describe_corrections, format_tense_name
 from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, ReplyKind, format_example
-from tutor.text import compile_pattern, list_words
+from tutor.search_terms import has_grammar_cue, has_question_frame
+from tutor.text import compile_pattern, has_chinese, list_words
 
+MIN_SENTENCE_LENGTH = 3
 _JUDGEMENT = (
     r"(?:grammatically )?(?:right|correct|ok(?:ay)?|wrong|incorrect|good english|grammatical|fine)"
-    r"(?: or (?:not|wrong|right|no))?"
+    r"(?: english)?(?: or (?:not|wrong|right|no))?"
 )
-_WHY_NOT = r"(?<!how )(?<!when )\b(?:why )?(?:can'?t|cannot|can|could|do|don'?t) (?:i|we|you|u) (?:not )?(?:say|write)\b"
+_CAN_I_SAY = (
+    r"(?<!how )(?<!when )\b(?:why )?(?:can'?t|cannot|can|could|do|don'?t) (?:i|we|you|u) "
+    r"(?:not )?(?:say|write)\b|可以(?:這樣|咁)?[講說寫]|不能[說寫]|唔[講寫]得"
+)
+_CAN_I_SAY_PATTERN = compile_pattern(_CAN_I_SAY)
 _INSTRUCTION = compile_pattern(
-    rf"\b(?:why )?is (?:this|it|that|my)(?: sentence| grammar| answer| one| english)? {_JUDGEMENT}\b"
-    rf"(?: (?:to (?:say|write)|if i (?:say|write)))?|{_WHY_NOT}"
-    rf"|(?:^|(?<=[.?!,] )|(?<=please )|(?<=pls )|(?<=you )|(?<=u )|(?<=me )|(?<=hop ))(?:grammar )?(?:check|correct|fix|proofread)\b"
-    rf"(?: (?:if|my grammar|my english|my homework|grammar|sentence|{THIS_SENTENCE}))?"
-    rf"|\b(?:what'?s|what is|anything|is (?:there )?(?:some|any)thing) wrong(?: (?:with|in|here))?(?: {THIS_SENTENCE})?"
-    rf"|\b(?:find|spot|are there|is there|any|where is|what is)(?: the| a| any)? (?:mistakes?|errors?)(?: in)?(?: {THIS_SENTENCE})?"
-    rf"|\b(?:did i (?:get|write|say) (?:it|this) right|am i (?:right|correct)|does this make sense|right or wrong|correct or (?:not|wrong))\b"
-    rf"|(?<=[\"'.,]) ?(?:is )?{_JUDGEMENT}\W*$| (?:is )?(?:correct|right|ok) ?\?+$| is (?:wrong|correct) why\W*$"
-    r"|對[嗎不吧]|啱|[有冇沒無]錯|錯[在喺了咗嗎]|正確|檢查|改正|改錯|得唔得|有[冇沒]?有?問題|可以嗎|ok嗎|通順|係咪錯|[是係]錯"
-    r"|可以(?:這樣|咁)?[講說寫]|不能[說寫]|唔[講寫]得|幫我(?:睇|看|改)"
+    r"\b(?:why )?(?:is|are|does) (?:this|these|it|that|my)"
+    rf"(?: sentences?| grammar| answer| one| english)?(?: sound| look)? {_JUDGEMENT}\b"
+    r"(?: (?:to (?:say|write)|if i (?:say|write)))?",
+    _CAN_I_SAY,
+    r"(?:^|(?<=[.?!,] )|(?<=please )|(?<=pls )|(?<=you )|(?<=u )|(?<=me )|(?<=hop ))"
+    r"(?:grammar )?(?:check|correct|fix|proofread)\b"
+    rf"(?: (?:if|my grammar|my english|my homework|grammar|sentence|{THIS_SENTENCE}))?",
+    r"\b(?:what'?s|what is|(?:is (?:there )?)?(?:some|any)thing) wrong"
+    rf"(?: (?:with|in|here))?(?: {THIS_SENTENCE})?",
+    r"\b(?:find|spot|are there|is there|any|where is|what is)(?: the| a| any)? "
+    rf"(?:mistakes?|errors?)(?: in)?(?: {THIS_SENTENCE})?",
+    r"\b(?:did i (?:get|write|say) (?:it|this) right|am i (?:right|correct))\b",
+    r"\b(?:does this make sense|true or false|right or wrong|correct or (?:not|wrong))\b",
+    rf"(?<=[\"'.,]) ?(?:is )?{_JUDGEMENT}\W*$",
+    r" (?:is )?(?:correct|right|ok) ?\?+$| is (?:wrong|correct) why\W*$",
+    r"對[嗎不吧]|啱|錯(?!字)|正確|檢查|改正|得唔得|有[冇沒]?有?問題|可以嗎|ok嗎|通順",
+    r"幫我(?:睇|看|改)",
 )
 _ENCLOSED_SENTENCE = compile_pattern(
     rf"^(?:why )?is (?!(?:this|it|that|my \w+) {_JUDGEMENT})(.+ .+?) {_JUDGEMENT}\W*$"
 )
-_ALTERNATIVE_SEPARATOR = compile_pattern(
-    r",? \b(?:or|vs\.?|versus|(?:and |but )?not|instead of)\b |還是|定係?|或者?|而?不是|而?唔係"
+_NOT_A_STATEMENT = compile_pattern(
+    r"^(?:wh?at|whats|who|where|when|why|which|how|do|does|did|is|are|can|could|will|should)\b",
+    r"^have\b|\b(?:or|vs)\b",
 )
-_PAIR_SEPARATOR = compile_pattern(r",? \band\b |[同跟和與]")
-_COMPARISON_CUE = compile_pattern(r"differen|\bsame\b|分別|區別|差|不同|唔同|一樣|邊[句個]|哪")
-_COMPARISON_FILLER = compile_pattern(
-    rf"\b(?:(?:what'?s|what is|wats?|i don'?t (?:k?now?|get|understand)) )?(?:the )?differen(?:ce|t)(?: between)?\b"
-    rf"|\bwhich (?:one |sentence )?is (?:{_JUDGEMENT}|better)|\bwhich one\b|\bsame or not\b"
-    rf"|\b(?:why )?(?:(?:do|should) (?:i|we|you) (?:say|write)|is it)\b(?= \w+ \w+)"
-)
-_QUESTION_START = compile_pattern(
-    r"(?:wh?at|whats|who|where|when|why|which|how|do|does|did|is|are|can|could|will|should|have)\b"
+_PERSONAL_WORD = compile_pattern(
+    r"\b(?:i|im)\b(?! (?:like|love|go|play|eat)\b)|\b(?:me|my|us|m[uo]m(?:my)?|dad(?:dy)?)\b"
 )
 
 RULE_NOTE_IDS = {
@@ -78,8 +85,10 @@ def answer_check_request(text: str, language: Language) -> Reply | None:
     if not request:
         return None
     result = check_sentence(request.sentence)
-    is_topic_question = compile_pattern(_WHY_NOT).match(request.match[0])
-    if is_topic_question and result.verdict is Verdict.UNSURE:
+    # "Why can't I say more better" and "do I say in or on Monday" ask about a topic.
+    is_phrase = len(list_words(request.sentence)) < MIN_SENTENCE_LENGTH and not result.mistakes
+    is_unclear = is_phrase or result.verdict is Verdict.UNSURE or " or " in request.sentence
+    if is_unclear and _CAN_I_SAY_PATTERN.match(request.match[0]):
         return None
     return build_check_reply(request.sentence, result, language)
 
@@ -112,55 +121,31 @@ def build_check_reply(sentence: str, result: CheckResult, language: Language) ->
     )
 
 
-def answer_alternatives(text: str, language: Language) -> Reply | None:
-    """Answer "he go or he goes" with the mistake, and "I played or I was playing" with both uses."""
-    alternatives = parse_alternatives(text)
-    if not alternatives:
-        return None
-    results = [check_sentence(sentence) for sentence in alternatives]
-    if not all(result.verb_groups and result.verb_groups[0].subject for result in results):
-        return None
-    first, second = (result.verb_groups[0] for result in results)
-    if first.verb != second.verb:
-        return None
-    faulty_pairs = [pair for pair in zip(alternatives, results, strict=True) if pair[1].mistakes]
-    if faulty_pairs:
-        sentence, result = faulty_pairs[0]
-        heading = format_message(language, "wrongAlternative", sentence=tidy_sentence(sentence))
-        check_reply = build_check_reply(sentence, result, language)
-        explanation = check_reply.answer.partition("\n")[2]
-        return replace(check_reply, answer=f"{heading}\n{explanation}", verdict=None)
-    if first.tense and second.tense and first.tense is not second.tense:
-        return compare_tenses(first.tense, second.tense, language)
+def answer_quoted_mistake(text: str, language: Language) -> Reply | None:
+    """Explain the mistake in a sentence that quotation marks or Chinese text enclose."""
+    for sentence in list_fragments(text) if has_chinese(text) else list_quotations(text):
+        result = check_sentence(sentence)
+        is_sentence = result.verb_groups and result.verb_groups[0].subject
+        if result.is_correction_verified and is_sentence and is_sentence_candidate(sentence):
+            return build_check_reply(sentence, result, language)
     return None
-
-
-def parse_alternatives(text: str) -> list[str] | None:
-    has_cue = _COMPARISON_CUE.search(text)
-    text = _COMPARISON_FILLER.sub(":", text)
-    sides = _ALTERNATIVE_SEPARATOR.split(text, maxsplit=1)
-    if len(sides) == 1 and has_cue:
-        sides = _PAIR_SEPARATOR.split(text, maxsplit=1)
-    if len(sides) == 1:
-        return None
-    fragments = [*list_fragments(sides[0])[-1:], *list_fragments(sides[1])[:1]]
-    sentences = [
-        add_default_subject(item.strip("'?")) for item in fragments if is_sentence_candidate(item)
-    ]
-    return sentences if len(sentences) == 2 else None
 
 
 def answer_bare_sentence(text: str, language: Language) -> Reply | None:
     """Check an English statement that came with no instruction."""
     fragments = list_fragments(text)
-    if len(fragments) != 1 or len(list_words(text)) < 2 or not text.isascii():
+    if len(fragments) != 1 or not text.isascii() or _NOT_A_STATEMENT.search(fragments[0]):
         return None
-    sentence = fragments[0]
-    result = check_sentence(sentence)
-    if (
-        result.verdict is Verdict.UNSURE
-        or not result.verb_groups
-        or _QUESTION_START.match(sentence)
-    ):
+    if has_grammar_cue(text) or has_question_frame(text):
         return None
-    return build_check_reply(sentence, result, language) if result.verb_groups[0].subject else None
+    result = check_sentence(fragments[0])
+    groups = result.verb_groups
+    if result.verdict is Verdict.UNSURE or not groups or not groups[0].subject:
+        return None
+    if len(list_words(text)) < MIN_SENTENCE_LENGTH and not result.mistakes:
+        return None
+    reply = build_check_reply(fragments[0], result, language)
+    if not _PERSONAL_WORD.search(text):
+        return reply
+    # The sentence may be a disclosure that no safety rule recognised.
+    return replace(reply, answer=f"{format_message(language, 'caringOpening')}\n{reply.answer}")

@@ -4,26 +4,41 @@ import re
 from dataclasses import dataclass
 
 from grammar.analysis import find_verb_groups
+from grammar.inflection import find_base_forms
 from grammar.results import VerbGroup
 from tutor.tense_names import TENSE_NAME
-from tutor.text import CHINESE_CHARACTER, compile_pattern, has_chinese, list_words
+from tutor.text import CHINESE_CHARACTER, compile_pattern, has_chinese, join_patterns, list_words
 
+THIS_SENTENCE = join_patterns(
+    r"(?:this|that|the|my)(?: following)? (?:sentence|one)",
+    r"this(?! (?:is|was|has|will)\b)",
+    r"(?:it|that)(?= *(?:$|[,.:?!\-\"'\0]|(?:in|i|he|she|we|they|you|my|the)\b))",
+)
 _QUOTATION = re.compile(r"\"([^\"]+)\"|(?<![A-Za-z])'([A-Za-z].* .*?[A-Za-z.?!])'(?![A-Za-z])")
 _SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|→")
-_LEADING_FILLER = compile_pattern(
-    r"^(?:[\s,.;:?!\-=]|(?:hi|hello|hey|dear)(?: hop)?\b|hop,|ok(?:ay)?\b|um+\b|pl[sz]\b"
-    r"|(?:can|could) (?:you|u)(?: please)?(?: (?:tell|help) me)?$|please(?: tell me)?$|tell me$"
-    r"|do (?:you|u) know$|for me\b|(?:in )?(?:this|the|my) sentence\b(?! is)|i (?:wrote|said)(?= i\b)"
-    r"|(?:my )?(?:son|daughter|child|kid|friend|teacher|book) (?:wrote|writes|says|said)(?! (?:a|an|the|that|to|hello)\b)"
-    r"|q?\d{1,2}[.)](?!\d))+"
+_ENGLISH_RUN = re.compile(r"(?:\b[A-Za-z']+ ){2,}[A-Za-z']+", re.ASCII)
+_LEADING_FILLER_PART = join_patterns(
+    r"[\s,.;:?!\-=]",
+    r"(?:hi|hello|hey|dear)(?: hop)?\b|hop,|ok(?:ay)?\b|um+\b|pl[sz]\b|for me\b",
+    r"(?:(?:can|could) (?:you|u)(?: please)?|please)(?: (?:tell|help) me)?$",
+    r"(?:tell me|do (?:you|u) know)$",
+    r"(?:in )?(?:this|the|my) sentence\b(?! is)",
+    r"i (?:wrote|said)(?= i\b)",
+    r"(?:my )?(?:son|daughter|child|kid|friend|teacher|book) (?:wrote|writes|says|said)"
+    r"(?= (?:i|he|she|we|they|ha[sd]|have|will|was|is)\b)",
+    r"q?\d{1,2}[.)](?!\d)",
 )
-_TRAILING_FILLER = compile_pattern(
-    r"(?:[\s,;:\-=]|(?<=[.?!\s])(?:pl[sz]|thanks?(?: you)?|thx|for me please)[.!?]*"
-    r"|(?<=[.?!]) ?(?:please|hop)[.!?]*)+$"
+_TRAILING_FILLER_PART = join_patterns(
+    r"[\s,;:\-=]",
+    r"(?<=[.?!\s])(?:pl[sz]|thanks?(?: you)?|thx|for me please)[.!?]*",
+    r"(?<=[.?!] )(?:please|hop)[.!?]*",
 )
+_FILLER = compile_pattern(f"^{_LEADING_FILLER_PART}+", f"{_TRAILING_FILLER_PART}+$")
 _GRAMMAR_TALK = compile_pattern(
-    rf"{TENSE_NAME}|\b(?:tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|grammar|participles?"
-    r"|plural|singular|ing|ed|add e?s|(?:i|we|you|to) (?:use|add)\b(?! (?:a|an|my|the|our|it)\b))\b"
+    TENSE_NAME,
+    r"\b(?:tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|grammar|participles?)\b",
+    r"\b(?:plural|singular|ing|ed|add e?s)\b",
+    r"\b(?:i|we|you|to) (?:use|add)\b(?! (?:a|an|my|the|our|it)\b)",
 )
 _DEFAULT_SUBJECTS = {
     **dict.fromkeys(("is", "was", "has", "had", "does", "did", "will", "won't"), "he"),
@@ -49,7 +64,7 @@ def list_quotations(text: str) -> list[str]:
 def list_fragments(text: str) -> list[str]:
     """Return the runs of English in `text`, without greetings and other filler."""
     pieces = _SEPARATOR.split(text.replace('"', ""))
-    fragments = (_TRAILING_FILLER.sub("", _LEADING_FILLER.sub("", piece)) for piece in pieces)
+    fragments = (_FILLER.sub("", piece) for piece in pieces)
     return [fragment for fragment in fragments if list_words(fragment)]
 
 
@@ -85,21 +100,19 @@ def is_wholly_quoted(side: str, sentence: str, quotation: str) -> bool:
     return not (is_speech and quotation in sentence)
 
 
+def remove_examples(text: str) -> str:
+    """Return the instruction alone: "change to passive" for "change to passive: I ate it"."""
+    for quotation in list_quotations(text):
+        text = text.replace(quotation, " ")
+    return _ENGLISH_RUN.sub(" ", text) if has_chinese(text) else text.partition(":")[0]
+
+
 def add_default_subject(fragment: str) -> str:
     """Give a subject to a bare verb group, so that "has been raining" can be analysed."""
-    first_word = list_words(fragment)[0]
-    subject = _DEFAULT_SUBJECTS.get(first_word) or _DEFAULT_SUBJECTS.get(
-        first_word.removesuffix("n't")
-    )
-    if subject and len(list_words(fragment)) > 1:
-        sentence = f"{subject} {fragment[0].lower()}{fragment[1:]}"
-        group = find_main_group(sentence)
-        if (
-            group
-            and group.auxiliaries
-            and group.text.lower().split()[:2] == fragment.lower().rstrip(".?!").split()[:2]
-        ):
-            return sentence
+    first_word, *other_words = list_words(fragment)
+    subject = _DEFAULT_SUBJECTS.get(first_word) or _DEFAULT_SUBJECTS.get(first_word[:-3])
+    if subject and all(word == "not" or find_base_forms(word) for word in other_words):
+        return f"{subject} {fragment[0].lower()}{fragment[1:]}"
     return fragment
 
 

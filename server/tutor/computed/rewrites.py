@@ -3,66 +3,79 @@
 from grammar.results import Rewrite
 from grammar.rewriting import rewrite_sentence
 from grammar.tenses import Form, Tense
-from tutor.computed.fragments import find_main_group, parse_request, tidy_sentence
-from tutor.computed.tenses import THIS_SENTENCE
+from tutor.computed.fragments import (
+    THIS_SENTENCE,
+    Request,
+    find_main_group,
+    parse_request,
+    tidy_sentence,
+)
 from tutor.computed.wording import MAX_MISTAKE_COUNT, describe_mistake, format_tense_name
 from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, ReplyKind, format_example
 from tutor.tense_names import TENSE_NAME, TENSE_OR_TIME_PATTERN, TIME_NAME, parse_tense
-from tutor.text import compile_pattern
+from tutor.text import compile_pattern, join_patterns
 
 _FORM_NAMES = {
-    Form.NEGATIVE: r"\bnegative\b|否定",
-    Form.QUESTION: r"\b(?:yes.?(?:or )?no )?question\b|\binterrogative\b|(?:一般)?疑問|問(?=句)",
-    Form.STATEMENT: r"\b(?:positive|affirmative|statement)\b|肯定|陳述",
+    Form.NEGATIVE: r"\bnegative\b|否定句?",
+    Form.QUESTION: r"\b(?:yes.?(?:or )?no )?question\b|\binterrogative\b|(?:一般)?疑問句?|問句",
+    Form.STATEMENT: r"\b(?:positive|affirmative|statement)\b|肯定句?|陳述句",
 }
-_TARGET = f"(?:{TENSE_NAME}|{TIME_NAME}|{'|'.join(_FORM_NAMES.values())})"
+_FORM_PATTERNS = {form: compile_pattern(name) for form, name in _FORM_NAMES.items()}
+_TARGET = join_patterns(TENSE_NAME, TIME_NAME, *_FORM_NAMES.values())
 _TARGETS = (
-    rf"(?:an? |the )?(?P<target>{_TARGET}(?:[ 的嘅句]?{_TARGET})?)(?: form| sentence| version)?"
+    rf"(?:an? |the )?(?P<target>{_TARGET}(?:(?: and | |的|嘅)?{_TARGET})?)"
+    r"(?: form| sentence| version)?"
 )
 _COMMAND = r"(?:change|turn|make|put|rewrite|convert|transform|write|say)"
-_INSTRUCTIONS = (
+_LEADING_COMMAND = compile_pattern(
+    r"^(?:(?:can|could) (?:you|u) |how (?:do|can|would) (?:i|you|u|we) |how to |help me (?:to )?"
+    rf"|please |pl[sz] )*(?:{_COMMAND}|what is|what'?s)"
+    r"(?: this(?= (?:i|he|she|we|they|you|my|the)\b))?(?: |$)"
+)
+_EXPLICIT_INSTRUCTIONS = (
+    # "make it negative: ..."
     compile_pattern(
-        rf"\b{_COMMAND}(?: (?:{THIS_SENTENCE}|it))?(?: from (?:the )?{_TARGET})?(?: (?:in ?to|to|in|as))? "
-        rf"{_TARGETS}(?: (?:of|for|from))?"
+        rf"\b{_COMMAND}(?: (?:{THIS_SENTENCE}|it))?(?: from (?:the )?{_TARGET})?"
+        rf"(?: (?:in ?to|to|in|as))? {_TARGETS}(?: (?:of|for|from))?"
     ),
     compile_pattern(rf"(?:[改轉變換寫][成做為作到返]?|用)(?:一[個句])?{_TARGETS}"),
+    # "what is the negative of ..."
     compile_pattern(rf"(?:^|\b(?:what'?s|what is|wats?) ){_TARGETS}(?: (?:of|for)\b| ?:)"),
-    compile_pattern(rf"[的嘅]{_TARGETS}"),
-    compile_pattern(rf"(?: (?:in ?to|to|in|as) |[-=]+> ?|→ ?|\(){_TARGETS}(?: pl\w+)?\W*$"),
+    compile_pattern(rf"(?:[的嘅]|(?<=[a-z.\"])(?=.{{2,7}}(?:怎|點[寫講改變]))){_TARGETS}"),
 )
-_LEADING_COMMAND = compile_pattern(
-    rf"^(?:(?:can|could) (?:you|u) |how (?:do|can) (?:i|you|u|we) |how to |help me (?:to )?|please |pl[sz] )*"
-    rf"(?:{_COMMAND}|what is|what'?s)(?: this(?= (?:i|he|she|we|they|you|my|the)\b))? "
+# "change ... negative"
+_AFTER_COMMAND = compile_pattern(rf" (?:(?:in ?to|to|in|as) )?{_TARGETS}(?: pl\w+)?\W*$")
+# "... in the past tense", with no command
+_TRAILING_TARGET = compile_pattern(
+    rf"(?: (?:in ?to|to|in|as) |[-=]+> ?|→ ?|\(){_TARGETS}(?: pl\w+)?\W*$"
 )
-_BARE_TARGET = compile_pattern(
-    r"(?<!into)(?<!to)(?<!in)(?<!as)(?<! a)( negative| positive| a question)(\W*)$"
-)
-_WHY_QUESTION = compile_pattern(r"\bwhy\b|點解|為甚麼|(?:可唔可以|可不可以|能不能|要不要|使唔使)用")
+_WHY_QUESTION = compile_pattern(r"why\b|點解|為甚麼")
+_QUESTION_WORD = compile_pattern(r"(?:wh\w+|how|do|does|can|is|are|should)\b")
+
+
+def parse_rewrite_request(text: str) -> Request | None:
+    if _WHY_QUESTION.match(text):
+        return None
+    requests = (parse_request(text, instruction) for instruction in _EXPLICIT_INSTRUCTIONS)
+    request = next(filter(None, requests), None)
+    if request:
+        return None if request.sentence.lower().startswith(("how do", "how to")) else request
+    if command := _LEADING_COMMAND.match(text):
+        return parse_request(text[command.end() :], _AFTER_COMMAND)
+    return None if _QUESTION_WORD.match(text) else parse_request(text, _TRAILING_TARGET)
 
 
 def answer_rewrite_request(text: str, language: Language) -> Reply | None:
-    if _WHY_QUESTION.match(text):
-        return None
-    if _LEADING_COMMAND.match(text):
-        text = _BARE_TARGET.sub(r" into\1\2", text)
-    requests = (parse_request(text, instruction) for instruction in _INSTRUCTIONS)
-    request = next(filter(None, requests), None)
+    request = parse_rewrite_request(text)
     if not request:
         return None
     target = request.match["target"]
     tense_name = TENSE_OR_TIME_PATTERN.search(target)
     tense = parse_tense(tense_name[0]) if tense_name else None
-    form = next(
-        (form for form, name in _FORM_NAMES.items() if compile_pattern(name).search(target + "句")),
-        None,
-    )
+    form = next((form for form, name in _FORM_PATTERNS.items() if name.search(target)), None)
     sentence = _LEADING_COMMAND.sub("", request.sentence)
-    if _LEADING_COMMAND.match(sentence + " x") or compile_pattern(r"how (?:do|can|to)\b").match(
-        sentence
-    ):
-        return None
     if rewrite := rewrite_sentence(sentence, form=form, tense=tense):
         return build_rewrite_reply(rewrite, form, tense, language)
     group = find_main_group(sentence)

@@ -1,41 +1,43 @@
 """Names the tense of a sentence, and compares two tenses."""
 
+from grammar.analysis import find_verb_groups
 from grammar.checking import check_sentence
 from grammar.conjugation import conjugate_verb
-from grammar.analysis import find_verb_groups
-from grammar.results import Verdict, VerbGroup
+from grammar.results import VerbGroup, Verdict
 from grammar.tenses import Person, Tense
 from tutor.computed.fragments import (
+    THIS_SENTENCE,
     add_default_subject,
     find_main_group,
     parse_request,
     tidy_sentence,
 )
+from tutor.computed.verb_requests import is_usually_verb
 from tutor.computed.wording import describe_corrections, format_tense_name
 from tutor.content import format_message
 from tutor.notes import build_note_reply, find_comparison_note, get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, format_example
 from tutor.tense_names import TENSE_NAME, find_tenses
-from tutor.text import compile_pattern, list_words
+from tutor.text import CHINESE_CHARACTER, compile_pattern, list_words
 
 MAX_OTHER_GROUP_COUNT = 2
-# "Last week" and "look" are time clues to ask about, although they parse as imperatives.
-MIN_IMPERATIVE_LENGTH = 3
-THIS_SENTENCE = (
-    r"(?:(?:this|that|the|my)(?: following)? (?:sentence|one)|this(?! (?:is|was|has|will)\b)"
-    r"|(?:it|that)(?= *(?:$|[,.:?!\-\"'\0]|in\b|(?:i|he|she|we|they|you|my|the)\b)))"
-)
+# "Last week" and "many times" are time clues to ask about, although they parse as clauses.
+MIN_UNAMBIGUOUS_LENGTH = 3
+_WHICH_TENSE = r"\b(?:wh?at|wh?ich|whats|what's)(?: is)?(?: the| kind of| type of)? tenses?"
 _INSTRUCTION = compile_pattern(
-    rf"\b(?:wh?at|wh?ich|whats|what's)(?: is)?(?: the| kind of| type of)? tenses?"
-    rf"(?: (?:is|are|of|in|was|for(?= (?:this|i|he|she|we|they)\b| ?[:\"]))(?: used in)?(?: {THIS_SENTENCE})?(?: in(?=\W*$|\W*:))?"
-    r"(?! (?:used|for|best|right|correct|needed|it for)\b)|(?: it is| this is)?(?= *(?:$|[,.:?!\-\"\0]))| (?=(?:i|he|she|we|they)\b))"
-    rf"|\b(?:is|are) (?:in )?(?:what|which|a) tense\b(?: which one)?"
-    rf"|\b(?:name|identify|find|tell me) the tense(?: (?:of|in))?(?: {THIS_SENTENCE})?"
-    r"|^tense(?: of\b| ?:)|(?<=[.?!,\"]) ?tense\W*$"
-    rf"|\bis (?:this|it|that)(?: in)?(?: the)? {TENSE_NAME}(?: or (?:the )?{TENSE_NAME})?"
-    r"|(?:甚麼|咩|乜嘢?|邊個|邊種|哪一?[個種]|啥)(?:時態|時式|tense|式)|[的嘅]時態"
-    rf"|(?:是不是|係咪|係唔係|是|係|點解用|為甚麼用){TENSE_NAME}"
+    # "what tense is this: ...", but not "what tense is used for habits"
+    rf"{_WHICH_TENSE} (?:is|are|of|in|was|for(?= (?:this|i|he|she|we|they)\b| ?[:\"]))"
+    rf"(?: used in)?(?: {THIS_SENTENCE})?(?: in(?=\W*$|\W*:))?"
+    r"(?! (?:used|for|best|right|correct|needed|it for)\b)",
+    rf"{_WHICH_TENSE}(?: it is| this is)?(?= *(?:$|[,.:?!\-\"\0])| (?:i|he|she|we|they)\b)",
+    r"\b(?:is|are) (?:in )?(?:what|which|a) tense\b(?: which one)?",
+    rf"\b(?:name|identify|find|tell me) the tense(?: (?:of|in))?(?: {THIS_SENTENCE})?",
+    r"^tense(?: of\b| ?:)|(?<=[.?!,\"]) ?tense\W*$",
+    rf"\bis (?:this|it|that)(?: in)?(?: the)? {TENSE_NAME}(?: or (?:the )?{TENSE_NAME})?",
+    r"(?:甚麼|咩|乜嘢?|邊個|邊種|哪一?[個種]|啥)(?:時態|時式|tense|式)|[的嘅]時態",
+    rf"(?:是不是|係咪|係唔係|是|係|點解用|為甚麼用){TENSE_NAME}",
 )
+_DELIMITER = compile_pattern(r"[\":]", CHINESE_CHARACTER)
 _YES_NO_QUESTION = compile_pattern(
     rf"^(?:why )?is (?!this |it |that )(.+?) (?:in )?(?:the )?{TENSE_NAME}(?: or .*)?\W*$"
 )
@@ -47,10 +49,12 @@ def answer_tense_request(text: str, language: Language) -> Reply | None:
         return None
     sentence = add_default_subject(request.sentence)
     group = find_main_group(sentence)
-    is_short_phrase = (
-        group and not group.subject and len(list_words(sentence)) < MIN_IMPERATIVE_LENGTH
-    )
-    return None if is_short_phrase else describe_tense(sentence, language)
+    if not group or (not group.subject and not _DELIMITER.search(text)):
+        return None
+    is_short = len(list_words(sentence)) < MIN_UNAMBIGUOUS_LENGTH
+    if is_short and not (group.subject and is_usually_verb(group.main_word)):
+        return None
+    return describe_tense(sentence, language)
 
 
 def describe_tense(sentence: str, language: Language) -> Reply | None:

@@ -1,15 +1,18 @@
 """Recognises a question about the forms of one verb."""
 
+import re
+from collections import defaultdict
 from dataclasses import dataclass
 from enum import StrEnum
 
 from grammar.inflection import MODALS, find_base_forms, is_known_verb
 from grammar.lexicon import find_intended_verb, look_up_word
 from grammar.tenses import Tense
+from grammar.words import split_words
 from grammar.words.verb_classes import COMMON_VERBS
 from tutor.tense_names import TENSE_NAME, TENSE_OR_TIME_PATTERN, TENSE_PATTERN, parse_tense
-from tutor.text import compile_pattern, has_chinese, list_words
-from tutor.vocabulary import load_vocabulary
+from tutor.text import compile_pattern, has_chinese, join_patterns, list_words
+from tutor.vocabulary import list_topic_words
 
 
 class FormName(StrEnum):
@@ -30,43 +33,71 @@ class VerbRequest:
 
 
 _FORM_NAMES = {
-    FormName.ALL: r"\b(?:(?:three|3|all(?: the)?|verb) )forms\b|\bforms(?= of)|\bv1\b|\bbase form\b|三態|三式|變化|原形",
-    FormName.PAST_PARTICIPLE: r"\b(?:past |(?<!present ))participle\b|\bp\.?p\b\.?|\bv3\b|\b(?:third|3rd) form\b|過去分詞",
-    FormName.PRESENT_PARTICIPLE: r"\bpresent participle\b|-?\bing\b|現在分詞|(?<![在去來成])進行[式時]",
-    FormName.THIRD_PERSON: r"\bhe\W+she\W+(?:or )?it\b|\b(?:third|3rd)[ -]person(?: singular)?\b|(?<!')-?\b(?:i?es|s)\b|第三人稱(?:單數)?|三單",
-    FormName.PAST: r"\b(?:simple past|past(?: simple)?)(?: tense)?\b(?! (?:participle|perfect|cont|prog))|-?\bi?ed\b|\bv2\b|(?:簡單|一般)?過去(?:簡單)?[式時]",
+    FormName.ALL: join_patterns(
+        r"\b(?:three|3|all(?: the)?|verb) forms\b|\bforms(?= of)|\bv1\b|\bbase form\b",
+        r"三態|三式|變化|原形",
+    ),
+    FormName.PAST_PARTICIPLE: join_patterns(
+        r"\b(?:past |(?<!present ))participle\b",
+        r"\bp\.?p\b\.?|\bv3\b|\b(?:third|3rd) form\b|過去分詞",
+    ),
+    FormName.PRESENT_PARTICIPLE: join_patterns(
+        r"\bpresent participle\b|-?\bing\b", r"現在分詞|(?<![在去來成])進行[式時]"
+    ),
+    FormName.THIRD_PERSON: join_patterns(
+        r"\bhe\W+she\W+(?:or )?it\b|\b(?:third|3rd)[ -]person(?: singular)?\b",
+        r"(?<!')-?\b(?:i?es|s)\b|第三人稱(?:單數)?|三單",
+    ),
+    FormName.PAST: join_patterns(
+        r"\b(?:simple past|past(?: simple)?)(?: tense)?\b(?! (?:participle|perfect|cont|prog))",
+        r"-?\bi?ed\b|\bv2\b|(?:簡單|一般)?過去(?:簡單)?[式時]",
+    ),
 }
-_FORM = "(?:" + "|".join((*_FORM_NAMES.values(), TENSE_NAME, r"\b(?:future|present)\b")) + ")"
+_FORM_PATTERNS = {form: compile_pattern(name) for form, name in _FORM_NAMES.items()}
+_FORM = join_patterns(*_FORM_NAMES.values(), TENSE_NAME, r"\b(?:future|present)\b")
+_FORM_PATTERN = compile_pattern(_FORM)
 _FORMS = rf"{_FORM}(?: form| tense)?(?:(?:,| and| or) (?:the )?{_FORM}(?: form)?)?"
-_WORD = r"(?:the (?:verb|word) |to (?=[a-z]))?['\"]?(?P<words>[a-z]+(?:(?:, ?| and )[a-z]+){0,3})['\"]?(?: (?:up|down|on|off|out|away))?"
+_WORDS = (
+    r"(?:the (?:verb|word) )?['\"]?(?:to (?=[a-z]))?(?P<words>[a-z]+(?:(?:, ?| and )[a-z]+){0,3})"
+    r"(?: (?:up|down|on|off|out|away))?['\"]?"
+)
 _END = r"(?: (?:please|pl[sz]|thanks|hop|again|in english))?(?: *[?.!,=].*| (?:is it|or|why)\b.*)?$"
 _START = r"(?:^|\b(?:spell|write|say|put|change|make|turn|what is|what'?s|does|do) )"
-_REQUESTS = tuple(
-    compile_pattern(pattern)
-    for pattern in (
-        rf"{_FORMS} (?:of|for) {_WORD}(?: is(?: it)?(?: \w+)?)?{_END}",
-        rf"(?:\badd(?:ing)?|\bput) (?:an? )?{_FORM} (?:to|on) {_WORD}{_END}",
-        rf"{_START}{_WORD} ?(?:\+|with|plus|add|in|into|to|->|have|need|take|end (?:in|with)) ?(?:the |an? )?{_FORMS}(?: or (?:just )?\w+| not \w+)?{_END}",
-        rf"^(?:what is |what'?s )?{_WORD}(?:'s)? {_FORMS}(?: is)?(?: what)?{_END}",
-        rf"^(?:what is |what'?s )?(?:the )?{_FORMS}:? {_WORD}{_END}",
-        rf"^(?:conjugate {_WORD}){_END}",
-    )
+# "past tense of go"
+_FORM_OF_WORD = compile_pattern(rf"{_FORMS} (?:of|for) {_WORDS}(?: is(?: it)?(?: \w+)?)?{_END}")
+_EXPLICIT_REQUESTS = (
+    # "add ing to run"
+    compile_pattern(rf"\b(?:add(?:ing)?|put) (?:an? )?{_FORM} (?:to|on) {_WORDS}{_END}"),
+    # "spell run with ing"
+    compile_pattern(
+        rf"{_START}{_WORDS} ?(?:\+|with|plus|add|in|into|to|->|have|need|take|end (?:in|with)) ?"
+        rf"(?:the |an? )?{_FORMS}(?: or (?:just )?\w+| not \w+)?{_END}"
+    ),
+)
+_TERSE_REQUESTS = (
+    compile_pattern(rf"^(?:what is |what'?s )?{_WORDS}(?:'s)? {_FORMS}(?: is)?(?: what)?{_END}"),
+    compile_pattern(rf"^(?:what is |what'?s )?(?:the )?(?:{_FORMS}:?|conjugate) {_WORDS}{_END}"),
 )
 _REGULARITY_REQUEST = compile_pattern(
-    rf"^is {_WORD} (?:an? )?(?:ir)?regular\b|^{_WORD.replace('?P<words>', '')}[是係].{{0,3}}規則"
+    r"^is ['\"]?([a-z]+)['\"]? (?:an? )?(?:ir)?regular\b", r"^\"?([a-z]+)\"?[是係].{0,3}規則"
 )
+_PERSON_CUE = compile_pattern(r"\b(?:he|she|third|3rd|verb)\b|人稱|三單|動詞")
+_PATTERN_CUE = compile_pattern(r"\+|\bwith\b|加|base form|原形")
+_CHINESE_GUESS = compile_pattern(r"([a-z].*?)(?:係咪|係唔係|是不是|[是係])[a-z]+(?![a-z ])")
 _CHINESE_CONTEXT = compile_pattern("後面|前面|之後|否定|問句|提示|配")
-_ASKS_FOR_FORM = compile_pattern(
-    r"\b(?:spell|tense|double|two [a-z]'?s?\b)|時態|[串拼變]|雙寫|[兩2]個[a-z]"
-)
-_NON_TOPIC_WORDS = frozenset(
-    {"add", "double", "drop", "e", "y", "i", "verb", "verbs", "tense", "form", "spelling", "or"}
-)
-_TOPIC_WORDS = frozenset(
-    {"rule", "rules", "example", "examples", "question", "questions", "negative", "help", "explain"}
-    | {"practice", "test", "quiz", "exercise", "exercises", "sentence", "sentences", "use", "mean"}
-    | {"meaning", "structure", "form", "forms", "spelling", "spell", "please", "add", "double"}
-    | {"tense", "pronounce", "sound", "remember", "learn", "words", "clue", "signal", "teach"}
+_ADJACENT_WORDS = compile_pattern("[a-z] [a-z]")
+_DOUBLING = r"\bdouble\b|\btwo [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
+_ASKS_ABOUT_DOUBLING = compile_pattern(_DOUBLING)
+_ASKS_FOR_FORM = compile_pattern(r"\b(?:spell|tense|add|change)\b|時態|[串拼變]", _DOUBLING)
+
+_INFLECTED_AUXILIARIES = split_words("am is are was were been has had does did")
+_SPELLING_WORDS = split_words("add double drop e y i verb verbs tense form spelling or")
+# Verbs that name the topic in "questions in the past tense" and "past tense rules".
+_TOPIC_NOUNS = split_words("questions question negative sentences sentence rules examples words")
+_TOPIC_WORDS = _TOPIC_NOUNS | split_words(
+    """rule example help explain practice test quiz exercise exercises use mean meaning structure
+    form forms spelling spell please add double tense pronounce sound remember learn clue signal
+    teach"""
 )
 
 
@@ -84,10 +115,17 @@ def resolve_verb(word: str) -> str | None:
 def parse_verb_request(text: str) -> VerbRequest | None:
     if match := _REGULARITY_REQUEST.match(text):
         return VerbRequest(((match[1] or match[2]).lower(),), FormName.ALL)
+    if not _FORM_PATTERN.search(text) and not text.lower().startswith("conjugate"):
+        return None
     words = find_words_in_chinese(text) if has_chinese(text) else find_words_in_english(text)
     if not words:
         return None
-    forms = [form for form, name in _FORM_NAMES.items() if compile_pattern(name).search(text)]
+    forms = [form for form, name in _FORM_PATTERNS.items() if name.search(text)]
+    is_noun_question = forms == [FormName.THIRD_PERSON] and not _PERSON_CUE.search(text)
+    if is_noun_question and not is_usually_verb(words[0]):
+        return None
+    if words[0] in _INFLECTED_AUXILIARIES and _PATTERN_CUE.search(text):
+        return None
     if forms:
         return VerbRequest(words, forms[0] if len(forms) == 1 else FormName.ALL)
     tense_name = TENSE_OR_TIME_PATTERN.search(text)
@@ -95,26 +133,39 @@ def parse_verb_request(text: str) -> VerbRequest | None:
 
 
 def find_words_in_english(text: str) -> tuple[str, ...]:
-    for index, pattern in enumerate(_REQUESTS):
-        if match := pattern.search(text):
-            words = tuple(word for word in list_words(match["words"]) if word != "and")
-            names = TENSE_PATTERN.finditer(text)
-            if any(name.start() <= match.start("words") < name.end() for name in names):
-                continue
-            is_verb = resolve_verb(words[0]) is not None
-            is_explicit = index < 3 and is_verb or " of " in match[0]
-            if is_explicit or (is_verb and words[0] not in _TOPIC_WORDS):
+    words = match_words(_FORM_OF_WORD, text)
+    if words and (resolve_verb(words[0]) or " of " in text):
+        return words
+    for patterns, excluded_words in (
+        (_EXPLICIT_REQUESTS, _TOPIC_NOUNS),
+        (_TERSE_REQUESTS, _TOPIC_WORDS),
+    ):
+        for pattern in patterns:
+            words = match_words(pattern, text)
+            if words and resolve_verb(words[0]) and words[0] not in excluded_words:
                 return words
     return ()
 
 
+def match_words(pattern: re.Pattern[str], text: str) -> tuple[str, ...]:
+    """Return the words that `pattern` captures, unless they belong to the name of a tense."""
+    match = pattern.search(text)
+    if not match or any(
+        name.start() <= match.start("words") < name.end() for name in TENSE_PATTERN.finditer(text)
+    ):
+        return ()
+    return tuple(word for word in list_words(match["words"]) if word != "and")
+
+
 def find_words_in_chinese(text: str) -> tuple[str, ...]:
-    remainder, form_count = compile_pattern(_FORM).subn(" ", text)
+    remainder, form_count = _FORM_PATTERN.subn(" ", text)
     if not form_count or _CHINESE_CONTEXT.search(text):
         return ()
-    words = [word for word in list_words(remainder) if word not in _NON_TOPIC_WORDS]
+    # In "see 的過去式是 seed 嗎", the word after 是 is the child's guess.
+    remainder = _CHINESE_GUESS.sub(r"\1", remainder)
+    words = [word for word in list_words(remainder) if word not in _SPELLING_WORDS]
     verbs = tuple(dict.fromkeys(map(resolve_verb, words)))
-    is_list = len(words) <= 4 and not compile_pattern(r"[a-z] [a-z]").search(remainder.strip())
+    is_list = len(words) <= 4 and not _ADJACENT_WORDS.search(remainder.strip())
     if not words or None in verbs or not (len(verbs) == 1 or is_list):
         return ()
     return (words[0],) if len(verbs) == 1 else tuple(words)
@@ -122,30 +173,36 @@ def find_words_in_chinese(text: str) -> tuple[str, ...]:
 
 def find_discussed_verb(text: str) -> VerbRequest | None:
     """Recognise a bare verb, or a question about forms of one verb, such as "goed or went"."""
+    words = find_forms_of_one_verb(text) or find_lone_verb(text)
+    if not words:
+        return None
+    words = [word for word in words if not find_base_forms(word)] or words
+    forms = {guess_form(word) for word in words if not is_known_verb(word)}
+    if not forms and _ASKS_ABOUT_DOUBLING.search(text):
+        forms = {FormName.PRESENT_PARTICIPLE}
+    word = next((word for word in words if not is_known_verb(word)), words[0])
+    return VerbRequest((word,), forms.pop() if len(forms) == 1 else FormName.ALL)
+
+
+def find_forms_of_one_verb(text: str) -> list[str]:
+    """Return the words of `text` that are different forms of the same main verb."""
+    words_by_verb = defaultdict(list)
+    for word in dict.fromkeys(list_words(text)):
+        for verb in find_base_forms(word) or filter(None, [resolve_verb(word)]):
+            words_by_verb[verb].append(word)
+    groups = (words for verb, words in words_by_verb.items() if verb not in {"be", "do", "have"})
+    return next((words for words in groups if len(words) > 1), [])
+
+
+def find_lone_verb(text: str) -> list[str]:
+    """Return the one verb of a question that is only about it: "swim", "how to spell runing"."""
     all_words = list_words(text)
-    vocabulary = load_vocabulary()
-    ignored_words = vocabulary.stop_words | vocabulary.instruction_words
-    words = [word for word in all_words if word not in ignored_words and len(word) > 1]
-    words = [word for word in words if word not in vocabulary.function_words] or all_words[:1]
-    verb_sets = [{*find_base_forms(word), resolve_verb(word)} for word in words]
-    verbs = set.intersection(*verb_sets) - {None} if verb_sets else set()
-    if not verbs:
-        return None
-    misspelt_words = [word for word in words if not find_base_forms(word)]
+    words = list_topic_words(text) or all_words
+    if len(words) != 1 or not resolve_verb(words[0]):
+        return []
     is_bare = len(all_words) == 1 and not has_chinese(text) and is_usually_verb(words[0])
-    has_two_forms = len({word for word in all_words if verbs & set(find_base_forms(word))}) > 1
-    has_subject = all_words[0] in {"i", "you", "he", "she", "it", "we", "they", "my", "the"}
-    if has_subject or not (
-        misspelt_words or is_bare or has_two_forms or _ASKS_FOR_FORM.search(text)
-    ):
-        return None
-    word = (misspelt_words or words)[0]
-    inflected_words = [item for item in misspelt_words or words if item not in verbs]
-    forms = {guess_form(item) for item in inflected_words}
-    return VerbRequest(
-        (word if resolve_verb(word) in verbs else words[-1],),
-        forms.pop() if len(forms) == 1 else FormName.ALL,
-    )
+    is_misspelt = not find_base_forms(words[0])
+    return words if is_bare or is_misspelt or _ASKS_FOR_FORM.search(text) else []
 
 
 def guess_form(word: str) -> FormName:

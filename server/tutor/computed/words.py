@@ -9,16 +9,28 @@ from grammar.words import nouns
 from tutor.content import format_message
 from tutor.notes import list_follow_ups
 from tutor.reply import Language, Reply
-from tutor.text import compile_pattern, list_words
-from tutor.vocabulary import load_vocabulary
+from tutor.text import compile_pattern
+from tutor.vocabulary import list_topic_words
 
 _PLURAL_CUE = compile_pattern(
     r"\bplural\b|\b(?:un)?countable\b|\bmore than one\b|[複眾]數|可數|\badd s\b|加e?s\b"
 )
+_AGREEMENT_CUE = compile_pattern(r"\bsingular\b|單數")
 _DEGREE_CUE = compile_pattern(r"\b(?:comparative|superlative)\b|比較級|最高級")
 _ARTICLE_CUE = compile_pattern(r"\ba\b.{0,20}\ban\b|\ban\b.{0,20}\ba\b|^why.* an? \w+\W*$")
 _NON_TOPIC_WORDS = frozenset(
-    {"verb", "verbs", "exceptions", "special", "irregular", "you", "everyone"}
+    {
+        "verb",
+        "verbs",
+        "exceptions",
+        "special",
+        "irregular",
+        "you",
+        "everyone",
+        "ending",
+        "ends",
+        "end",
+    }
 )
 _IRREGULAR_DEGREES = {
     "good": ("better", "best"),
@@ -33,16 +45,14 @@ _ANALYTIC_ADJECTIVES = frozenset({"real", "right", "wrong", "fun", "ill"})
 
 
 def answer_word_request(text: str, language: Language) -> Reply | None:
-    vocabulary = load_vocabulary()
-    ignored_words = vocabulary.stop_words | vocabulary.function_words | vocabulary.instruction_words
-    words = list(dict.fromkeys(word for word in list_words(text) if word not in ignored_words))
+    words = list_topic_words(text)
     if not 0 < len(words) <= 2 or words[0] in _NON_TOPIC_WORDS:
         return None
     if _ARTICLE_CUE.search(text):
         return describe_article(words[0], language) if len(words) == 1 else None
     adjectives = set(map(find_adjective, words))
     is_misformed = any(not getAllLemmas(word) for word in words)
-    has_more = re.search(rf"\b(?:more|most) (?:{'|'.join(words)})\b", text, re.IGNORECASE)
+    has_more = re.search(rf"(?i)\b(?:more|most) (?:{'|'.join(words)})\W*(?:$|or\b|[^ -~])", text)
     if len(adjectives) == 1 and (_DEGREE_CUE.search(text) or is_misformed or has_more):
         adjective = adjectives.pop()
         if adjective:
@@ -51,6 +61,8 @@ def answer_word_request(text: str, language: Language) -> Reply | None:
     has_misformed_plural = any(word in nouns.MISFORMED_PLURALS for word in words)
     if len(singulars) == 1 and (_PLURAL_CUE.search(text) or has_misformed_plural):
         singular = singulars.pop()
+        if singular in nouns.COLLECTIVE_NOUNS and _AGREEMENT_CUE.search(text):
+            return None
         return describe_plural(singular, language) if singular else None
     return None
 
@@ -141,4 +153,6 @@ def describe_plural(word: str, language: Language) -> Reply | None:
         language, rule_key, suffix="s" if plural == word + "s" else "es", ending=ending
     )
     answer = format_message(language, "plural", word=word, plural=" / ".join(plurals), rule=rule)
+    if word in nouns.MASS_NOUNS and plural != word:
+        answer += "\n" + format_message(language, "alsoUncountable", word=word)
     return Reply(answer, "rule:plural", follow_ups=follow_ups)

@@ -58,6 +58,16 @@ distress:
 caringLine:
   en: And if something is making you sad or worried, please tell a grown-up you trust.
   zh: 還有，如果有事情令你難過或擔心，請告訴你信任的大人。
+caringOpening:
+  en: |-
+    If you're telling me about something that worries you, please tell a grown-up you trust too.
+    If you wanted a grammar check, here it is.
+  zh: |-
+    如果你說的是令你擔心的事，請你也告訴信任的大人。
+    如果你是想檢查文法，結果是這樣：
+listening:
+  en: Thank you for telling me. I'm only a grammar app, so I may not understand everything. If something is upsetting you or doesn't feel right, please **tell a grown-up you trust**, like a parent or a teacher. And I'm here for any English question.
+  zh: 謝謝你告訴我。我只是一個教文法的程式，未必完全明白你的意思。如果有事情令你難過或覺得不對勁，請**告訴一位你信任的大人**，例如家人或老師。有英文問題，隨時可以問我。
 unsafe:
   en: That's not something I can help with. If it is on your mind, please talk to a grown-up you trust. Shall we try some English grammar instead?
   zh: 這件事我幫不到你。如果你很在意，請和你信任的大人談談。我們來學英文文法好嗎？
@@ -92,8 +102,8 @@ practice:
   en: I love that you want to practise! Go to the home screen, pick a tense and try its exercises. If one puzzles you, bring it here and we'll work it out.
   zh: 想多做練習，真好！回到主頁，選一個時態，就可以做練習。遇到不明白的題目，帶來這裏，我們一起想。
 offTopic:
-  en: I'm a grammar rabbit, so I can only help with English. For other things, or if something is worrying you, ask a grown-up you trust. Shall we try one of these?
-  zh: 我是文法小兔，只懂得英文文法。其他事情，或者有甚麼令你擔心，可以問你信任的大人。試試下面的問題好嗎？
+  en: I'm a grammar rabbit, so I only know about English. For other things, and whenever something is worrying you, please talk to a grown-up you trust. Here are some questions I can answer.
+  zh: 我是文法小兔，只懂得英文文法。其他事情，尤其是令你擔心的事，請和你信任的大人談談。下面這些問題我都懂得回答。
 unknown:
   en: I don't know that one yet, and I don't want to guess. Your teacher can help! You could ask me in a different way, or try one of these.
   zh: 這個我還未學會，我不想亂猜。你可以問問老師！也可以換個說法再問我，或者試試下面的問題。

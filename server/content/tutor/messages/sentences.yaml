@@ -1,6 +1,6 @@
 correct:
-  en: The grammar looks right to me. Well done!
-  zh: 我看這句的文法是對的，做得好！
+  en: The grammar looks right to me.
+  zh: 我看這句的文法是對的。
 verified.subject:
   en: The verb **{group}** matches the subject "{subject}".
   zh: "**{group}** 和主語 **{subject}** 配合得對。"
@@ -122,8 +122,8 @@ agreement.singular:
     > {example}
 agreement.plural:
   en: |-
-    Use **{auxiliary}**. "{subject}" is **plural**: it means more than one.
+    Use **{auxiliary}**. "{subject}" counts as **plural**, like they.
     > {example}
   zh: |-
-    用 **{auxiliary}**。{subject} 是**複數**，表示多於一個。
+    用 **{auxiliary}**。{subject} 當作**複數**，和 they 一樣。
     > {example}

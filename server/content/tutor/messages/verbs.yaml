@@ -121,6 +121,9 @@ uncountableNoun:
   zh: |-
     **{word}** 通常是**不可數**名詞，不加 -s，也不加 a。可以配 some 或 a lot of。
     > a lot of {word}
+alsoUncountable:
+  en: Be careful! This word is often **uncountable** too, with no -s, as in "a lot of {word}".
+  zh: 小心！這個字也常常當作**不可數**名詞，不加 -s，例如 a lot of {word}。
 article.a:
   en: |-
     Use **a**, because "{word}" starts with a **consonant** sound. It is the sound that counts, not the letter.

@@ -10,6 +10,7 @@
     - he have or he has
     - has 同 have 點分
     - 幾時用 have
+    - have been or has been
   answer:
     en: |-
       Use **has** with **he, she, it** or one person or thing.
@@ -98,6 +99,12 @@
     - are
     - is 同 are 點分
     - 幾時用 am is are
+    - am after i
+    - is after he
+    - are after they
+    - i am
+    - he is
+    - they are
   answer:
     en: |-
       **I** → **am**
@@ -222,6 +229,7 @@
     - has been
     - had been
     - been 同 being 點分
+    - verb after have been
   answer:
     en: |-
       **Been** comes after **have, has** or **had**.
@@ -300,6 +308,7 @@
     - 過去式問句
     - 過去式否定句
     - did 同 do 點分
+    - did in questions
   answer:
     en: "**Did** is the past of **do** and **does**. It makes Past Simple questions and negatives\
       \ (**didn't**), for every subject. The next verb is the base form."
@@ -324,6 +333,7 @@
     - did 後面用原形
     - didn't 後面要唔要過去式
     - did 之後加 ed
+    - past tense after did
   answer:
     en: After **did** or **didn't**, use the **base form**. "Did" already shows the past, so the main
       verb does not show it again.
@@ -429,7 +439,6 @@
     - verb after be
     - two verbs in one sentence
     - be動詞後面加動詞
-    - is 後面的動詞
     - 一句可以有兩個動詞嗎
     - verb after am
     - verb after are

@@ -6,6 +6,8 @@
     - modal verbs
     - modals
     - 情態助動詞
+    - is will a verb
+    - is can a verb
   answer:
     en: '**Modal verbs** are helping verbs like **can, could, may, might, must, should, will** and
       **would**. They never add -s, and the next verb is the base form.'
@@ -108,6 +110,7 @@
     - future of can
     - can or able to
     - can 的將來式
+    - will and can together
   answer:
     en: "**Be able to** means the same as **can**. Two modals can't go together, so for the future\
       \ say **will be able to**."

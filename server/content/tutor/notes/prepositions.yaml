@@ -65,6 +65,7 @@
     - 日期前面用 in on
     - in on at time
     - 時間用 in on at
+    - at or on weekend
   answer:
     en: |-
       **At** + a clock time, noon or night.

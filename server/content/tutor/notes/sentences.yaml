@@ -36,6 +36,8 @@
     - 一般疑問句
     - make a sentence into a question
     - ask a question
+    - 點樣問問題
+    - 怎麼問問題
   answer:
     en: Move the first helping verb (am, is, was, have, will, can) in front of the subject. If there
       is none, start with **Do, Does** or **Did** and use the base verb.

@@ -36,6 +36,7 @@
     - past simple spelling rules
     - 過去式的規則
     - 點樣加 ed
+    - ed
   answer:
     en: |-
       Most verbs add **-ed**.
@@ -147,6 +148,8 @@
     - 去 y 加 ies
     - y 結尾
     - 去 y 加 ied
+    - does y change
+    - y
   answer:
     en: 'Look at the letter before the **y**. A **consonant**: change y to **i** and add -es or -ed.
       A **vowel**: keep the y. Always keep the y before -ing.'

@@ -64,6 +64,7 @@
     - 已經發生的事用哪個時態
     - 過去式點用
     - 簡單過去式的結構
+    - why add ed
   answer:
     en: |-
       Use the **Past Simple** for something that happened and **finished** in the past.
@@ -90,6 +91,8 @@
     - 將來的事用哪個時態
     - 未來式怎麼用
     - will 點用
+    - kinds of future tense
+    - 未來式有幾種
   answer:
     en: |-
       Use the **Future Simple** for something that has not happened yet: a promise, a guess, or something you have just decided.
@@ -344,7 +347,6 @@
     - identify tense
     - 怎麼判斷時態
     - 時態有什麼技巧
-    - how to choose tense
     - 時態好難
   answer:
     en: |-
@@ -484,6 +486,8 @@
     - 作文用咩tense
     - 寫日記用什麼時態
     - 講故事的時態
+    - which tense for story
+    - which tense for diary
   answer:
     en: Stories and diaries usually use the **Past Simple**, because the things have already happened.
       Keep the same tense all the way through, unless the time changes.

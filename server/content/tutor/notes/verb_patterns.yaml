@@ -12,6 +12,7 @@
     - add s after to
     - to 後面加 ing
     - 不定詞
+    - to 後面用原形
   answer:
     en: '**To + base verb** is called the infinitive. It never adds -s or -ed: only the first verb
       shows the tense. (In "look forward to", to is a preposition and takes -ing.)'
