@@ -6,6 +6,8 @@ from dataclasses import replace
 from grammar.analysis import describe_clause
 from grammar.checking import check_sentence
 from grammar.edits import apply_edits
+from grammar.inflection import inflect_verb
+from grammar.lexicon import Slot, Tag
 from grammar.parsing.context import MAX_STEP_COUNT, Context
 from grammar.parsing.sentences import parse_sentences
 from grammar.parsing.syntax import Clause, Finding, Role
@@ -39,6 +41,8 @@ def rewrite_sentence(
     if sum(bool(sentence.clauses) for sentence in sentences) != 1:
         return None
     scopes = list_scopes(context, sentences)
+    if any(_ends_in_noun_or_verb(scope) for scope in scopes):
+        return None
     plans = _plan_clauses(scopes, form, tense)
     if plans is None:
         return None
@@ -59,6 +63,18 @@ def rewrite_sentence(
         return None
     removed_text = ", ".join(dict.fromkeys(expression.text for expression in removed))
     return Rewrite(rewritten, source, result.verb_groups[0], removed_text, check.mistakes)
+
+
+def _ends_in_noun_or_verb(scope: Scope) -> bool:
+    """Recognise "She likes toys and drinks", which only its meaning can disambiguate."""
+    conjunction, last = (scope.context.tokens[scope.clause.end - offset] for offset in (2, 1))
+    is_third_person = any(Slot.THIRD_PERSON in reading.slots for reading in last.verbs)
+    is_common_verb = last.entry.is_mainly_verb or any(
+        inflect_verb(reading.base).is_irregular for reading in last.verbs
+    )
+    has_object = scope.clause.shares_subject or scope.clause.tail.first_object is not None
+    is_ambiguous = is_third_person and is_common_verb and Tag.PLURAL in last.tags
+    return conjunction.word == "and" and has_object and is_ambiguous
 
 
 def _plan_clauses(

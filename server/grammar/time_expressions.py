@@ -79,7 +79,7 @@ _PATTERNS = {
         "right now|at (?:the|this)(?: very)? moment|(?:look|listen|be quiet|shh?|hush)(?= [!,])"
         "|(?:look|listen)(?= (?:he|she|they|it|the|someone) \\w+ \\w)"
     ),
-    Cue.TODAY: f"just now|today|tonight|soon|later|this {_NOUN}",
+    Cue.TODAY: f"just now|today|tonight|soon|later|this (?!time){_NOUN}",
     Cue.NOW: "now|at present",
     Cue.HABIT: (
         f"(?:every|each) {_NOUN}{_PART}|everyday|{_join_alternatives(FREQUENCY_ADVERBS)}"

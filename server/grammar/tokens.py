@@ -12,7 +12,8 @@ from grammar.words.function_words import UNAPOSTROPHIZED_CONTRACTIONS
 SENTENCE_TERMINATORS = frozenset({".", "!", "?", ";", ""})
 _CHARACTER_MAP = str.maketrans("‘’`´ʼ“”。、—–", "'''''\"\".,,,", "\u200b\u200c\u200d\ufeff")
 _TOKEN = re.compile(
-    r"(?:mrs?|ms|dr)\.|[ap]\.m\b\.?|\$?\d+(?:[:.,]\d+)*(?:st|nd|rd|th|%|[ap]m)?(?![a-z])"
+    r"hide and seek\b|(?:mrs?|ms|dr)\.|[ap]\.m\b\.?"
+    r"|\$?\d+(?:[:.,]\d+)*(?:st|nd|rd|th|%|[ap]m)?(?![a-z])"
     r"|[a-z0-9à-ÿ]+(?:['-][a-z0-9à-ÿ]+)*|[^\x00-\x7f]+|\S",
     re.IGNORECASE,
 )
@@ -64,7 +65,7 @@ def tokenize_text(text: str) -> list[Token]:
 
 def _split_contraction(written: str) -> list[tuple[int, str]]:
     """Return the length and the full form of each part of `written`."""
-    word = written.lower()
+    word = written.lower().replace(" ", "-")
     is_unapostrophized = word in UNAPOSTROPHIZED_CONTRACTIONS
     match = (_UNAPOSTROPHIZED_CONTRACTION if is_unapostrophized else _CONTRACTION).fullmatch(word)
     if match is None or len(word) != len(written):

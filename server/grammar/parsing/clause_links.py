@@ -52,7 +52,8 @@ def _parse_subordinate_clauses(
     is_complement = connector in _COMPLEMENTIZERS
     if earlier and connector in {"if", "when", "where"} and _takes_clause(context, earlier[-1]):
         tail = earlier[-1].tail
-        is_complement = tail.first_object is None or tail.verb in {"ask", "tell"}
+        has_object = tail.first_object is not None or earlier[-1].is_wh_question
+        is_complement = not has_object or tail.verb in {"ask", "tell"}
     role = Role.COMPLEMENT if is_complement else Role.ADVERBIAL
     for clause in parse_statements(context, start, has_gap=connector in {"than", "as", "where"}):
         yield clause._replace(role=role, connector=connector)
@@ -63,6 +64,11 @@ def _parse_independent_clauses(
 ) -> Iterator[Clause]:
     has_main_clause = any(clause.role is Role.MAIN for clause in earlier)
     is_run_on = connector is None and (has_main_clause or not earlier)
+    # In "He sits and eat", "eat" shares the subject rather than being an imperative.
+    is_coordinated = connector in {"and", "but", "or"} and context.words[start - 2] != ","
+    continues_statement = (
+        is_coordinated and has_main_clause and all(item.subject for item in earlier)
+    )
     for clause in (
         *parse_statements(context, start),
         *parse_inversions(context, start),
@@ -70,7 +76,7 @@ def _parse_independent_clauses(
         *parse_imperatives(context, start),
     ):
         is_question_tag = has_main_clause and connector == "," and clause.is_inverted
-        if is_run_on or is_question_tag:
+        if is_run_on or is_question_tag or (continues_statement and clause.subject is None):
             cost = clause.cost + IMPLAUSIBLE_COST + (0 if clause.subject else DOUBT_COST)
             findings = (*clause.findings, Finding(start, clause.end))
             yield clause._replace(cost=cost, findings=findings, connector=SKIPPED)

@@ -17,6 +17,7 @@ from grammar.parsing.noun_rules import check_subject
 from grammar.parsing.predicates import EXISTENTIAL_SUBJECTS, build_clauses, parse_predicates
 from grammar.parsing.syntax import (
     DOUBT_COST,
+    IMPLAUSIBLE_COST,
     PREFERENCE_COST,
     Chain,
     Clause,
@@ -27,7 +28,6 @@ from grammar.parsing.syntax import (
 from grammar.parsing.tails import parse_tails
 from grammar.results import Rule
 from grammar.tenses import Person
-from grammar.tokens import SENTENCE_TERMINATORS
 from grammar.words.function_words import (
     NOUN_POSTMODIFIERS,
     PERSONAL_PRONOUNS,
@@ -59,8 +59,7 @@ def parse_inversions(context: Context, start: int, *, has_gap: bool = False) -> 
     if not context.tokens[start].verbs:
         return []
     negation = start + 1 if context.words[start + 1] == "not" else None
-    terminator = next(word for word in context.words[start:] if word in SENTENCE_TERMINATORS)
-    cost = 2 * SECONDARY_COST * (terminator == ".")
+    cost = 2 * SECONDARY_COST if context.find_terminator(start) == "." else 0.0
     return keep_cheapest_clauses(
         clause
         for verb in list_chain_verbs(context, start)
@@ -74,21 +73,24 @@ def parse_inversions(context: Context, start: int, *, has_gap: bool = False) -> 
 def parse_imperatives(context: Context, start: int) -> Iterator[Clause]:
     for chain in parse_chains(context, start):
         first = chain.verbs[0]
-        is_operator = len(chain.verbs) > 1 and first.base == "do" and chain.negation is not None
-        if first.has_slot(Slot.BASE) and (len(chain.verbs) == 1 or is_operator):
-            tags = context.tokens[first.position].tags
-            is_unlikely = tags.get(Tag.NAME) == 0 or (
-                first.reading.cost > 0 and (Tag.NAME in tags or first.word in MASS_NOUNS)
-            )
-            cost = SECONDARY_COST + 2 * first.reading.cost
-            is_noun = first.reading.cost > 0 and Tag.NOUN in tags
-            for clause in build_clauses(context, None, chain):
-                is_doubtful = is_unlikely or (is_noun and clause.end == chain.end)
-                doubts = (Finding(start, chain.end),) if is_doubtful else ()
-                yield clause._replace(
-                    cost=clause.cost + cost + DOUBT_COST * is_doubtful,
-                    findings=clause.findings + doubts,
-                )
+        is_prohibition = first.base == "do" and chain.negation is not None
+        if not first.has_slot(Slot.BASE) or not (len(chain.verbs) == 1 or is_prohibition):
+            continue
+        for clause in build_clauses(context, None, chain):
+            cost = clause.cost + SECONDARY_COST + 2 * first.reading.cost
+            if _is_unlikely_imperative(context, clause):
+                findings = (*clause.findings, Finding(start, chain.end))
+                yield clause._replace(cost=cost + IMPLAUSIBLE_COST, findings=findings)
+            else:
+                yield clause._replace(cost=cost)
+
+
+def _is_unlikely_imperative(context: Context, clause: Clause) -> bool:
+    first = clause.chain.verbs[0]
+    tags = context.tokens[first.position].tags
+    is_noun = Tag.NAME in tags or first.word in MASS_NOUNS or clause.end == clause.chain.end
+    is_question = context.find_terminator(clause.start) == "?" and "," not in context.words
+    return is_question or tags.get(Tag.NAME) == 0 or (first.reading.cost > 0 and is_noun)
 
 
 def parse_wh_clauses(context: Context, start: int, *, is_embedded: bool) -> Iterator[Clause]:
@@ -200,9 +202,9 @@ def _parse_modified_subjects(context: Context, phrase: NounPhrase) -> Iterator[N
             findings = current.findings + modifier.findings
             pending.append(current._replace(end=modifier.end, cost=cost, findings=findings))
     yield from pending[1:]
-    for modifier in NOUN_POSTMODIFIERS:
-        if tuple(context.words[phrase.end : phrase.end + len(modifier)]) == modifier:
-            yield phrase._replace(end=phrase.end + len(modifier), cost=phrase.cost + SECONDARY_COST)
+    for words in NOUN_POSTMODIFIERS:
+        if tuple(context.words[phrase.end : phrase.end + len(words)]) == words:
+            yield phrase._replace(end=phrase.end + len(words), cost=phrase.cost + SECONDARY_COST)
     for clause in parse_relative_clauses(context, phrase):
         cost, findings = phrase.cost + clause.cost, phrase.findings + clause.findings
         yield phrase._replace(end=clause.end, cost=cost, findings=findings, clauses=(clause,))
@@ -228,6 +230,8 @@ def _parse_wh_phrases(context: Context, start: int) -> Iterator[NounPhrase]:
             yield NounPhrase(start, start + 2, start, Person.THEY, is_number_neutral=True)
     if is_quantity or word in {"what", "which", "whose"}:
         for phrase in parse_nominals(context, start, start + 1 + is_quantity):
+            if context.tokens[phrase.head].tags.get(Tag.NAME) == 0:
+                continue
             yield phrase
             for modifier in parse_prepositional_phrases(context, phrase.end):
                 if context.words[phrase.end] == "of":

@@ -5,7 +5,7 @@ from functools import wraps
 from typing import Any, Concatenate, ParamSpec, Protocol, TypeVar
 
 from grammar.lexicon import Entry
-from grammar.tokens import Token, normalize_text, tokenize_text
+from grammar.tokens import SENTENCE_TERMINATORS, Token, normalize_text, tokenize_text
 
 MAX_STEP_COUNT = 2500
 _LOOKAHEAD = 6
@@ -45,6 +45,10 @@ class Context:
 
     def get_text(self, start: int, end: int) -> str:
         return self.text[self.tokens[start].start : self.tokens[end - 1].end] if end > start else ""
+
+    def find_terminator(self, start: int) -> str:
+        """Return the punctuation that ends the sentence at `start`, or an empty string."""
+        return next(word for word in self.words[start:] if word in SENTENCE_TERMINATORS)
 
     def is_clitic(self, index: int) -> bool:
         token = self.tokens[index]

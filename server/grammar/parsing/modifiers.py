@@ -127,7 +127,7 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
 def _is_verb_like(context: Context, index: int) -> bool:
     """Return whether the "like" at `index` must be the verb: "like swimming", "am like cats"."""
     following = context.tokens[index + 1]
-    subject_words = {"i", "you", "he", "she"}.intersection(context.words[:index][-2:])
+    subject_words = {"i", "you", "he", "she"}.intersection(context.words[:index][-3:])
     is_gerund = following.word.endswith("ing") and bool(following.verbs)
     return is_gerund or (Tag.PLURAL in following.tags and bool(subject_words))
 

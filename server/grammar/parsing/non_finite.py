@@ -19,6 +19,7 @@ from grammar.parsing.syntax import (
 from grammar.results import Rule
 from grammar.words import verb_classes as verbs
 from grammar.words.function_words import PARTICLES, WH_WORDS
+from grammar.words.nouns import DESTINATIONS
 
 _GERUND_TO_TRIGGERS = frozenset({"forward", "addition", "way", "close"})
 
@@ -66,6 +67,7 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
     if previous.word == "forward" or (is_preposition and first.has_slot(Slot.PRESENT_PARTICIPLE)):
         yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to")
         return
+    is_possible_noun = first.has_slot(Slot.PRESENT_PARTICIPLE) or first.word in DESTINATIONS
     is_plain_to = context.words[tail.end] == "to"
     is_active = tail.slot is not Slot.PAST_PARTICIPLE or tail.verb in {"enjoy", "finish"}
     if is_adjacent and is_plain_to and is_active and tail.verb in verbs.GERUND_ONLY_VERBS:
@@ -79,7 +81,7 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
             tail.end, first.position + 1, Rule.BASE_AFTER_TO, first.base, tail.verb, first.base
         )
         yield _append_chain(tail, chain, Slot.BASE, MISTAKE_COST, finding)
-    elif first.has_slot(Slot.PRESENT_PARTICIPLE) and tail.verb not in verbs.TO_INFINITIVE_VERBS:
+    elif is_possible_noun and tail.verb not in verbs.TO_INFINITIVE_VERBS:
         yield _append_chain(tail, chain, Slot.BASE, DOUBT_COST, Finding(tail.end, chain.end))
     else:
         yield _require_slot(context, tail, chain, Slot.BASE, "to")
@@ -95,6 +97,8 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
     first, verb = chain.verbs[0], tail.verb
     has_object = tail.object_count == 1
     is_adjacent = tail.object_count == 0
+    is_going = context.words[tail.end - 1] == "going"
+    takes_infinitive = is_going or verb in verbs.TO_INFINITIVE_VERBS - {"have", "use"}
     if first.has_slot(Slot.PRESENT_PARTICIPLE):
         licensed = verbs.OBJECT_PARTICIPLE_VERBS if has_object else verbs.GERUND_VERBS
         is_licensed = (verb in licensed and (has_object or is_adjacent)) or (
@@ -103,7 +107,7 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
         if is_licensed:
             cost = 2 * SECONDARY_COST if verb == "be" and is_adjacent else 0.0
             yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, "", cost)
-        elif is_adjacent and verb in {"want", "decide", "hope", "promise", "agree"}:
+        elif is_adjacent and verb in verbs.INFINITIVE_ONLY_VERBS:
             yield _add_missing_to(context, tail, chain)
         else:
             doubt = Finding(chain.start, chain.end)
@@ -126,7 +130,7 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
         and first.base in verbs.GO_ACTIVITIES
     ):
         yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, verb)
-    elif (is_adjacent and verb in verbs.TO_INFINITIVE_VERBS - {"have", "use"}) or (
+    elif (is_adjacent and takes_infinitive) or (
         has_object and verb in verbs.OBJECT_INFINITIVE_VERBS
     ):
         yield _add_missing_to(context, tail, chain)

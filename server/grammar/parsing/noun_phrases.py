@@ -155,7 +155,7 @@ def _build_phrases(
         is_plural = not is_plural
     is_number_neutral = (
         tag is Tag.UNKNOWN
-        or is_capitalized_plural
+        or (is_capitalized_plural and not is_family_name)
         or token.word in nouns.INVARIANT_NOUNS
         or token.word in nouns.COLLECTIVE_NOUNS
         or (token.entry.singular in nouns.MEASURE_NOUNS and context.words[start] != "the")
@@ -206,7 +206,9 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
         costs.append(PREFERENCE_COST if Tag.NAME in following.tags else 2 * SECONDARY_COST)
     if Tag.NOUN in token.tags:
         is_verb_like = is_after_noun and (token.entry.is_mainly_verb or token.word in COMMON_VERBS)
-        costs.append(token.tags[Tag.NOUN] + (IMPLAUSIBLE_COST if is_verb_like else 0.5))
+        if is_verb_like and not costs:
+            return Phrase(index + 1, IMPLAUSIBLE_COST, (Finding(index, index + 1),))
+        costs.append(token.tags[Tag.NOUN] + SECONDARY_COST / 2)
     if token.word in nouns.PLURAL_MODIFIERS:
         costs.append(PREFERENCE_COST)
     if not is_after_noun and _has_slot(token, _PARTICIPLES) and token.verbs[0].base != "be":

@@ -22,10 +22,15 @@ from grammar.words.function_words import (
 )
 from grammar.words.verb_classes import COMMON_VERBS
 
+# "ring", "swing" and "city" only look as if they had an abstract suffix.
+MAX_UNSUFFIXED_LENGTH = 5
+
 
 def is_mass_noun(word: str) -> bool:
     is_listed = word in nouns.MASS_NOUNS or word in nouns.INVARIANT_NOUNS
-    return is_listed or word.endswith(nouns.ABSTRACT_SUFFIXES)
+    return is_listed or (
+        len(word) > MAX_UNSUFFIXED_LENGTH and word.endswith(nouns.ABSTRACT_SUFFIXES)
+    )
 
 
 def check_determiner(
@@ -37,37 +42,68 @@ def check_determiner(
         yield Finding(head, head + 1, Rule.IRREGULAR_PLURAL, nouns.MISFORMED_PLURALS[word])
     if modifier_start == start:
         return
-    last = modifier_start - 1
-    determiner, trigger = context.words[last], context.tokens[last].text
-    if determiner in {"a", "an"} and not context.tokens[modifier_start].text.isupper():
-        article = choose_article(context.words[modifier_start])
-        if article not in {None, determiner}:
-            following = context.tokens[modifier_start].text
-            yield Finding(last, last + 1, Rule.ARTICLE_SOUND, article or "", following)
-    is_number = Tag.NUMBER in context.tokens[last].tags
-    needs_singular = determiner in SINGULAR_DETERMINERS or (
-        determiner in {"one", "1"} and Tag.NUMBER not in context.tokens[last - 1].tags
-    )
-    if tag is Tag.PLURAL and (needs_singular or determiner == "much"):
-        singular = context.tokens[head].entry.singular
-        is_certain = determiner in {"a", "an", "one", "every", "each"} and head == modifier_start
-        if is_certain and word not in nouns.PLURAL_NOUNS:
-            yield Finding(head, head + 1, Rule.SINGULAR_NOUN, singular, trigger)
-        else:
-            yield Finding(start, head + 1)
-    elif tag is Tag.NOUN and not needs_singular and word not in nouns.INVARIANT_NOUNS:
-        if is_number or determiner in PLURAL_QUANTIFIERS:
-            is_label = is_number and (last > start or not determiner.isalpha())
-            is_countable = word in nouns.COUNT_NOUNS or word in nouns.MEASURE_NOUNS
-            plurals = pluralize_noun(word)
-            if plurals and (is_countable or not (is_mass_noun(word) or is_label)):
-                yield Finding(head, head + 1, Rule.PLURAL_NOUN, plurals[0], trigger)
-            else:
-                yield Finding(start, head + 1)
-        elif determiner in {"much", "more", "most"} and not is_mass_noun(word):
-            yield Finding(start, head + 1)
-    elif determiner in {"a", "an"} and word in nouns.STRICT_MASS_NOUNS:
+    yield from _check_article_sound(context, modifier_start - 1)
+    if tag is Tag.PLURAL:
+        yield from _check_plural_head(context, start, modifier_start, head)
+    elif tag is Tag.NOUN and word not in nouns.INVARIANT_NOUNS:
+        yield from _check_singular_head(context, start, modifier_start, head)
+
+
+def _check_article_sound(context: Context, index: int) -> Iterator[Finding]:
+    following = context.tokens[index + 1]
+    if context.words[index] in {"a", "an"} and not following.text.isupper():
+        article = choose_article(following.word)
+        if article and article != context.words[index]:
+            yield Finding(index, index + 1, Rule.ARTICLE_SOUND, article, following.text)
+
+
+def _needs_singular(context: Context, index: int) -> bool:
+    word = context.words[index]
+    is_one = word in {"one", "1"} and Tag.NUMBER not in context.tokens[index - 1].tags
+    return is_one or word in SINGULAR_DETERMINERS
+
+
+def _check_plural_head(
+    context: Context, start: int, modifier_start: int, head: int
+) -> Iterator[Finding]:
+    determiner, noun = context.tokens[modifier_start - 1], context.tokens[head]
+    if not _needs_singular(context, modifier_start - 1) and determiner.word != "much":
+        return
+    is_certain = determiner.word in {"a", "an", "one", "every", "each"} and head == modifier_start
+    if is_certain and noun.word not in nouns.PLURAL_NOUNS:
+        yield Finding(head, head + 1, Rule.SINGULAR_NOUN, noun.entry.singular, determiner.text)
+    else:
         yield Finding(start, head + 1)
+
+
+def _check_singular_head(
+    context: Context, start: int, modifier_start: int, head: int
+) -> Iterator[Finding]:
+    determiner, word = context.tokens[modifier_start - 1], context.words[head]
+    doubt = Finding(start, head + 1)
+    if _needs_singular(context, modifier_start - 1):
+        if determiner.word in {"a", "an"} and word in nouns.STRICT_MASS_NOUNS | {"good", "bad"}:
+            yield doubt
+    elif Tag.NUMBER in determiner.tags or determiner.word in PLURAL_QUANTIFIERS:
+        plurals = pluralize_noun(word)
+        if plurals and _is_counted(context, start, modifier_start, head):
+            yield Finding(head, head + 1, Rule.PLURAL_NOUN, plurals[0], determiner.text)
+        else:
+            yield doubt
+    elif determiner.word in {"much", "more", "most"} and not is_mass_noun(word):
+        yield doubt
+
+
+def _is_counted(context: Context, start: int, modifier_start: int, head: int) -> bool:
+    """Return False for "a five year old girl" and "the 26 bus", whose number counts no head."""
+    determiner, word = context.tokens[modifier_start - 1], context.words[head]
+    is_number = Tag.NUMBER in determiner.tags
+    is_measure = head > modifier_start and context.words[modifier_start] in nouns.MEASURE_NOUNS
+    if is_measure or (is_number and context.words[start] in SINGULAR_DETERMINERS - {"every"}):
+        return False
+    is_label = is_number and (modifier_start > start + 1 or not determiner.word.isalpha())
+    is_countable = word in nouns.COUNT_NOUNS or word in nouns.MEASURE_NOUNS
+    return is_countable or not (is_mass_noun(word) or is_label)
 
 
 def add_finding(phrase: NounPhrase, finding: Finding, cost: float) -> NounPhrase:

@@ -143,6 +143,9 @@ def _is_implausible(context: Context, subject: NounPhrase | None, chain: Chain, 
     first, main = chain.verbs[0], chain.verbs[-1]
     if main.base in MODALS:
         return tail.complement is not Complement.NONE
+    if subject and subject.cost >= 1.5 * SECONDARY_COST and main.reading.cost > 0:
+        # An unusual subject with a rare verb: "My sister wear" + "glasses".
+        return True
     if subject and first.base == "do" and len(chain.verbs) > 1:
         return chain.verbs[1].base == "be" or len(chain.verbs) > 2
     if subject and context.words[subject.head] in ACTIVITY_NOUNS and len(chain.verbs) == 2:

@@ -84,7 +84,8 @@ def _parse_objects(context: Context, tail: Tail) -> Iterator[Tail]:
         phrase = check_object(context, unchecked, tail.verb)
         doubt = Finding(phrase.start, phrase.end)
         is_intransitive = tail.verb in verbs.INTRANSITIVE_VERBS
-        if tail.object_count == 1 and tail.verb not in verbs.DITRANSITIVE_VERBS:
+        follows_number = Tag.NUMBER in context.tokens[phrase.start - 1].tags
+        if tail.object_count == 1 and (follows_number or tail.verb not in verbs.DITRANSITIVE_VERBS):
             phrase = add_finding(phrase, doubt, IMPLAUSIBLE_COST)
         elif is_intransitive and tail.verb not in verbs.OCCASIONALLY_TRANSITIVE_VERBS:
             phrase = _check_missing_preposition(context, tail.verb, unchecked)
@@ -95,8 +96,10 @@ def _parse_objects(context: Context, tail: Tail) -> Iterator[Tail]:
 
 
 def _get_verb_lookalike_cost(context: Context, tail: Tail, phrase: NounPhrase) -> float:
-    """Cost an object of be or have whose first word may be a main verb in the wrong form."""
+    """Cost an object whose first word may be a main verb in the wrong form."""
     first, earlier_words = context.tokens[phrase.start], context.words[: phrase.start][-4:]
+    if tail.verb in verbs.INFINITIVE_ONLY_VERBS and first.verbs and first.word.endswith("ing"):
+        return DOUBT_COST
     if tail.verb not in {"be", "have"} or not first.verbs or "there" in earlier_words:
         return 0.0
     reading = first.verbs[0]
@@ -146,7 +149,7 @@ def _parse_adverbials(context: Context, tail: Tail) -> Iterator[Tail]:
     elif (
         word in PREPOSITIONS
         and not context.tokens[start + 1].tags
-        and context.words[start + 1] != "to"
+        and context.words[start + 1] not in {"to", "there", "here"}
     ):
         stranded = Phrase(start + 1, 2 * SECONDARY_COST)
         yield _append_phrase(tail, stranded, CLOSED, Complement.OTHER)

@@ -1,16 +1,17 @@
 """Finds clauses that are unusual enough not to be approved, but are not certainly wrong."""
 
+from grammar.lexicon import Tag
 from grammar.parsing.syntax import Complement, Role
 from grammar.rules.scopes import Scope
-from grammar.tenses import Tense, Time
+from grammar.tenses import Person, Tense, Time
 from grammar.time_expressions import Cue, find_time_expressions, list_mentioned_times
 from grammar.words import function_words as words
 from grammar.words import verb_classes as verbs
-from grammar.words.nouns import POSSESSIONS
+from grammar.words.nouns import MASS_NOUNS, POSSESSIONS
 
 
 def is_doubtful(scope: Scope) -> bool:
-    if _has_doubtful_polarity(scope) or _has_doubtful_wording(scope):
+    if _has_doubtful_polarity(scope) or _has_doubtful_wording(scope) or _may_hide_verb(scope):
         return True
     if scope.plan.modal not in {"", "can"} or scope.clause.subject is None:
         return False
@@ -58,13 +59,43 @@ def _has_doubtful_wording(scope: Scope) -> bool:
     )
 
 
+def _may_hide_verb(scope: Scope) -> bool:
+    """Return whether a noun by "be" may be a main verb: "Is the dog bark?", "is need water"."""
+    clause, tokens = scope.clause, scope.context.tokens
+    subject, direct_object = clause.subject, clause.tail.first_object
+    if clause.verb != "be" or subject is None or scope.subject_word in {"there", "here"}:
+        return False
+    if clause.is_inverted:
+        phrase = direct_object if scope.subject_word in {"this", "that"} else subject
+        is_compound = (
+            phrase is not None
+            and phrase.head > phrase.start
+            and Tag.NOUN in tokens[phrase.head - 1].tags
+        )
+        if phrase and is_compound and tokens[phrase.head].verbs and phrase.end < clause.end:
+            return True
+    first = tokens[direct_object.start] if direct_object else None
+    if (
+        direct_object is None
+        or first is None
+        or not first.verbs
+        or first.tags.get(Tag.ADJECTIVE) == 0
+    ):
+        return False
+    is_single_word = direct_object.end == direct_object.start + 1
+    is_plural_match = Tag.PLURAL in first.tags and subject.person is not Person.HE
+    is_substance = first.word in MASS_NOUNS and len(clause.chain.verbs) == 1
+    return not (is_plural_match or (is_single_word and is_substance))
+
+
 def _has_doubtful_time(scope: Scope) -> bool:
     plan, clause = scope.plan, scope.clause
     is_main = clause.role is Role.MAIN
     times = list_mentioned_times(scope.context, scope.sentence, clause)
     if plan.time is Time.PAST:
         is_intention = clause.tail.non_finite_start is not None
-        is_future = Time.FUTURE in times and is_main and not is_intention
+        is_reported = not is_main and any(other.plan.time is Time.PAST for other in scope.others)
+        is_future = Time.FUTURE in times and not (is_reported or is_intention)
         return is_future or scope.has_cue(Cue.NOW, Cue.THIS_MOMENT)
     if scope.has_cue(Cue.FINISHED) or (
         Time.PAST in times and plan.verb not in verbs.MOSTLY_STATIVE_VERBS
@@ -79,8 +110,13 @@ def _has_doubtful_time(scope: Scope) -> bool:
 def _has_doubtful_aspect(scope: Scope) -> bool:
     plan, clause = scope.plan, scope.clause
     is_independent = clause.role is Role.MAIN and clause.tail.non_finite_start is None
-    has_since = scope.has_cue(Cue.SINCE) or any(o.clause.connector == "since" for o in scope.others)
-    if has_since and clause.role is Role.MAIN and not plan.is_perfect:
+    has_since = any(o.clause.connector == "since" for o in scope.others)
+    is_up_to_now = (
+        scope.has_cue(Cue.SINCE)
+        or (has_since and clause.role is Role.MAIN)
+        or "so far" in [cue.text.lower() for cue in scope.cues.values()]
+    )
+    if is_up_to_now and (not plan.is_perfect or plan.time is Time.FUTURE):
         return True
     is_possession = plan.verb == "have" and scope.object_noun in POSSESSIONS
     if plan.is_continuous and (is_possession or plan.verb in verbs.MOSTLY_STATIVE_VERBS - {"be"}):

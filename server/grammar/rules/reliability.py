@@ -38,7 +38,8 @@ def _has_other_reading(scope: Scope) -> bool:
         SUBJUNCTIVE_TRIGGERS & {token.word, *(verb.base for verb in token.verbs)}
         for token in context.tokens[scope.sentence.start : clause.start]
     )
-    is_modal_as_name = scope.subject_word in {"will", "may"} and _get_terminator(scope) == "?"
+    is_question = context.find_terminator(clause.start) == "?"
+    is_modal_as_name = is_question and scope.subject_word in {"will", "may"}
     return is_subjunctive or is_modal_as_name or _may_be_modifier(scope) or _may_be_noun(scope)
 
 
@@ -65,9 +66,6 @@ def _may_be_noun(scope: Scope) -> bool:
 
 def _is_direct_question(scope: Scope) -> bool:
     first, second = scope.context.words[scope.clause.start : scope.clause.start + 2]
-    is_asked = _get_terminator(scope) == "?" or (first != "when" and _get_terminator(scope) == "")
+    terminator = scope.context.find_terminator(scope.clause.start)
+    is_asked = terminator == "?" or (first != "when" and terminator == "")
     return is_asked and second != "come" and not scope.others
-
-
-def _get_terminator(scope: Scope) -> str:
-    return scope.context.words[scope.sentence.end]

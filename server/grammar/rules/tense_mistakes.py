@@ -36,6 +36,8 @@ def _repair_unmarked_past(scope: Scope, plan: VerbPlan) -> Repair | None:
         rule, trigger = Rule.PAST_TIME, scope.cues[Cue.FINISHED].text
         has_background = scope.has_cue(Cue.POINT, Cue.DURATION) or len(scope.sentence.clauses) > 1
         is_continuous = is_continuous and (has_background or plan.verb in verbs.DURATIVE_VERBS)
+    elif scope.subject_word == "yesterday" and scope.tail_words[:1] in (["my"], ["a"], ["the"]):
+        rule, trigger = Rule.PAST_TIME, scope.subject_text
     elif plan.time is Time.PRESENT and (anchor := _find_past_anchor(scope, plan)):
         rule, trigger = Rule.PAST_SEQUENCE, anchor.chain_text
     else:
@@ -133,6 +135,13 @@ def _find_past_anchor(scope: Scope, plan: VerbPlan) -> Scope | None:
     """Return a past clause that describes the same occasion as this present one."""
     clause = scope.clause
     if scope.has_cue(Cue.NOW, Cue.THIS_MOMENT, Cue.TODAY, Cue.HABIT, Cue.FUTURE):
+        return None
+    # In "I had a cake and drink", the last word may be a noun.
+    if (
+        clause.shares_subject
+        and not scope.tail_words
+        and Tag.NOUN in scope.context.tokens[clause.start].tags
+    ):
         return None
     is_action = not plan.modal and plan.verb not in verbs.STATE_OR_ACTION_VERBS
     is_event = is_action and plan.tense is Tense.PRESENT_SIMPLE

@@ -39,7 +39,7 @@ INVARIANT_NOUNS = split_words(
 # British English allows a singular or a plural verb.
 COLLECTIVE_NOUNS = split_words(
     """family team class group band club staff crowd audience government company choir couple crew
-    public committee army rest number majority pair"""
+    public committee army rest number majority pair philippines netherlands maldives"""
 )
 # The noun after "of" decides the number: "a lot of water is", "a lot of cats are".
 PARTITIVES = split_words("lot lots plenty some most all half any rest percent")

@@ -45,6 +45,7 @@ TO_INFINITIVE_VERBS = split_words(
 )
 # Verbs that take an object and a to-infinitive: "ask him to go".
 OBJECT_INFINITIVE_VERBS = split_words("want ask tell teach invite allow remind need")
+INFINITIVE_ONLY_VERBS = split_words("want decide hope promise agree refuse wish")
 GERUND_ONLY_VERBS = split_words(
     "enjoy finish mind avoid practise practice keep suggest imagine miss quit dislike"
 )
@@ -87,18 +88,19 @@ VERB_ONLY_WORDS = split_words(
     "like likes broke go goes eat eats see sees know knows come comes live"
 )
 # Spellings of rare words that are far more often a misspelt -ing form.
-MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining")
+MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining ringed")
 # Their Past Simple can arrange a future event: "We cancelled the picnic tomorrow".
 PLANNING_VERBS = split_words("cancel book plan arrange move invite prepare reserve order organise")
 WEATHER_VERBS = split_words("rain snow")
-# Dictionary verbs that a child's spelling mistake or an irregular past is mistaken for.
+# Dictionary verbs whose forms are almost always another word, or a misspelling of one.
 RARE_VERBS = split_words(
     """saw fell found felt smelt ground bound singe putt plane stope site wine rune seed bit rose
-    stole drove spoke shot wound swinge tope"""
+    stole drove spoke shot wound swinge tope hot blue yellow green black white grass glass
+    minute dog people station shell pretty well bed school house room table chair page"""
 )
 # Correct in a sense or a dialect that the inflection table leaves out.
 RARE_VERB_FORMS = split_words(
-    "hanged costed quitted betted winded ringed focussed focussing benefitted broadcasted"
+    "hanged costed quitted betted winded focussed focussing benefitted broadcasted"
 )
 GO_ACTIVITIES = split_words("swim shop hike fish camp ski skate cycle jog run dance")
 # Without an object, these usually describe what happens to the subject.
