@@ -1,9 +1,11 @@
 """Finds the subjects and finite verb groups of a text."""
 
+from grammar.parsing.chains import AUXILIARIES
 from grammar.parsing.context import Context
 from grammar.parsing.sentences import parse_sentences
 from grammar.parsing.syntax import Complement, Sentence
 from grammar.results import Rule, VerbGroup
+from grammar.rules.reliability import is_reliable
 from grammar.rules.scopes import Scope, list_scopes
 from grammar.tenses import Form
 from grammar.words.function_words import OBJECT_CASE
@@ -19,7 +21,13 @@ def find_verb_groups(text: str) -> tuple[VerbGroup, ...]:
 
 def describe_clauses(context: Context, sentences: list[Sentence]) -> tuple[VerbGroup, ...]:
     scopes = list_scopes(context, sentences)
-    return tuple(describe_clause(s) for s in scopes if s.clause.fault not in _NON_FINITE_FAULTS)
+    finite = [scope for scope in scopes if scope.clause.fault not in _NON_FINITE_FAULTS]
+    return tuple(describe_clause(scope) for scope in sorted(finite, key=_is_suspect))
+
+
+def _is_suspect(scope: Scope) -> bool:
+    """Return whether the clause may be a fragment that was misread as a faulty clause."""
+    return scope.clause.fault is not None and not is_reliable(scope)
 
 
 def describe_clause(scope: Scope) -> VerbGroup:
@@ -30,6 +38,8 @@ def describe_clause(scope: Scope) -> VerbGroup:
         form = Form.QUESTION
     has_infinitive = clause.tail.complement is Complement.VERB and scope.tail_words[0] == "to"
     strongest = min(scope.cues.values(), key=lambda expression: expression.cue.value, default=None)
+    has_pronoun_subject = scope.subject_word in OBJECT_CASE and plan.verb not in AUXILIARIES
+    is_delimited = scope.sentence.is_complete or bool(auxiliaries) or has_pronoun_subject
     return VerbGroup(
         text=scope.chain_text,
         subject=scope.subject_text,
@@ -44,6 +54,5 @@ def describe_clause(scope: Scope) -> VerbGroup:
         is_going_to=main.word == "going" and has_infinitive,
         is_imperative=clause.subject is None,
         time_expression=strongest.text if strongest else "",
-        is_certain=scope.sentence.is_complete
-        or (not clause.fault and (bool(auxiliaries) or scope.subject_word in OBJECT_CASE)),
+        is_certain=is_delimited and not _is_suspect(scope),
     )

@@ -87,20 +87,22 @@ class Entry:
     is_comparative: bool = False
 
 
-def _create_auxiliary(*readings: tuple[str, Slot]) -> Entry:
+def _create_verb_entry(*readings: tuple[str, Slot]) -> Entry:
     return Entry(verbs=tuple(VerbReading(base, frozenset({slot})) for base, slot in readings))
 
 
 _FIXED_ENTRIES = {
-    **{modal: _create_auxiliary((modal, Slot.FINITE)) for modal in MODALS},
+    **{modal: _create_verb_entry((modal, Slot.FINITE)) for modal in MODALS},
     "wills": Entry(verbs=(VerbReading("will", frozenset({Slot.FINITE}), is_misspelt=True),)),
     "cans": Entry(
         {Tag.PLURAL: 0.0}, (VerbReading("can", frozenset({Slot.FINITE}), is_misspelt=True),), "can"
     ),
-    "am": _create_auxiliary(("be", Slot.FINITE)),
-    "are": _create_auxiliary(("be", Slot.FINITE)),
-    "'s": _create_auxiliary(("be", Slot.THIRD_PERSON), ("have", Slot.THIRD_PERSON)),
-    "'d": _create_auxiliary(("have", Slot.PAST), ("would", Slot.FINITE)),
+    "gonna": _create_verb_entry(("go", Slot.PRESENT_PARTICIPLE)),
+    "wanna": _create_verb_entry(("want", Slot.BASE)),
+    "am": _create_verb_entry(("be", Slot.FINITE)),
+    "are": _create_verb_entry(("be", Slot.FINITE)),
+    "'s": _create_verb_entry(("be", Slot.THIRD_PERSON), ("have", Slot.THIRD_PERSON)),
+    "'d": _create_verb_entry(("have", Slot.PAST), ("would", Slot.FINITE)),
 }
 
 

@@ -12,7 +12,7 @@ from grammar.words.function_words import UNAPOSTROPHIZED_CONTRACTIONS
 SENTENCE_TERMINATORS = frozenset({".", "!", "?", ";", ""})
 _CHARACTER_MAP = str.maketrans("‘’`´ʼ“”。、—–", "'''''\"\".,,,", "\u200b\u200c\u200d\ufeff")
 _TOKEN = re.compile(
-    r"hide and seek\b|(?:mrs?|ms|dr)\.|[ap]\.m\b\.?"
+    r"hide and seek\b|(?:mrs?|ms|dr)\.|[ap]\.m\b\.?|(?:[a-z]\.){2,}"
     r"|\$?\d+(?:[:.,]\d+)*(?:st|nd|rd|th|%|[ap]m)?(?![a-z])"
     r"|[a-z0-9à-ÿ]+(?:['-][a-z0-9à-ÿ]+)*|[^\x00-\x7f]+|\S",
     re.IGNORECASE,
@@ -69,7 +69,8 @@ def _split_contraction(written: str) -> list[tuple[int, str]]:
     is_unapostrophized = word in UNAPOSTROPHIZED_CONTRACTIONS
     match = (_UNAPOSTROPHIZED_CONTRACTION if is_unapostrophized else _CONTRACTION).fullmatch(word)
     if match is None or len(word) != len(written):
-        return [(len(written), word.replace(".", "") if word[0].isalpha() else word)]
+        is_abbreviation = word[0].isalpha() and (word.count(".") < 2 or word in {"a.m.", "p.m."})
+        return [(len(written), word.replace(".", "") if is_abbreviation else word)]
     host, clitic = (group for group in match.groups() if group)
     letters = clitic.replace("'", "")
     clitic_word = "not" if letters == "not" else _CLITIC_WORDS.get(letters, "'" + letters)

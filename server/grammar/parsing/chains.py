@@ -10,7 +10,7 @@ from grammar.parsing.modifiers import is_medial_adverb
 from grammar.parsing.syntax import PREFERENCE_COST, Chain, ChainVerb, Complement
 from grammar.results import Rule
 from grammar.tenses import Person
-from grammar.words.function_words import PARTICIPIAL_ADJECTIVES, STATE_PARTICIPLES
+from grammar.words.function_words import MEDIAL_PHRASES, PARTICIPIAL_ADJECTIVES, STATE_PARTICIPLES
 from grammar.words.time_words import TIME_NOUNS
 from grammar.words.verb_classes import DITRANSITIVE_VERBS, INTRANSITIVE_VERBS
 
@@ -45,10 +45,10 @@ def extend_chain(context: Context, chain: Chain) -> Iterator[Chain]:
     if last.base not in AUXILIARIES or len(chain.verbs) == MAX_CHAIN_LENGTH:
         yield chain
         return
-    index, adverbs = _skip_adverbs(context, chain.end)
+    index, adverbs = _skip_interruption(context, chain.end)
     if context.words[index] == "not" and chain.negation is None:
         chain = chain._replace(end=index + 1, negation=index, adverbs=chain.adverbs + adverbs)
-        index, adverbs = _skip_adverbs(context, index + 1)
+        index, adverbs = _skip_interruption(context, index + 1)
     yield chain
     if last.base == "do" and (len(chain.verbs) > 1 or not last.reading.slots & FINITE_SLOTS):
         return
@@ -129,6 +129,17 @@ def _get_link_cost(context: Context, auxiliary: ChainVerb, verb: ChainVerb) -> f
         return PREFERENCE_COST
     # A negative cost prefers "is cooking" as a verb chain to "is" with the noun "cooking".
     return -PREFERENCE_COST
+
+
+def _skip_interruption(context: Context, start: int) -> tuple[int, tuple[int, ...]]:
+    """Skip the words that can separate an auxiliary from the next verb: "has not yet left"."""
+    end = _skip_adverbs(context, start)[0]
+    for length in (1, 2, 3, 4):
+        is_listed = tuple(context.words[end : end + length]) in MEDIAL_PHRASES
+        if is_listed and context.tokens[end + length].entry.is_mainly_verb:
+            end += length
+            break
+    return end, tuple(range(start, end))
 
 
 def _skip_adverbs(context: Context, start: int) -> tuple[int, tuple[int, ...]]:

@@ -202,9 +202,11 @@ def _parse_modified_subjects(context: Context, phrase: NounPhrase) -> Iterator[N
             findings = current.findings + modifier.findings
             pending.append(current._replace(end=modifier.end, cost=cost, findings=findings))
     yield from pending[1:]
-    for words in NOUN_POSTMODIFIERS:
-        if tuple(context.words[phrase.end : phrase.end + len(words)]) == words:
-            yield phrase._replace(end=phrase.end + len(words), cost=phrase.cost + SECONDARY_COST)
+    for end in range(phrase.end + 1, phrase.end + 4):
+        if tuple(context.words[phrase.end : end]) in NOUN_POSTMODIFIERS:
+            yield phrase._replace(end=end, cost=phrase.cost + SECONDARY_COST)
+    if context.words[phrase.end] == ",":
+        yield from _parse_appositives(context, phrase)
     for clause in parse_relative_clauses(context, phrase):
         cost, findings = phrase.cost + clause.cost, phrase.findings + clause.findings
         yield phrase._replace(end=clause.end, cost=cost, findings=findings, clauses=(clause,))
@@ -212,6 +214,22 @@ def _parse_modified_subjects(context: Context, phrase: NounPhrase) -> Iterator[N
         for gerund in _parse_gerund_subjects(context, phrase.end):
             cost, findings = phrase.cost + gerund.cost + 1, phrase.findings + gerund.findings
             yield phrase._replace(end=gerund.end, cost=cost, findings=findings)
+
+
+def _parse_appositives(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
+    """Parse "Ben, my cousin," and "Ben, who lives nearby,"."""
+    start = phrase.end + 1
+    modifiers: list[NounPhrase | Clause] = [*parse_noun_phrases(context, start)]
+    if context.words[start] in RELATIVE_PRONOUNS:
+        modifiers += parse_relative_clauses(context, phrase._replace(end=start))
+    for modifier in modifiers:
+        if context.words[modifier.end] == ",":
+            yield phrase._replace(
+                end=modifier.end + 1,
+                cost=phrase.cost + modifier.cost + SECONDARY_COST,
+                findings=phrase.findings + modifier.findings,
+                clauses=(modifier,) if isinstance(modifier, Clause) else (),
+            )
 
 
 def _parse_wh_phrases(context: Context, start: int) -> Iterator[NounPhrase]:

@@ -97,9 +97,12 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
     first, verb = chain.verbs[0], tail.verb
     has_object = tail.object_count == 1
     is_adjacent = tail.object_count == 0
+    is_activity = verb == "go" and first.base in verbs.GO_ACTIVITIES
     is_going = context.words[tail.end - 1] == "going"
     takes_infinitive = is_going or verb in verbs.TO_INFINITIVE_VERBS - {"have", "use"}
-    if first.has_slot(Slot.PRESENT_PARTICIPLE):
+    if context.words[tail.end - 1] in {"gonna", "wanna"}:
+        yield _append_chain(tail, chain, Slot.BASE, 0.0, Finding(tail.end - 1, tail.end))
+    elif first.has_slot(Slot.PRESENT_PARTICIPLE):
         licensed = verbs.OBJECT_PARTICIPLE_VERBS if has_object else verbs.GERUND_VERBS
         is_licensed = (verb in licensed and (has_object or is_adjacent)) or (
             context.words[tail.end] == "while" or context.words[tail.end - 1] in {"busy", "fun"}
@@ -122,13 +125,7 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
         is_adjacent and verb in {"help", "let"}
     ):
         yield _append_chain(tail, chain, Slot.BASE, PREFERENCE_COST)
-    elif (
-        is_adjacent
-        and verb in verbs.GERUND_ONLY_VERBS
-        or is_adjacent
-        and verb == "go"
-        and first.base in verbs.GO_ACTIVITIES
-    ):
+    elif is_adjacent and (verb in verbs.GERUND_ONLY_VERBS or is_activity):
         yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, verb)
     elif (is_adjacent and takes_infinitive) or (
         has_object and verb in verbs.OBJECT_INFINITIVE_VERBS

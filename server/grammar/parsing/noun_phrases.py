@@ -68,6 +68,10 @@ def _parse_pronouns(context: Context, start: int) -> Iterator[NounPhrase]:
     end = start + 1
     if person := words.PERSONAL_PRONOUNS.get(words.SUBJECT_CASE.get(word, word)):
         yield NounPhrase(start, end, start, person)
+        if word in {"you", "we"} and following in {"two", "three", "guys", "boys", "girls", "kids"}:
+            yield NounPhrase(start, end + 1, start, person, PREFERENCE_COST)
+    elif (word, following) == ("a", "few"):
+        yield NounPhrase(start, end + 1, end, Person.THEY, SECONDARY_COST)
     elif (word, following) in {("no", "one"), ("each", "other"), ("one", "another")}:
         yield NounPhrase(start, end + 1, end, Person.HE)
     elif word in words.SINGULAR_PRONOUNS or word in words.REFLEXIVE_PRONOUNS:

@@ -208,6 +208,7 @@ def _get_clitic_cost(context: Context, subject: NounPhrase, chain: Chain, tail: 
     is_active = (
         (tail.complement in {Complement.OBJECT, Complement.VERB} and main.base != "call")
         or main.base in INTRANSITIVE_VERBS
+        or (main.word == "done" and subject.start > chain.start)
         or chain.verbs[1].base in {"be", "get", "have"}
         or any(context.words[i] in {"just", "already", "never", "ever"} for i in chain.adverbs)
     )

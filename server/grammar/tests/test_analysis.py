@@ -21,6 +21,9 @@ from grammar.tenses import Form, Person, Tense
         ("We cut the grass every week.", Tense.PRESENT_SIMPLE),
         ("how long have your cousins been waiting", Tense.PRESENT_PERFECT_CONTINUOUS),
         ("Ｓｈｅ　ｗｏｎ’ｔ　ｃｒｙ。", Tense.FUTURE_SIMPLE),
+        ("The bus has not yet left.", Tense.PRESENT_PERFECT),
+        ("What were you two doing?", Tense.PAST_CONTINUOUS),
+        ("Mia, my cousin, lives in the U.K.", Tense.PRESENT_SIMPLE),
         ("i dont know", Tense.PRESENT_SIMPLE),
     ],
 )

@@ -1,7 +1,7 @@
 """Closed word classes."""
 
 from grammar.tenses import Person
-from grammar.words import split_words
+from grammar.words import split_phrases, split_words
 
 PERSONAL_PRONOUNS = {
     "i": Person.FIRST_SINGULAR,
@@ -92,36 +92,17 @@ PLAIN_ADVERBS = split_words(
     too twice upstairs downstairs well yesterday yet before best better faster harder longer louder
     higher last late past behind below above almost quite afterwards someday outside less"""
 )
-ADVERBIAL_PHRASES = frozenset(
-    tuple(phrase.split())
-    for phrase in [
-        "a lot",
-        " a little",
-        " a bit",
-        " at all",
-        " at last",
-        " at least",
-        " at first",
-        " at once",
-        " of course",
-        " so far",
-        "as well",
-        " next door",
-        " each other",
-        " no longer",
-        " any more",
-        " in fact",
-        " by the way",
-        " the most",
-        "the best",
-        " all over",
-        " as usual",
-        " for sure",
-        " for free",
-        " on time",
-        " in time",
-        " as soon as possible,all the way, all the time",
-    ]
+ADVERBIAL_PHRASES = split_phrases(
+    """a lot; a little; a bit; at all; at last; at least; at first; at once; of course; so far;
+    as well; next door; each other; no longer; any more; in fact; by the way; the most; the best;
+    all over; as usual; for sure; for free; on time; in time; as soon as possible; all the way;
+    all the time"""
+)
+# Phrases that can stand between an auxiliary and the next verb.
+MEDIAL_PHRASES = split_phrases(
+    """yet; long; since; later; again; once again; well; perhaps; maybe; however;
+    indeed; thus; instead; somehow; further; more than; of course; in fact; no longer; no doubt;
+    at least; at last; so far; kind of; sort of; each; , however ,; , of course ,; , in fact ,"""
 )
 INTERJECTIONS = split_words(
     """oh ah yes yeah yep no well okay ok hey hi hello wow ouch oops sorry please look listen shh
@@ -149,24 +130,9 @@ PLACE_AND_TIME_ADVERBS = split_words(
     "here there now then long later outside inside abroad upstairs downstairs ever usual before"
 )
 GET_PASSIVE_FORMS = split_words("get gets got gotten getting feel feels felt look looks looked")
-NOUN_POSTMODIFIERS = tuple(
-    tuple(phrase.split())
-    for phrase in [
-        "next door",
-        " over there",
-        " here",
-        " there",
-        " above",
-        " below",
-        " outside",
-        " upstairs",
-        " downstairs",
-        " today",
-        "yesterday",
-        " last night",
-        " , however ,",
-        " , too ,",
-    ]
+NOUN_POSTMODIFIERS = split_phrases(
+    """next door; over there; here; there; above; below; outside; upstairs; downstairs; today;
+    yesterday; last night; these days; , however ,; , too ,"""
 )
 # Each word maps to its counterpart in negatives and questions.
 NON_ASSERTIVE_WORDS = {
