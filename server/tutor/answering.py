@@ -1,5 +1,6 @@
 """Chooses the reply to a question: safety, computed answers, notes, the model, then a fallback."""
 
+import gc
 from collections.abc import Callable, Iterable
 from dataclasses import replace
 from functools import cache
@@ -14,7 +15,7 @@ from tutor.computed.checks import (
     answer_check_request,
     answer_quoted_mistake,
 )
-from tutor.computed.fragments import remove_examples
+from tutor.computed.fragments import list_quotations, remove_examples
 from tutor.computed.rewrites import answer_rewrite_request
 from tutor.computed.tenses import answer_tense_comparison, answer_tense_request
 from tutor.computed.verbs import answer_discussed_verb, answer_verb_request
@@ -69,6 +70,8 @@ def load_tutor() -> None:
     load_safety_rules()
     load_index()
     index_notes_by_question()
+    # A full garbage collection over the lexicons would stall a request for tens of milliseconds.
+    gc.freeze()
 
 
 @cache

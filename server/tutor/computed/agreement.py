@@ -2,7 +2,7 @@
 
 from grammar.checking import check_sentence
 from grammar.results import Verdict
-from tutor.computed.fragments import list_fragments, tidy_sentence
+from tutor.computed.fragments import is_short, list_fragments, tidy_sentence
 from tutor.content import format_message
 from tutor.notes import list_follow_ups
 from tutor.reply import Language, Reply
@@ -26,7 +26,7 @@ _FRAME = compile_pattern(
 
 def answer_agreement_request(text: str, language: Language) -> Reply | None:
     match = _CHOICE.search(text)
-    if not match:
+    if not match or not is_short(text):
         return None
     choices = {match[1].lower(), match[2].lower()}
     auxiliaries = next((item for item in AUXILIARY_SETS if choices <= set(item)), None)

@@ -1,16 +1,17 @@
 """Chooses between two ways of saying something."""
 
-from dataclasses import replace
-
 from grammar.checking import check_sentence
-from tutor.computed.checks import build_check_reply
+from grammar.results import CheckResult, Verdict
+from tutor.computed.checks import list_check_follow_ups
 from tutor.computed.fragments import (
     add_default_subject,
     is_sentence_candidate,
+    is_short,
     list_fragments,
     tidy_sentence,
 )
 from tutor.computed.tenses import compare_tenses
+from tutor.computed.wording import describe_mistakes
 from tutor.content import format_message
 from tutor.reply import Language, Reply
 from tutor.text import compile_pattern
@@ -40,16 +41,28 @@ def answer_alternatives(text: str, language: Language) -> Reply | None:
     first, second = (result.verb_groups[0] for result in results)
     if first.verb != second.verb:
         return None
-    faulty_pairs = [pair for pair in zip(alternatives, results, strict=True) if pair[1].mistakes]
-    if faulty_pairs:
-        sentence, result = faulty_pairs[0]
-        heading = format_message(language, "wrongAlternative", sentence=tidy_sentence(sentence))
-        check_reply = build_check_reply(sentence, result, language)
-        explanation = check_reply.answer.partition("\n")[2]
-        return replace(check_reply, answer=f"{heading}\n{explanation}", verdict=None)
+    if any(result.mistakes for result in results):
+        lines = [
+            line
+            for pair in zip(alternatives, results, strict=True)
+            for line in describe_alternative(*pair, language)
+        ]
+        follow_ups = list_check_follow_ups(
+            next(item for item in results if item.mistakes), language
+        )
+        return Reply("\n".join(lines), "rule:check", follow_ups=follow_ups)
     if first.tense and second.tense and first.tense is not second.tense:
         return compare_tenses(first.tense, second.tense, language)
     return None
+
+
+def describe_alternative(sentence: str, result: CheckResult, language: Language) -> list[str]:
+    if result.verdict is Verdict.UNSURE:
+        return []
+    heading = format_message(
+        language, f"alternative.{result.verdict}", sentence=tidy_sentence(sentence)
+    )
+    return [heading, *describe_mistakes(result.mistakes, language)]
 
 
 def parse_alternatives(text: str) -> list[str] | None:
@@ -64,4 +77,4 @@ def parse_alternatives(text: str) -> list[str] | None:
     sentences = [
         add_default_subject(item.strip("'?")) for item in fragments if is_sentence_candidate(item)
     ]
-    return sentences if len(sentences) == 2 else None
+    return sentences if len(sentences) == 2 and all(map(is_short, sentences)) else None

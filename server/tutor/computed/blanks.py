@@ -12,10 +12,11 @@ from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, format_example
 from tutor.tense_names import TENSE_NAME, find_tenses
-from tutor.text import compile_pattern
+from tutor.text import compile_pattern, list_words
 
 MAX_ALTERNATIVE_COUNT = 2
-_BLANK = compile_pattern(r"_|\([a-z' ,/]+\)|[a-z] ?/ ?[a-z]")
+MAX_WORD_COUNT = 35
+_BLANK = compile_pattern(r"_|\([a-z' ,/]+\)|\b(?!yes|he\b|she\b|and\b)[a-z\']+ ?/ ?[a-z]")
 _GAP = compile_pattern(r"_+|(?:\.{3,}|-{2,}|\bblank\b|\( *\)|\?{2,})(?= ?\(| [a-z]+ )")
 _INSTRUCTION = compile_pattern(
     rf"\(?(?:\b(?:use|using|in|with) )?(?:the )?{TENSE_NAME}\)?",
@@ -68,7 +69,7 @@ def answer_blank_request(text: str, language: Language) -> Reply | None:
     exercise, options = split_options(_INSTRUCTION.sub(":", text))
     fragments = list_quotations(exercise) + list_fragments(exercise)
     sentence = next((fragment for fragment in fragments if _BLANK.search(fragment)), None)
-    if not sentence:
+    if not sentence or len(list_words(sentence)) > MAX_WORD_COUNT:
         return None
     sentence = re.sub(r" +(?=[ .,?!])", "", sentence)
     result = fill_blanks(sentence, options=options, tense=tenses[0] if len(tenses) == 1 else None)

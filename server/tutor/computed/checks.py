@@ -1,4 +1,4 @@
-"""Checks a sentence, and chooses between two ways of saying something."""
+"""Checks a sentence and explains its mistakes."""
 
 from dataclasses import replace
 
@@ -7,6 +7,7 @@ from grammar.results import CheckResult, Rule, Verdict
 from tutor.computed.fragments import (
     THIS_SENTENCE,
     is_sentence_candidate,
+    is_short,
     list_fragments,
     list_quotations,
     parse_request,
@@ -20,6 +21,7 @@ from tutor.search_terms import has_grammar_cue, has_question_frame
 from tutor.text import compile_pattern, has_chinese, list_words
 
 MIN_SENTENCE_LENGTH = 3
+MAX_CANDIDATE_COUNT = 2
 _JUDGEMENT = (
     r"(?:grammatically )?(?:right|correct|ok(?:ay)?|wrong|incorrect|good english|grammatical|fine)"
     r"(?: english)?(?: or (?:not|wrong|right|no))?"
@@ -93,11 +95,16 @@ def answer_check_request(text: str, language: Language) -> Reply | None:
     return build_check_reply(request.sentence, result, language)
 
 
-def build_check_reply(sentence: str, result: CheckResult, language: Language) -> Reply:
+def list_check_follow_ups(result: CheckResult, language: Language) -> tuple[str, ...]:
     tense = result.verb_groups[0].tense if result.verb_groups else None
     note_ids = [RULE_NOTE_IDS[item.rule] for item in result.mistakes if item.rule in RULE_NOTE_IDS]
     note_ids.append(get_tense_note_id(tense) if tense else "what-is-sentence")
-    follow_ups = list_follow_ups(language, *dict.fromkeys(note_ids))
+    return list_follow_ups(language, *dict.fromkeys(note_ids))
+
+
+def build_check_reply(sentence: str, result: CheckResult, language: Language) -> Reply:
+    tense = result.verb_groups[0].tense if result.verb_groups else None
+    follow_ups = list_check_follow_ups(result, language)
     if result.verdict is Verdict.UNSURE:
         answer = format_message(language, "checkUnsure")
         return Reply(answer, "rule:check", ReplyKind.UNKNOWN, follow_ups=follow_ups)
@@ -107,7 +114,7 @@ def build_check_reply(sentence: str, result: CheckResult, language: Language) ->
     else:
         lines = [format_message(language, "correct"), format_example(tidy_sentence(sentence))]
         group = result.verb_groups[0]
-        values = {"group": group.text, "subject": group.subject, "time": group.time_expression}
+        values = {"group": group.text, "subject": group.subject}
         if group.subject:
             lines.append(format_message(language, "verified.subject", **values))
         if tense and not group.is_going_to:
@@ -123,10 +130,13 @@ def build_check_reply(sentence: str, result: CheckResult, language: Language) ->
 
 def answer_quoted_mistake(text: str, language: Language) -> Reply | None:
     """Explain the mistake in a sentence that quotation marks or Chinese text enclose."""
-    for sentence in list_fragments(text) if has_chinese(text) else list_quotations(text):
+    fragments = list_fragments(text) if has_chinese(text) else list_quotations(text)
+    sentences = (item for item in fragments if not item.endswith("n't"))
+    candidates = [item for item in sentences if is_sentence_candidate(item) and is_short(item)]
+    for sentence in candidates[:MAX_CANDIDATE_COUNT]:
         result = check_sentence(sentence)
         is_sentence = result.verb_groups and result.verb_groups[0].subject
-        if result.is_correction_verified and is_sentence and is_sentence_candidate(sentence):
+        if result.is_correction_verified and is_sentence:
             return build_check_reply(sentence, result, language)
     return None
 
@@ -136,7 +146,7 @@ def answer_bare_sentence(text: str, language: Language) -> Reply | None:
     fragments = list_fragments(text)
     if len(fragments) != 1 or not text.isascii() or _NOT_A_STATEMENT.search(fragments[0]):
         return None
-    if has_grammar_cue(text) or has_question_frame(text):
+    if not is_short(text) or has_grammar_cue(text) or has_question_frame(text):
         return None
     result = check_sentence(fragments[0])
     groups = result.verb_groups

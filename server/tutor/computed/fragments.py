@@ -9,12 +9,13 @@ from grammar.results import VerbGroup
 from tutor.tense_names import TENSE_NAME
 from tutor.text import CHINESE_CHARACTER, compile_pattern, has_chinese, join_patterns, list_words
 
+MAX_SHORT_WORD_COUNT = 20
 THIS_SENTENCE = join_patterns(
     r"(?:this|that|the|my)(?: following)? (?:sentence|one)",
     r"this(?! (?:is|was|has|will)\b)",
     r"(?:it|that)(?= *(?:$|[,.:?!\-\"'\0]|(?:in|i|he|she|we|they|you|my|the)\b))",
 )
-_QUOTATION = re.compile(r"\"([^\"]+)\"|(?<![A-Za-z])'([A-Za-z].* .*?[A-Za-z.?!])'(?![A-Za-z])")
+_QUOTATION = re.compile(r"\"([^\"]+)\"|(?<![A-Za-z])'([A-Za-z]\S* .*?[A-Za-z.?!])'(?![A-Za-z])")
 _SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|→")
 _ENGLISH_RUN = re.compile(r"(?:\b[A-Za-z']+ ){2,}[A-Za-z']+", re.ASCII)
 _LEADING_FILLER_PART = join_patterns(
@@ -66,6 +67,11 @@ def list_fragments(text: str) -> list[str]:
     pieces = _SEPARATOR.split(text.replace('"', ""))
     fragments = (_FILLER.sub("", piece) for piece in pieces)
     return [fragment for fragment in fragments if list_words(fragment)]
+
+
+def is_short(fragment: str) -> bool:
+    """Return whether `fragment` is cheap enough to parse several times in one request."""
+    return len(list_words(fragment)) <= MAX_SHORT_WORD_COUNT
 
 
 def is_sentence_candidate(fragment: str) -> bool:

@@ -7,10 +7,11 @@ from tutor.computed.fragments import (
     THIS_SENTENCE,
     Request,
     find_main_group,
+    is_short,
     parse_request,
     tidy_sentence,
 )
-from tutor.computed.wording import MAX_MISTAKE_COUNT, describe_mistake, format_tense_name
+from tutor.computed.wording import describe_mistakes, format_tense_name
 from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, ReplyKind, format_example
@@ -76,11 +77,12 @@ def answer_rewrite_request(text: str, language: Language) -> Reply | None:
     tense = parse_tense(tense_name[0]) if tense_name else None
     form = next((form for form, name in _FORM_PATTERNS.items() if name.search(target)), None)
     sentence = _LEADING_COMMAND.sub("", request.sentence)
-    if rewrite := rewrite_sentence(sentence, form=form, tense=tense):
-        return build_rewrite_reply(rewrite, form, tense, language)
-    group = find_main_group(sentence)
-    if not group or not group.subject or group.form is Form.QUESTION:
-        return None
+    if is_short(sentence):
+        if rewrite := rewrite_sentence(sentence, form=form, tense=tense):
+            return build_rewrite_reply(rewrite, form, tense, language)
+        group = find_main_group(sentence)
+        if not group or not group.subject or group.form is Form.QUESTION:
+            return None
     follow_ups = list_follow_ups(language, *list_note_ids(form, tense))
     answer = format_message(language, "rewriteUnsure")
     return Reply(answer, "rule:rewrite", ReplyKind.UNKNOWN, follow_ups=follow_ups)
@@ -118,7 +120,7 @@ def build_rewrite_reply(
         )
     if rewrite.mistakes:
         lines.append(format_message(language, "rewrite.alsoFixed"))
-        lines += [describe_mistake(item, language) for item in rewrite.mistakes[:MAX_MISTAKE_COUNT]]
+        lines += describe_mistakes(rewrite.mistakes, language)
     follow_ups = list_follow_ups(language, *list_note_ids(form, target.tense))
     return Reply("\n".join(lines), "rule:rewrite", tense_id=target.tense, follow_ups=follow_ups)
 

@@ -3,12 +3,11 @@
 from grammar.analysis import find_verb_groups
 from grammar.checking import check_sentence
 from grammar.conjugation import conjugate_verb
-from grammar.results import VerbGroup, Verdict
+from grammar.results import CheckResult, Rule, VerbGroup
 from grammar.tenses import Person, Tense
 from tutor.computed.fragments import (
     THIS_SENTENCE,
     add_default_subject,
-    find_main_group,
     parse_request,
     tidy_sentence,
 )
@@ -48,20 +47,24 @@ def answer_tense_request(text: str, language: Language) -> Reply | None:
     if not request:
         return None
     sentence = add_default_subject(request.sentence)
-    group = find_main_group(sentence)
-    if not group or (not group.subject and not _DELIMITER.search(text)):
+    result = check_sentence(sentence)
+    if not result.verb_groups:
         return None
+    group = result.verb_groups[0]
     is_short = len(list_words(sentence)) < MIN_UNAMBIGUOUS_LENGTH
     if is_short and not (group.subject and is_usually_verb(group.main_word)):
         return None
-    return describe_tense(sentence, language)
+    has_no_verb = any(mistake.rule is Rule.MISSING_BE for mistake in result.mistakes)
+    if (has_no_verb or not group.subject) and not _DELIMITER.search(text):
+        return None
+    return describe_tense(sentence, result, language)
 
 
-def describe_tense(sentence: str, language: Language) -> Reply | None:
-    """Explain the tense of `sentence`, or of its correction when it has a mistake."""
-    result = check_sentence(sentence)
-    is_corrected = result.verdict is Verdict.INCORRECT and result.is_correction_verified
-    groups = result.verb_groups if is_corrected else find_verb_groups(sentence)
+def describe_tense(sentence: str, result: CheckResult, language: Language) -> Reply | None:
+    """Explain the tense of `sentence`, or of its correction if `result` has a verified one."""
+    is_corrected = result.is_correction_verified
+    is_partly_corrected = result.mistakes and not is_corrected
+    groups = find_verb_groups(sentence) if is_partly_corrected else result.verb_groups
     if not groups:
         return None
     main_group, *other_groups = groups

@@ -163,7 +163,9 @@ def find_words_in_chinese(text: str) -> tuple[str, ...]:
         return ()
     # In "see 的過去式是 seed 嗎", the word after 是 is the child's guess.
     remainder = _CHINESE_GUESS.sub(r"\1", remainder)
-    words = [word for word in list_words(remainder) if word not in _SPELLING_WORDS]
+    words = [
+        word for word in list_words(remainder) if word not in _SPELLING_WORDS and len(word) > 1
+    ]
     verbs = tuple(dict.fromkeys(map(resolve_verb, words)))
     is_list = len(words) <= 4 and not _ADJACENT_WORDS.search(remainder.strip())
     if not words or None in verbs or not (len(verbs) == 1 or is_list):
@@ -197,7 +199,7 @@ def find_forms_of_one_verb(text: str) -> list[str]:
 def find_lone_verb(text: str) -> list[str]:
     """Return the one verb of a question that is only about it: "swim", "how to spell runing"."""
     all_words = list_words(text)
-    words = list_topic_words(text) or all_words
+    words = list_topic_words(text) or [word for word in all_words if word not in _SPELLING_WORDS]
     if len(words) != 1 or not resolve_verb(words[0]):
         return []
     is_bare = len(all_words) == 1 and not has_chinese(text) and is_usually_verb(words[0])

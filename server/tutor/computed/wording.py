@@ -27,11 +27,13 @@ def describe_mistake(mistake: Mistake, language: Language) -> str:
     return format_message(language, "mistake", change=change, reason=reason)
 
 
+def describe_mistakes(mistakes: tuple[Mistake, ...], language: Language) -> list[str]:
+    return [describe_mistake(mistake, language) for mistake in mistakes[:MAX_MISTAKE_COUNT]]
+
+
 def describe_corrections(result: CheckResult, language: Language, heading_key: str) -> list[str]:
     """Explain each mistake. The corrected sentence is shown only if it passed a second check."""
-    mistakes = result.mistakes[:MAX_MISTAKE_COUNT]
-    lines = [format_message(language, heading_key)]
-    lines += [describe_mistake(mistake, language) for mistake in mistakes]
+    lines = [format_message(language, heading_key), *describe_mistakes(result.mistakes, language)]
     if result.corrected and result.is_correction_verified:
         return [*lines, format_example(tidy_sentence(result.corrected))]
     return [*lines, format_message(language, "partlyChecked")]

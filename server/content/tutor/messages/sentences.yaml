@@ -13,7 +13,10 @@ incorrect:
 fixFirst:
   en: First, a little fix.
   zh: 先改一個小地方。
-wrongAlternative:
+alternative.correct:
+  en: '"**{sentence}**" looks right.'
+  zh: 「**{sentence}**」是對的。
+alternative.incorrect:
   en: '"{sentence}" is not quite right.'
   zh: 「{sentence}」不太對。
 mistake:

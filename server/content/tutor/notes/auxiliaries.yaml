@@ -484,6 +484,8 @@
     - past participle after have
     - has 後面加咩
     - had 後面的動詞
+    - haven't
+    - hasn't
   answer:
     en: 'When **have, has** or **had** is a helping verb, the next verb is the **past participle**:
       eaten, gone, played.'
@@ -625,6 +627,9 @@
     - do not add s after i you we they
     - like or likes
     - plays or play
+    - he she it verb
+    - he she it 後面動詞
+    - i get s
   answer:
     en: In the **Present Simple**, add **-s** or **-es** when the subject is **he, she, it** or one
       person or thing. Don't add it for I, you, we or they.

@@ -24,10 +24,10 @@
     zh: 甚麼是動詞？
   phrasings:
     - verb
-    - action word
-    - doing word
     - find the verb
     - 動詞係咩
+    - action verb
+    - doing verb
   answer:
     en: A **verb** tells what someone **does** (run, eat, think) or **is** (am, is, are). Every sentence
       needs one, and it changes to show the tense.

@@ -62,6 +62,10 @@
     - answer did you
     - 簡答
     - 點答 yes no
+    - answer does he
+    - answer does she
+    - answer can you
+    - answer is he
   answer:
     en: Answer with the **same helping verb** that starts the question.
     zh: 問句用哪個**助動詞**開頭，就用同一個來回答。
@@ -232,6 +236,7 @@
     - let's or lets
     - suggestions
     - let's 後面加咩
+    - after lets
   answer:
     en: "**Let's** is short for \"let us\". Use **let's + base verb** to suggest doing something together."
     zh: "**let's** 是 let us 的縮寫。**let's + 動詞原形**用來提議一起做某件事。"
@@ -527,6 +532,7 @@
     - two verbs with and
     - and 後面的動詞
     - and 後面使唔使過去式
+    - sentence with two tenses
   answer:
     en: Yes, when the same subject does both things at the same time in the story, both verbs take
       the **same tense**.

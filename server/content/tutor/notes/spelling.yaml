@@ -102,6 +102,7 @@
     - 重複字尾
     - 幾時要 double
     - 孖字母
+    - hopping or hoping
   answer:
     en: Double it before -ing or -ed when the verb ends in **one vowel + one consonant** and that
       last syllable is **stressed**. Never double w, x or y. In "visit" the stress is at the start,
@@ -235,6 +236,8 @@
     - verbs same in all three forms
     - 三態同形
     - 過去式同原形一樣的動詞
+    - verbs don't change past
+    - 過去式不變的動詞
   answer:
     en: 'These verbs look the same in the base form, past and past participle: **put, cut, hit, let,
       shut, hurt, cost, set**. **Read** looks the same too, but its past sounds like "red".'

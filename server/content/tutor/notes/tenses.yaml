@@ -37,6 +37,9 @@
     - 正在做的事用哪個時態
     - 做緊嘅嘢用咩tense
     - 現在進行式的結構
+    - 正在用哪個時態
+    - happening which tense
+    - 做緊用咩tense
   answer:
     en: |-
       Use the **Present Continuous** for something happening **now**.
@@ -65,6 +68,10 @@
     - 過去式點用
     - 簡單過去式的結構
     - why add ed
+    - finished tense
+    - finished which tense
+    - 已經做完用咩tense
+    - 以前的事用什麼時態
   answer:
     en: |-
       Use the **Past Simple** for something that happened and **finished** in the past.
@@ -164,6 +171,8 @@
     - have has been + ing
     - 現在完成進行式的結構
     - 一直做到現在用咩tense
+    - started before and still going which tense
+    - 一直用什麼時態
   answer:
     en: |-
       Use the **Present Perfect Continuous** for something that started before now and is **still going on**, or has only just stopped. It often tells **how long**.
@@ -530,6 +539,8 @@
     - which tense for plans
     - going to 點用
     - 計劃用什麼時態
+    - talk about plans
+    - future plans
   answer:
     en: Use **am / is / are going to + base verb** for a future **plan**, or when you can see that
       something is about to happen. "Gonna" is a relaxed way of saying it; write "going to".

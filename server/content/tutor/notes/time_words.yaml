@@ -190,6 +190,8 @@
     - for two years
     - since 同 for 點分
     - for or since present perfect
+    - for 後面一段時間
+    - since 後面
   answer:
     en: |-
       **Since** tells the **starting point**: since Monday, since 2022.
