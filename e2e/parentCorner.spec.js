@@ -11,6 +11,11 @@ test.beforeEach(async ({ page, preview }) => {
   await learner.chooseLanguage();
 });
 
+async function listPackFiles(preview) {
+  const paths = await preview.listFiles();
+  return paths.filter(path => path.startsWith('packs/')).sort();
+}
+
 async function finishFirstLevel(score) {
   await learner.startTense('presentSimple');
   await learner.completeLesson();
@@ -36,7 +41,7 @@ test('acceptance 11: a reset clears every tense and keeps the downloads', async 
   preview,
 }) => {
   await finishFirstLevel(9);
-  const downloadedFiles = await preview.listFiles();
+  const downloadedFiles = await listPackFiles(preview);
   await parent.openParentCorner();
   await learner.tap('reset.action');
   await learner.tap('reset.confirm');
@@ -47,7 +52,7 @@ test('acceptance 11: a reset clears every tense and keeps the downloads', async 
   await expect(learner.getCard('Present Simple')).toHaveAccessibleName(
     /Not started/,
   );
-  expect(await preview.listFiles()).toEqual(downloadedFiles);
+  expect(await listPackFiles(preview)).toEqual(downloadedFiles);
   await preview.updateSettings({ isOffline: true });
   await learner.openLesson('presentSimple');
   await expect(page.getByTestId('lesson')).toBeVisible();
@@ -55,6 +60,7 @@ test('acceptance 11: a reset clears every tense and keeps the downloads', async 
 
 test('removing a pack deletes its files', async ({ preview }) => {
   await parent.openParentCorner();
+  await parent.showSettings();
   await parent.openRow('downloads.title');
   await learner.getButton('Download: Present Simple').click();
   await learner.getButton('Remove: Present Simple').click({ timeout: 90_000 });

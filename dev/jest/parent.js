@@ -31,6 +31,12 @@ export async function openParentCorner() {
   await passGate();
 }
 
+/** From Home. */
+export async function openParentSettings() {
+  await openParentCorner();
+  await pressControl('radio', 'Settings');
+}
+
 /** Moves the device clock, and has the app notice as on a return to the foreground. */
 export async function shiftClock({ clock }, milliseconds) {
   clock.advance(milliseconds);

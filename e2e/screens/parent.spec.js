@@ -30,7 +30,7 @@ describeScreenStates(
 
     await parent.openParentCorner();
     await capture('parent-corner');
-    await scrollToTop(learner.getCard(t('subscription.title')));
+    await scrollToTop(learner.getText(t('parentCorner.tenses')));
     await capture('parent-corner-tenses');
     await tap('reset.action');
     await learner.getButton(t('reset.confirm')).waitFor();
@@ -38,6 +38,8 @@ describeScreenStates(
     await tap('reset.confirm');
     await capture('parent-corner-reset-done');
 
+    await parent.showSettings();
+    await capture('parent-corner-settings');
     await parent.openRow('downloads.title');
     await page.route('**/packs/pastSimple*', route => route.abort());
     await learner

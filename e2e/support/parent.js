@@ -30,12 +30,19 @@ function createParent(learner, page) {
     await passGate();
   }
 
-  /** From Parent Corner. `titleKey` is the translation key of the row's label. */
+  /** From Parent Corner. */
+  const showSettings = () =>
+    page
+      .getByRole('radio', { name: t('parentCorner.sections.settings') })
+      .click();
+
+  /** From the settings. `titleKey` is the translation key of the row's label. */
   const openRow = titleKey => getCard(t(titleKey)).click();
 
   /** From Home. */
   async function openSubscription() {
     await openParentCorner();
+    await showSettings();
     await openRow('subscription.title');
   }
 
@@ -49,6 +56,7 @@ function createParent(learner, page) {
     passGate,
     missGate,
     openParentCorner,
+    showSettings,
     openRow,
     openSubscription,
   };

@@ -1,26 +1,24 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-/** Runs one thunk at a time for a screen. `runningName` names it, and `result` is the last result. */
+/** Runs the thunks behind a screen's buttons, one at a time. Each button has a `name`. */
 export default function useThunkRunner() {
   const dispatch = useDispatch();
-  const [runningName, setRunningName] = useState(null);
-  const [result, setResult] = useState(null);
+  const [run, setRun] = useState({ name: null, isRunning: false });
 
   async function runThunk(name, thunk) {
-    setRunningName(name);
-    setResult(null);
-    const thunkResult = await dispatch(thunk);
-    setResult(thunkResult);
-    setRunningName(null);
-    return thunkResult;
+    setRun({ name, isRunning: true });
+    const result = await dispatch(thunk);
+    setRun({ name, isRunning: false, result });
+    return result;
   }
 
-  /** Returns the props of the Button that starts the thunk called `name`. */
-  const getButtonState = name => ({
-    isLoading: runningName === name,
-    isDisabled: runningName !== null && runningName !== name,
-  });
-
-  return { runThunk, result, getButtonState };
+  return {
+    runThunk,
+    getResult: name => (run.name === name ? run.result : undefined),
+    getButtonState: name => ({
+      isLoading: run.isRunning && run.name === name,
+      isDisabled: run.isRunning && run.name !== name,
+    }),
+  };
 }

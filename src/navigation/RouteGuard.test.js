@@ -5,7 +5,7 @@ import {
   findText,
   GATE_QUESTION_PATTERN,
   openLockedTense,
-  openParentCorner,
+  openParentSettings,
   shiftClock,
 } from '../../dev/jest/parent';
 import { pressButton, renderHome } from '../../dev/jest/renderApp';
@@ -26,7 +26,7 @@ async function renderSubscriber() {
   const services = await renderHome();
   await services.billing.purchase('monthly');
   await shiftClock(services, 0);
-  await openParentCorner();
+  await openParentSettings();
   await findText('Active');
   await pressButton('Back');
   return services;
@@ -77,7 +77,7 @@ describe('after the trial', () => {
 
 it('returns to Home from the gate of a nested parent screen', async () => {
   await renderHome();
-  await openParentCorner();
+  await openParentSettings();
   await pressButton(/^Downloads/);
   await act(async () => emitAppState('background'));
   await pressButton('Back');

@@ -3,11 +3,12 @@ import { spacing } from '../../config/theme';
 import Mascot from '../Mascot';
 import { AppText, Row } from '../shared';
 
-// Below this window height, the keypad needs the space.
+// Below this window height at the default text size, the keypad needs the space.
 const MIN_STACKED_HEIGHT = 760;
 
 export default function GateGreeting({ pose, message }) {
-  if (useWindowDimensions().height < MIN_STACKED_HEIGHT) {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_STACKED_HEIGHT) {
     return (
       <Row style={styles.row}>
         <Mascot pose={pose} width={68} />

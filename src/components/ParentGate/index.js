@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { spacing } from '../../config/theme';
+import { colors, palettes, spacing } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { submitGateAnswer } from '../../state/gateThunks';
 import { selectLockoutSeconds } from '../../state/selectors/gate';
 import { drawGateQuestion, MAX_ANSWER_LENGTH } from '../../utils/gateQuestion';
-import { Screen, ScreenHeader } from '../shared';
+import { GradientFill, Screen, ScreenHeader } from '../shared';
 import Equation from './Equation';
 import GateGreeting from './GateGreeting';
 import Keypad from './Keypad';
@@ -61,9 +61,11 @@ function GateChallenge({ purpose, onPass }) {
 export default function ParentGate({ purpose, onPass }) {
   const { t } = useTranslation();
   const isLockedOut = useSelector(state => selectLockoutSeconds(state) > 0);
+  const palette = purpose === 'lockedContent' ? palettes.gold : palettes.blue;
   return (
     <Screen
       header={<ScreenHeader title={t(`gate.${purpose}.title`)} />}
+      background={<GradientFill colors={[palette.tint, colors.background]} />}
       contentStyle={styles.content}
     >
       {isLockedOut ? (

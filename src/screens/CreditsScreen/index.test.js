@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openParentCorner } from '../../../dev/jest/parent';
+import { openParentSettings } from '../../../dev/jest/parent';
 import { pressButton, renderHome } from '../../../dev/jest/renderApp';
 import { dependencies } from '../../../package.json';
 import credits from '../../assets/credits.json';
@@ -18,7 +18,7 @@ it('has the text of every licence that it names', () => {
 
 it('expands a credit to its copyright notice', async () => {
   await renderHome();
-  await openParentCorner();
+  await openParentSettings();
   await pressButton('Credits');
   await pressButton(/^Nunito/);
   expect(screen.getByText(/The Nunito Project Authors/)).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildSmallPack } from '../../../dev/jest/packTestApp';
-import { findText, openParentCorner } from '../../../dev/jest/parent';
+import { findText, openParentSettings } from '../../../dev/jest/parent';
 import { pressButton, renderHome } from '../../../dev/jest/renderApp';
 
 async function renderDownloads() {
   const { fakes } = await renderHome();
   fakes.server.publishPack(buildSmallPack());
-  await openParentCorner();
+  await openParentSettings();
   await pressButton(/^Downloads/);
   return fakes;
 }
@@ -14,7 +14,7 @@ async function renderDownloads() {
 async function renderWithPack() {
   const fakes = await renderDownloads();
   await pressButton('Download: Present Simple');
-  await findText('1 of 12 tenses work offline.');
+  await findText('Available offline: 1 of 12 tenses');
   return fakes;
 }
 

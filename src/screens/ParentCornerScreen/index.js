@@ -1,29 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LegalRows from '../../components/LegalRows';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import ParentInsights from '../../components/ParentInsights';
-import { Screen, ScreenHeader } from '../../components/shared';
+import {
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components/shared';
 import StorageWarning from '../../components/StorageWarning';
 import { TENSES } from '../../config/tenses';
 import ResetProgress from './components/ResetProgress';
 import SettingsRows from './components/SettingsRows';
 import TenseProgressRow from './components/TenseProgressRow';
 
-export default function ParentCornerScreen() {
+const SECTION_ICONS = { progress: 'chart-bar', settings: 'cog' };
+
+function ProgressSection() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader title={t('home.parentCorner')} />}>
-      <StorageWarning />
+    <>
       <ParentInsights />
-      <SettingsRows />
       <ListCard title={t('parentCorner.tenses')}>
         {TENSES.map(tense => (
           <TenseProgressRow key={tense.id} tense={tense} />
         ))}
       </ListCard>
+      <ResetProgress />
+    </>
+  );
+}
+
+function SettingsSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SettingsRows />
       <LegalRows>
         <ListRow
           icon="heart"
@@ -31,7 +46,29 @@ export default function ParentCornerScreen() {
           onPress={() => navigation.navigate('Credits')}
         />
       </LegalRows>
-      <ResetProgress />
+    </>
+  );
+}
+
+export default function ParentCornerScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState('progress');
+  const options = Object.entries(SECTION_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`parentCorner.sections.${value}`),
+  }));
+
+  return (
+    <Screen header={<ScreenHeader title={t('home.parentCorner')} />}>
+      <SegmentedControl
+        label={t('home.parentCorner')}
+        options={options}
+        value={section}
+        onChange={setSection}
+      />
+      <StorageWarning />
+      {section === 'progress' ? <ProgressSection /> : <SettingsSection />}
     </Screen>
   );
 }

@@ -2,15 +2,16 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   findText,
   openParentCorner,
+  openParentSettings,
   pressControl,
   shiftClock,
 } from '../../../dev/jest/parent';
 import { pressButton, renderHome } from '../../../dev/jest/renderApp';
 import { DAY_MS } from '../../config/constants';
 
-async function renderParentCorner() {
+async function renderSettings() {
   await renderHome();
-  await openParentCorner();
+  await openParentSettings();
 }
 
 async function renderAfterLesson({ elapsedDays = 0 } = {}) {
@@ -54,19 +55,20 @@ describe('Reset progress', () => {
     await pressButton('Reset progress');
     await pressButton('Erase progress');
     expect(screen.getAllByText('Not started')).toHaveLength(12);
+    await pressControl('radio', 'Settings');
     expect(screen.getByText('8 trial days left')).toBeOnTheScreen();
   });
 });
 
 describe('settings', () => {
   it('turns the sound effects off', async () => {
-    await renderParentCorner();
+    await renderSettings();
     await pressControl('switch', 'Sound effects');
     expect(screen.getByRole('switch')).not.toBeChecked();
   });
 
   it('changes the interface language alone', async () => {
-    await renderParentCorner();
+    await renderSettings();
     await pressButton(/^Languages/);
     const [interfaceOption] = screen.getAllByRole('radio', {
       name: '繁體中文',
@@ -77,7 +79,7 @@ describe('settings', () => {
   });
 
   it('changes the tutor language alone', async () => {
-    await renderParentCorner();
+    await renderSettings();
     await pressButton(/^Languages/);
     const getOption = () =>
       within(screen.getByLabelText('Tutor language')).getByRole('radio', {

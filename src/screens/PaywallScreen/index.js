@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import CheckAgainButton from '../../components/CheckAgainButton';
 import LegalRows from '../../components/LegalRows';
 import RestoreButton from '../../components/RestoreButton';
-import { AppText, Button, Screen, ScreenHeader } from '../../components/shared';
+import {
+  AppText,
+  Button,
+  GradientFill,
+  Screen,
+  ScreenHeader,
+} from '../../components/shared';
 import StatusMessage from '../../components/StatusMessage';
-import StoreResultNotice from '../../components/StoreResultNotice';
-import { colors, palettes } from '../../config/theme';
+import { colors, fonts, palettes, spacing } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useStoreName from '../../hooks/useStoreName';
 import useSubscriptionSummary from '../../hooks/useSubscriptionSummary';
@@ -45,6 +51,7 @@ function PaidStatus({ summary, lockedRoute }) {
     <Screen
       header={<ScreenHeader title={t('paywall.title')} />}
       footer={footer}
+      background={<GradientFill colors={[summary.palette.tint, colors.card]} />}
     >
       <StatusMessage
         pose={summary.pose}
@@ -78,18 +85,18 @@ export default function PaywallScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('paywall.title')} />}>
       <PaywallHero summary={summary} />
-      <PlanOffer
-        buttonState={runner.getButtonState('purchase')}
-        onPurchase={startPurchase}
-      />
-      <StoreResultNotice result={runner.result} />
+      <PlanOffer runner={runner} onPurchase={startPurchase} />
       <RestoreButton runner={runner} />
-      <AppText variant="caption" color={colors.textSecondary}>
-        {t('paywall.renewalTerms', { store })}
-      </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {t('paywall.freeTerms')}
-      </AppText>
+      {['renewalTerms', 'freeTerms'].map(key => (
+        <AppText
+          key={key}
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.terms}
+        >
+          {t(`paywall.${key}`, { store })}
+        </AppText>
+      ))}
       <LegalRows />
       <Button
         isCompact
@@ -100,3 +107,7 @@ export default function PaywallScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { fontFamily: fonts.regular, paddingHorizontal: spacing.xs },
+});

@@ -5,7 +5,7 @@ import {
   endTrial,
   findText,
   openLockedTense,
-  openParentCorner,
+  openParentSettings,
   passGate,
   pressControl,
   shiftClock,
@@ -38,8 +38,8 @@ describe('the offer', () => {
     expect(
       screen.getAllByRole('radio').map(radio => radio.props.accessibilityLabel),
     ).toEqual([
-      'Monthly, HK$38.00, Renews automatically every month',
-      'Yearly, HK$298.00, Renews automatically every year',
+      'Monthly, HK$38.00, Auto-renews every month',
+      'Yearly, HK$298.00, Auto-renews every year',
     ]);
   });
 
@@ -57,7 +57,7 @@ describe('the offer', () => {
     [9.5, 'Last day of trial'],
   ])('shows, after %d days, "%s"', async (elapsedDays, expected) => {
     await shiftClock(await renderHome({ services }), elapsedDays * DAY_MS);
-    await openParentCorner();
+    await openParentSettings();
     await pressButton(/^Subscription/);
     await pressButton('See plans');
     expect(screen.getByText(expected)).toBeOnTheScreen();

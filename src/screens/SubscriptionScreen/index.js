@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import CheckAgainButton from '../../components/CheckAgainButton';
 import RestoreButton from '../../components/RestoreButton';
 import { Button, Screen, ScreenHeader } from '../../components/shared';
-import StoreResultNotice from '../../components/StoreResultNotice';
+import StoreButton from '../../components/StoreButton';
 import useSubscriptionSummary from '../../hooks/useSubscriptionSummary';
 import useThunkRunner from '../../hooks/useThunkRunner';
 import { manageSubscription } from '../../state/purchaseThunks';
@@ -29,15 +29,15 @@ export default function SubscriptionScreen() {
       {['unverified', 'confirming'].includes(summary.subscriptionState) && (
         <CheckAgainButton />
       )}
-      <StoreResultNotice result={runner.result} />
       <RestoreButton runner={runner} />
-      <Button
+      <StoreButton
+        runner={runner}
+        name="manage"
         isCompact
         variant="outlined"
         icon="cog"
         label={t('store.manage')}
         onPress={() => runner.runThunk('manage', manageSubscription())}
-        {...runner.getButtonState('manage')}
       />
     </Screen>
   );

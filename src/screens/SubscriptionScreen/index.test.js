@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
-import { findText, openParentCorner } from '../../../dev/jest/parent';
+import { findText, openParentSettings } from '../../../dev/jest/parent';
 import { pressButton, renderHome } from '../../../dev/jest/renderApp';
 
 async function renderSubscription(services = createFakeServices()) {
   await renderHome({ services });
-  await openParentCorner();
+  await openParentSettings();
   await pressButton(/^Subscription/);
   return services;
 }

@@ -94,7 +94,7 @@ export default function TenseProgressRow({ tense }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  title: { flexGrow: 1, flexBasis: 130 },
+  title: { flex: 1, minWidth: '56%' },
   name: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
   figure: {

@@ -29,8 +29,10 @@ export default function PlanCard({ product, isSelected, onPress }) {
         color={isSelected ? palettes.blue.fill : colors.textSecondary}
       />
       <View style={styles.texts}>
-        <Row canWrap gap={spacing.xs} style={styles.titles}>
-          <AppText variant="label">{name}</AppText>
+        <Row canWrap gap={0} style={styles.titles}>
+          <AppText variant="label" style={styles.name}>
+            {name}
+          </AppText>
           <AppText variant="heading">{product.displayPrice}</AppText>
         </Row>
         <AppText variant="caption" color={palettes.neutral.edge}>
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
+  name: { marginRight: spacing.md },
   texts: { flex: 1 },
   titles: { justifyContent: 'space-between' },
 });

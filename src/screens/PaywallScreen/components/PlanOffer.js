@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Notice, Skeleton } from '../../../components/shared';
+import StoreButton from '../../../components/StoreButton';
 import StoreResultNotice from '../../../components/StoreResultNotice';
 import { palettes, spacing } from '../../../config/theme';
 import useStoreName from '../../../hooks/useStoreName';
@@ -12,7 +13,7 @@ import PlanCard from './PlanCard';
 
 const SKELETON_HEIGHTS = [76, 76, 60];
 
-export default function PlanOffer({ buttonState, onPurchase }) {
+export default function PlanOffer({ runner, onPurchase }) {
   const { t } = useTranslation();
   const store = useStoreName();
   const isOnline = useSelector(selectIsOnline);
@@ -71,11 +72,12 @@ export default function PlanOffer({ buttonState, onPurchase }) {
           />
         ))}
       </View>
-      <Button
+      <StoreButton
+        runner={runner}
+        name="purchase"
         icon="lock-open-variant"
         label={t('paywall.subscribe')}
         onPress={() => onPurchase(selectedProduct.plan)}
-        {...buttonState}
       />
     </>
   );

@@ -2,8 +2,15 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText, Badge, Card, Row } from '../../../components/shared';
+import {
+  AppText,
+  Badge,
+  Card,
+  GradientFill,
+  Row,
+} from '../../../components/shared';
 import StatusMessage from '../../../components/StatusMessage';
+import { colors } from '../../../config/theme';
 import { selectLastCheck } from '../../../state/selectors/entitlement';
 
 function PlanDetails() {
@@ -26,6 +33,7 @@ export default function SubscriptionCard({ summary }) {
     summary;
   return (
     <Card style={styles.card}>
+      <GradientFill colors={[palette.tint, colors.card]} />
       <StatusMessage pose={pose} title={title} message={message}>
         {subscriptionState === 'active' && <PlanDetails />}
         <Row style={styles.badge}>
@@ -37,7 +45,7 @@ export default function SubscriptionCard({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, overflow: 'hidden' },
   badge: { justifyContent: 'center' },
   plan: { textAlign: 'center' },
 });
