@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from grammar.inflection import inflect_verb
 from grammar.tenses import Form, Person, Tense, Time
 from grammar.words import split_words
+from grammar.words.function_words import ADVERBS_BEFORE_NEGATION
 from grammar.words.irregular_verbs import AMERICAN_SPELLINGS
 
 NEGATIVE_CONTRACTIONS = {
@@ -29,7 +30,6 @@ CLITICS = {
     "will": "'ll",
 }
 _CONTRACTING_SUBJECTS = frozenset({"i", "you", "he", "she", "it", "we", "they", "there", "who"})
-_ADVERBS_BEFORE_NEGATION = frozenset({"still", "probably", "certainly", "definitely", "sometimes"})
 
 
 @dataclass(frozen=True)
@@ -128,7 +128,7 @@ def _arrange_chain(
     if not rest and verb != "be":
         yield [*adverbs, operator]
         return
-    if form is Form.NEGATIVE and adverb in _ADVERBS_BEFORE_NEGATION:
+    if form is Form.NEGATIVE and adverb in ADVERBS_BEFORE_NEGATION:
         yield [operator, *adverbs, "not", *rest]
         yield from ([*adverbs, *head, *rest] for head in _negate_operator(operator))
         return

@@ -32,7 +32,7 @@ def is_uncountable(noun: str) -> bool:
 
 def choose_article(word: str) -> str | None:
     """Return "a" or "an" for the next `word`, or None when spelling does not show its sound."""
-    is_abbreviation = len(word) < 3 and word != "ox" or not set(word) & set("aeiouy")
+    is_abbreviation = (len(word) < 3 and word != "ox") or not set(word) & set("aeiouy")
     if is_abbreviation or not word.isalpha():
         return None
     if word.startswith(nouns.SILENT_H_PREFIXES):

@@ -67,14 +67,17 @@ _PATTERNS = {
         f"|{_NUMBER}(?: o'clock)?(?! \\w+s )|{_NOUN})"
     ),
     Cue.DURATION: (
-        f"for (?:{_PERIOD}|ages|hours|days|weeks|months|years)|how long"
+        f"for (?:{_PERIOD}|ages|long|hours|days|weeks|months|years)|how long"
         f"|all (?:day|night|morning|afternoon|evening)"
     ),
     Cue.FINISHED: (
         f"(?:the day before )?yesterday{_PART}|last (?!time){_NOUN}{_PART}|the other day"
         f"|(?:{_PERIOD}|long|\\w+s) ago|once upon a time|in (?P<year>1[5-9]\\d\\d|20\\d\\d)"
     ),
-    Cue.FUTURE: f"(?:the day after )?tomorrow{_PART}|next (?!time){_NOUN}{_PART}|in the future",
+    Cue.FUTURE: (
+        f"(?:the day after )?tomorrow{_PART}|next (?!time){_NOUN}{_PART}|in the future"
+        f"|(?:{_PERIOD}|\\w+) from now(?! on)"
+    ),
     Cue.THIS_MOMENT: (
         "right now|at (?:the|this)(?: very)? moment|(?:look|listen|be quiet|shh?|hush)(?= [!,])"
         "|(?:look|listen)(?= (?:he|she|they|it|the|someone) \\w+ \\w)"

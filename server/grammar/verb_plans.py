@@ -11,7 +11,7 @@ from grammar.parsing.context import Context
 from grammar.parsing.syntax import Clause, Finding, Role, Sentence
 from grammar.tenses import Person, Tense, Time, get_tense
 from grammar.time_expressions import Cue, find_clause_expressions
-from grammar.words.function_words import FREQUENCY_ADVERBS
+from grammar.words.function_words import ADVERBS_BEFORE_NEGATION, FREQUENCY_ADVERBS
 
 
 @dataclass(frozen=True)
@@ -137,14 +137,8 @@ def _arrange_words(
         return [operator, *subject, *negation, *adverbs, *rest]
     if negation and operator == "can":
         operator, negation = "cannot", []
-    is_outside_negation = not set(adverbs) <= FREQUENCY_ADVERBS - {"sometimes"} | {
-        "really",
-        "ever",
-        "yet",
-        "even",
-        "just",
-    }
-    if (plan.is_negative and is_outside_negation) or not subject and clause.subject is None:
+    precedes_negation = plan.is_negative and not ADVERBS_BEFORE_NEGATION.isdisjoint(adverbs)
+    if precedes_negation or clause.subject is None:
         return [*subject, *adverbs, operator, *negation, *rest]
     return [*subject, operator, *negation, *adverbs, *rest]
 

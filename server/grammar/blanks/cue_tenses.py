@@ -1,5 +1,7 @@
 """The tenses that each kind of time expression calls for, the expected one first."""
 
+from itertools import pairwise
+
 from grammar.rules.scopes import Scope
 from grammar.tenses import Tense, Time, get_tense
 from grammar.time_expressions import Cue, list_mentioned_times
@@ -10,6 +12,10 @@ from grammar.words.nouns import POSSESSIONS
 def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense, ...]:
     """Return the tenses that fit the clause's expression for `cue`, or () if it fixes none."""
     text = scope.cues[cue].text.lower()
+    is_before_then = not {("before", "that"), ("before", "then")}.isdisjoint(
+        pairwise(scope.tail_words)
+    )
+    is_past_story = is_past_story or is_before_then
     perfect = Tense.PAST_PERFECT if is_past_story else Tense.PRESENT_PERFECT
     match cue:
         case Cue.SINCE:
@@ -20,15 +26,17 @@ def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense,
             return _list_deadline_tenses(scope, is_past_story)
         case Cue.FINISHED | Cue.FUTURE:
             return _list_dated_tenses(scope, Time.PAST if cue is Cue.FINISHED else Time.FUTURE)
+        case Cue.THIS_MOMENT if text == "look" and scope.clause.verb not in verbs.DURATIVE_VERBS:
+            return (*_list_current_tenses(scope), perfect)
         case Cue.THIS_MOMENT | Cue.NOW:
             return _list_current_tenses(scope)
-        case Cue.HABIT if text == "never" and scope.has_cue(Cue.UP_TO_NOW):
+        case Cue.HABIT if text == "never" and (is_before_then or scope.has_cue(Cue.UP_TO_NOW)):
             return (perfect,)
         case Cue.HABIT if text == "never" and not is_past_story:
             return (Tense.PRESENT_SIMPLE, perfect)
         case Cue.HABIT if not is_past_story:
             return (Tense.PRESENT_SIMPLE,)
-        case Cue.UP_TO_NOW:
+        case Cue.UP_TO_NOW if text != "ever" or scope.clause.is_inverted:
             return (perfect, Tense.PAST_SIMPLE)
         case Cue.TODAY if text == "just now":
             return (Tense.PAST_SIMPLE,)
@@ -55,12 +63,15 @@ def _list_deadline_tenses(scope: Scope, is_past_story: bool) -> tuple[Tense, ...
     times = times or ([Time.PAST] if is_past_story else [Time.FUTURE, Time.PAST])
     if scope.has_cue(Cue.DURATION):
         return tuple(tense for time in times for tense in list_duration_tenses(scope, time))
-    return tuple(get_tense(time, is_perfect=scope.clause.verb != "be") for time in times)
+    is_state = scope.clause.verb in verbs.MOSTLY_STATIVE_VERBS
+    return tuple(get_tense(time, is_perfect=not is_state) for time in times)
 
 
 def _list_dated_tenses(scope: Scope, time: Time) -> tuple[Tense, ...]:
     simple, continuous = get_tense(time), get_tense(time, is_continuous=True)
-    point = scope.cues.get(Cue.POINT)
+    point, duration = scope.cues.get(Cue.POINT), scope.cues.get(Cue.DURATION)
+    if time is Time.FUTURE and duration and duration.text.startswith("for"):
+        return (simple, *list_duration_tenses(scope, time))
     if point is None or scope.clause.verb in verbs.MOSTLY_STATIVE_VERBS | verbs.PUNCTUAL_VERBS:
         return (simple,)
     return (continuous,) if "time" in point.text.lower() else (continuous, simple)

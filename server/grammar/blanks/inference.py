@@ -43,7 +43,7 @@ def _infer_in_time_clause(scope: Scope, neighbours: list[Scope]) -> Inference | 
         return Inference((Tense.PAST_SIMPLE,), BlankReason.OTHER_CLAUSE, main.chain_text)
     if clause.role is not Role.ADVERBIAL or connector not in FUTURE_BARRING_CONNECTORS:
         return None
-    if main is None:
+    if main is None or (main.plan.time is not Time.PAST and main.has_cue(Cue.FINISHED)):
         return _infer_without_main_clause(scope)
     tenses = (get_tense(main.plan.time, is_continuous=_is_background(scope)),)
     if main.plan.modal in {"would", "could"}:
@@ -58,7 +58,7 @@ def _infer_in_time_clause(scope: Scope, neighbours: list[Scope]) -> Inference | 
 
 
 def _infer_without_main_clause(scope: Scope) -> Inference:
-    """Infer a time clause's tense while the main clause is still a blank."""
+    """Infer a time clause's tense when the main clause is a blank or gives no guidance."""
     connector = scope.clause.connector
     expressions = {item.cue: item for item in find_time_expressions(scope.context)}
     past = get_tense(Time.PAST, is_continuous=_is_background(scope))
@@ -123,7 +123,14 @@ def _infer_from_cues(
             continue
         expression, point = scope.cues[cue], scope.cues.get(Cue.POINT)
         has_several_times = len({tense.time for tense in tenses}) > 1
-        is_open = cue is Cue.DURATION or (cue in {Cue.TODAY, Cue.DEADLINE} and has_several_times)
+        is_future_duration = (
+            tenses[0] is Tense.FUTURE_SIMPLE and scope.has_cue(Cue.DURATION) and len(tenses) > 1
+        )
+        is_open = (
+            cue is Cue.DURATION
+            or is_future_duration
+            or (cue in {Cue.TODAY, Cue.DEADLINE} and has_several_times)
+        )
         reason = BlankReason.AMBIGUOUS if is_open else BlankReason.TIME_EXPRESSION
         is_joined = point and point.end == expression.start and tenses[0].is_continuous
         start = point.start if point and is_joined else expression.start
@@ -145,7 +152,7 @@ def _infer_from_neighbours(scope: Scope, neighbours: list[Scope]) -> Inference |
 
 
 def _infer_without_context(scope: Scope, filled: list[Scope]) -> Inference:
-    if scope.clause.verb in NATURAL_SUBJECTS.get(scope.subject_word, ()):
+    if not scope.others and scope.clause.verb in NATURAL_SUBJECTS.get(scope.subject_word, ()):
         return Inference((Tense.PRESENT_SIMPLE,), BlankReason.GENERAL_TRUTH)
     tenses = [Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE, Tense.FUTURE_SIMPLE]
     if scope.clause.verb not in MOSTLY_STATIVE_VERBS:

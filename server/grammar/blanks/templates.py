@@ -79,10 +79,7 @@ def _read_options(options: Sequence[str]) -> Blank | None:
 
 def _read_hint(hint: str) -> Blank | None:
     parts = [part.strip() for part in re.split("[/,+]", hint) if part.strip()]
-    is_option_list = len(parts) > 1 and (
-        all(_has_verb(part) for part in parts) or {part.lower() for part in parts} == {"a", "an"}
-    )
-    if is_option_list:
+    if len(parts) > 1 and _is_option_list(parts):
         return _read_options(parts)
     words = [word for word in " ".join(parts).split() if word.lower() != "to"]
     is_negative = "not" in words
@@ -94,6 +91,13 @@ def _read_hint(hint: str) -> Blank | None:
     if verb is None or verb in MODALS:
         return None
     return Blank(verb, (), " ".join(words[:-1]), adverb, particle, is_negative)
+
+
+def _is_option_list(parts: list[str]) -> bool:
+    """Tell "go / goes" and "for / since" from a hint such as "Hop / sleep" or "not / go"."""
+    has_uniform_case = len({part[0].isupper() for part in parts}) == 1
+    are_verbs = all(_has_verb(part.split()[0]) for part in parts)
+    return (are_verbs and has_uniform_case) or not any(_has_verb(part) for part in parts)
 
 
 def _has_verb(phrase: str) -> bool:

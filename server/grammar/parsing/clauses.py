@@ -38,6 +38,7 @@ from grammar.words.function_words import (
 )
 from grammar.words.nouns import MASS_NOUNS
 from grammar.words.time_words import DEICTIC_DAYS
+from grammar.words.verb_classes import TRANSFER_VERBS
 
 
 def keep_cheapest_clauses(clauses: Iterator[Clause]) -> list[Clause]:
@@ -126,13 +127,7 @@ def parse_relative_clauses(context: Context, antecedent: NounPhrase) -> Iterator
         clauses += parse_statements(context, start + 1, has_gap=True)
     elif word in PERSONAL_PRONOUNS and word != "it":
         for clause in parse_statements(context, start, has_gap=True):
-            is_gapped = clause.tail.first_object is None or clause.verb in {
-                "give",
-                "send",
-                "lend",
-                "show",
-                "tell",
-            }
+            is_gapped = clause.tail.first_object is None or clause.verb in TRANSFER_VERBS
             doubts = () if is_gapped else (Finding(start, clause.end),)
             cost = clause.cost + 2 * SECONDARY_COST + DOUBT_COST * len(doubts)
             clauses.append(clause._replace(cost=cost, findings=clause.findings + doubts))

@@ -19,6 +19,8 @@ from grammar.tenses import Tense
         ("The vase ___ (break) by the cat yesterday.", "was broken", "yesterday"),
         ("Dad ___ (cook) when the lights went out.", "was cooking", "went"),
         ("If it ___ (snow), we will ski.", "snows", "if"),
+        ("___ (Hop / sleep) well last night?", "did Hop sleep", "last night"),
+        ("Ten years from now, I ___ (drive).", "will drive", "Ten years from now"),
         ("Mia can ___ (skate).", "skate", "can"),
         ("Has the cat ___ (eat) its fish?", "eaten", "has"),
         ("The vase was ___ (break) by the cat.", "broken", "was"),

@@ -80,6 +80,7 @@ NEGATIVE_WORDS = split_words("never nobody nothing none no hardly seldom rarely 
 MEDIAL_ADVERBS = FREQUENCY_ADVERBS | split_words(
     "already just ever still also even all both now then soon once almost first therefore"
 )
+ADVERBS_BEFORE_NEGATION = split_words("still probably certainly definitely sometimes also")
 DEGREE_ADVERBS = split_words(
     "very so too quite really rather pretty much more most less far extremely as"
 )

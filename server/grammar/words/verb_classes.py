@@ -25,6 +25,8 @@ DITRANSITIVE_VERBS = split_words(
     bake call name owe cost take wish promise hand throw leave find feed save draw build sell award
     allow serve elect consider paint knit"""
 )
+# Verbs that usually have two objects.
+TRANSFER_VERBS = split_words("give send lend show tell")
 # Verbs that take an object and an adjective: "keep the room clean".
 RESULTATIVE_VERBS = split_words(
     "make keep find get paint leave colour color turn like want drive set call consider hold"
