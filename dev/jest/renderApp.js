@@ -18,7 +18,10 @@ export async function pressButton(name) {
     { name, disabled: false },
     WAIT_OPTIONS,
   );
-  await act(async () => fireEvent.press(button));
+  // The handler's result is not returned: act would wait for a whole playback or download.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 /** Mounts the app. To simulate a restart, call it again with the same services. */

@@ -12,6 +12,17 @@ body {
   margin: 0;
 }
 
+/* A phone draws no focus ring around a TextInput. */
+#app input,
+#app textarea {
+  outline: none;
+}
+
+/* A multiline TextInput grows with its text. */
+#app textarea {
+  field-sizing: content;
+}
+
 body * {
   scrollbar-width: none;
 }

@@ -5,7 +5,7 @@ const { expect } = require('@playwright/test');
 const { createTranslator } = require('./translator');
 
 const QUESTION_COUNT = 10;
-const DOWNLOAD_TIMEOUT_MS = 90_000;
+const DOWNLOAD_TIMEOUT_MS = 45_000;
 
 const escapeRegExp = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -67,9 +67,9 @@ function createLearner(page, language = 'en') {
 
   async function completeLesson() {
     await getText(t('lesson.commonMistake')).waitFor();
-    await page
-      .getByTestId('lesson')
-      .evaluate(element => element.scrollTo(0, element.scrollHeight));
+    await page.getByTestId('lesson').evaluate(element => {
+      element.scrollTop = element.scrollHeight;
+    });
     await getText(t('lesson.completed')).waitFor();
   }
 
@@ -128,9 +128,24 @@ function createLearner(page, language = 'en') {
     return questions;
   }
 
-  /** From Home: downloads the pack, reads the lesson and passes three levels. Ends on Results. */
-  async function masterTense(tenseId) {
-    await startTense(tenseId);
+  /** Answers correctly, through further attempts if necessary, until `predicate` holds. */
+  async function skipToQuestion(predicate) {
+    const retryButton = getButton(t('common.tryAgain'));
+    for (;;) {
+      await getPrompt().or(retryButton).waitFor();
+      if (await retryButton.isVisible()) {
+        await retryButton.click();
+      }
+      const question = await readQuestion();
+      if (predicate(question)) {
+        return question;
+      }
+      await answerRound(1, 1);
+    }
+  }
+
+  /** From the Lesson: reads it and passes three levels. Ends on Results. */
+  async function masterOpenTense() {
     await completeLesson();
     await startLevel(1);
     await answerRound(QUESTION_COUNT);
@@ -162,7 +177,8 @@ function createLearner(page, language = 'en') {
     answerQuestion,
     dismissFeedback,
     answerRound,
-    masterTense,
+    skipToQuestion,
+    masterOpenTense,
   };
 }
 

@@ -36,7 +36,6 @@ export default function SpeakerButton({
   return (
     <IconButton
       label={speech.isMissing ? t('audio.missing') : label}
-      aria-busy={speech.isPlaying}
       onPress={() => speech.play(speed)}
       {...getSpeakerAppearance(speech, palette, idleColor)}
     />

@@ -17,7 +17,6 @@ export default function SpeechRow({
   return (
     <RaisedPressable
       label={speech.isMissing ? `${label} ${t('audio.missing')}` : label}
-      aria-busy={speech.isPlaying}
       edgeColor={speech.isPlaying ? palette.fill : colors.border}
       faceStyle={styles.face}
       onPress={onPress}

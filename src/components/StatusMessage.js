@@ -1,13 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../config/theme';
+import { colors, palettes, radii, spacing } from '../config/theme';
 import Mascot from './Mascot';
 import { AppText } from './shared';
+
+const HALO_SIZE = 152;
 
 /** An empty, offline, failed or locked state: the mascot, a short text and `children` as action. */
 export default function StatusMessage({ pose, title, message, children }) {
   return (
     <View style={styles.container}>
-      <Mascot pose={pose} width={132} style={styles.mascot} />
+      <View style={styles.portrait}>
+        <View style={styles.halo} />
+        <Mascot pose={pose} width={132} />
+      </View>
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -23,6 +28,14 @@ export default function StatusMessage({ pose, title, message, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  mascot: { alignSelf: 'center' },
+  portrait: { alignSelf: 'center', alignItems: 'center', width: HALO_SIZE },
+  halo: {
+    position: 'absolute',
+    top: spacing.sm,
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: palettes.blue.tint,
+  },
   text: { textAlign: 'center' },
 });

@@ -6,7 +6,9 @@ export default function TenseName({ tenseId, variant = 'heading' }) {
   const { title, subtitle } = useContentLanguage().getTenseTitles(tenseId);
   return (
     <>
-      <AppText variant={variant}>{title}</AppText>
+      <AppText variant={variant} maxFontSizeMultiplier={1.6}>
+        {title}
+      </AppText>
       {subtitle && (
         <AppText variant="caption" color={colors.textSecondary}>
           {subtitle}

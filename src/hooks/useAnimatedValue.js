@@ -4,7 +4,10 @@ import useReducedMotion from './useReducedMotion';
 
 const EASE_OUT = Easing.out(Easing.cubic);
 
-/** Returns an Animated.Value that follows `targetValue`, instantly under reduced motion. */
+/**
+ * Returns an Animated.Value that follows `targetValue`, instantly under reduced motion. Interpolate
+ * it to numbers or degrees only: the native driver reads a percentage as 0.
+ */
 export default function useAnimatedValue(
   targetValue,
   { initialValue = targetValue, durationMs, delayMs = 0, easing = EASE_OUT },

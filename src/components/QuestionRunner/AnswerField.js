@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Icon, TextField } from '../shared';
 import { getVerdictName, VERDICTS } from './verdicts';
 
@@ -36,6 +36,7 @@ export default function AnswerField({ ref, result, onChangeText, onSubmit }) {
           <Icon name={verdict.icon} size={26} color={verdict.palette.edge} />
         )
       }
+      style={styles.field}
       value={text}
       readOnly={Boolean(result)}
       maxLength={MAX_ANSWER_LENGTH}
@@ -51,3 +52,7 @@ export default function AnswerField({ ref, result, onChangeText, onSubmit }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { contentColumn, palettes, spacing } from '../../config/theme';
+import { colors, contentColumn, palettes, spacing } from '../../config/theme';
+import useLayoutSize from '../../hooks/useLayoutSize';
 import { normalizeAnswer } from '../../utils/grading';
-import { Button, ScreenFooter } from '../shared';
+import { Button, IconButton, Row, ScreenFooter } from '../shared';
 import AnswerField from './AnswerField';
 import ChoiceList from './ChoiceList';
 import QuestionFeedback from './QuestionFeedback';
@@ -12,6 +13,8 @@ import WordBank from './WordBank';
 
 // Below this height (a small phone, or an open keyboard) the mascot gives way to the sentence.
 const COMPACT_HEIGHT = 520;
+// Below this height (a small phone with its keyboard open) Check moves beside the field.
+const INLINE_CHECK_HEIGHT = 330;
 
 /**
  * One question. The answer field and Check sit outside the scrolling area, so they stay visible
@@ -26,10 +29,12 @@ export default function QuestionPage({
   const { t } = useTranslation();
   const [selectedOption, setSelectedOption] = useState(null);
   const [hasTypedAnswer, setHasTypedAnswer] = useState(false);
-  const [isCompact, setIsCompact] = useState(false);
+  const [height, onLayout] = useLayoutSize('height');
   const typedText = useRef('');
   const field = useRef(null);
   const isChoice = question.type === 'choice';
+  const isBelow = threshold => height !== null && height < threshold;
+  const hasInlineCheck = !isChoice && !result && isBelow(INLINE_CHECK_HEIGHT);
   const canCheck = isChoice ? selectedOption !== null : hasTypedAnswer;
 
   // The text is kept out of state, so a keystroke re-renders only the field.
@@ -46,12 +51,7 @@ export default function QuestionPage({
   }
 
   return (
-    <View
-      style={styles.page}
-      onLayout={({ nativeEvent }) =>
-        setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT)
-      }
-    >
+    <View style={styles.page} onLayout={onLayout}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
@@ -62,7 +62,7 @@ export default function QuestionPage({
           question={question}
           result={result}
           selectedOption={selectedOption}
-          isCompact={isCompact}
+          isCompact={isBelow(COMPACT_HEIGHT)}
         />
         {isChoice && (
           <ChoiceList
@@ -80,23 +80,36 @@ export default function QuestionPage({
         )}
       </ScrollView>
       {!isChoice && (
-        <View style={styles.field}>
+        <Row gap={spacing.sm} style={styles.field}>
           <AnswerField
             ref={field}
             result={result}
             onChangeText={updateTypedText}
             onSubmit={checkAnswer}
           />
-        </View>
+          {hasInlineCheck && (
+            <IconButton
+              label={t('exercise.check')}
+              icon="check-bold"
+              color={colors.textOnFill}
+              backgroundColor={
+                canCheck ? palettes.correct.fill : colors.timelineAxis
+              }
+              disabled={!canCheck}
+              onPress={checkAnswer}
+            />
+          )}
+        </Row>
       )}
       <View style={styles.spacer} />
-      {result ? (
+      {result && (
         <QuestionFeedback
           question={question}
           result={result}
           onContinue={onContinue}
         />
-      ) : (
+      )}
+      {!result && !hasInlineCheck && (
         <ScreenFooter>
           <Button
             label={t('exercise.check')}

@@ -7,7 +7,7 @@ import useContentLanguage from '../../hooks/useContentLanguage';
 import Mascot from '../Mascot';
 import { AppText, Card, RichText, Row } from '../shared';
 
-const BLANK_LINE = '______';
+const BLANK_LINE = '________';
 
 function useInstruction({ type, tenseIds, instructionKey }) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export default function QuestionPrompt({
             <Text
               style={[
                 { color: palette.fill },
-                filledText && styles.filledBlank,
+                filledText ? styles.filledBlank : styles.emptyBlank,
               ]}
             >
               {filledText ?? BLANK_LINE}
@@ -80,6 +80,7 @@ export default function QuestionPrompt({
 const styles = StyleSheet.create({
   bubble: { flex: 1 },
   compactBubble: { paddingVertical: spacing.sm },
+  emptyBlank: { fontFamily: fonts.extraBold, letterSpacing: -2 },
   filledBlank: { fontFamily: fonts.extraBold, textDecorationLine: 'underline' },
   hint: { color: colors.textSecondary, fontFamily: fonts.regular },
 });

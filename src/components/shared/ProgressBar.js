@@ -1,6 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors, palettes, radii } from '../../config/theme';
 import useAnimatedValue from '../../hooks/useAnimatedValue';
+import useLayoutSize from '../../hooks/useLayoutSize';
 
 /** `fraction` is between 0 and 1. */
 export default function ProgressBar({
@@ -9,10 +10,11 @@ export default function ProgressBar({
   color = palettes.correct.fill,
   style,
 }) {
+  const [trackWidth, onLayout] = useLayoutSize('width');
   const animatedFraction = useAnimatedValue(fraction, { durationMs: 450 });
   const translateX = animatedFraction.interpolate({
     inputRange: [0, 1],
-    outputRange: ['-100%', '0%'],
+    outputRange: [-trackWidth, 0],
   });
   return (
     <View
@@ -23,13 +25,16 @@ export default function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
       style={[styles.track, style]}
+      onLayout={onLayout}
     >
-      <Animated.View
-        style={[
-          styles.fill,
-          { backgroundColor: color, transform: [{ translateX }] },
-        ]}
-      />
+      {trackWidth !== null && (
+        <Animated.View
+          style={[
+            styles.fill,
+            { backgroundColor: color, transform: [{ translateX }] },
+          ]}
+        />
+      )}
     </View>
   );
 }

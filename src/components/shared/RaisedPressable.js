@@ -50,6 +50,6 @@ export default function RaisedPressable({
 const styles = StyleSheet.create({
   container: { paddingBottom: sizes.edge },
   edge: { position: 'absolute', top: sizes.edge, right: 0, bottom: 0, left: 0 },
-  face: { flexGrow: 1, borderWidth: sizes.border },
+  face: { borderWidth: sizes.border },
   pressedFace: { transform: [{ translateY: sizes.edge }] },
 });

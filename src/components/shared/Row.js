@@ -10,7 +10,12 @@ export default function Row({
 }) {
   return (
     <View
-      style={[styles.row, canWrap && styles.wrapping, { gap }, style]}
+      style={[
+        styles.row,
+        canWrap && styles.wrapping,
+        { rowGap: gap, columnGap: gap },
+        style,
+      ]}
       {...viewProps}
     />
   );

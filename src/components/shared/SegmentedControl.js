@@ -3,13 +3,17 @@ import { colors, palettes, radii, sizes, spacing } from '../../config/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** `options` is a list of { value, label, icon }; the icon is optional. */
+/**
+ * `options` is a list of { value, label, icon }; the icon is optional. Set `isCompact` inside a
+ * row, where Yoga would let growing segments take the whole width.
+ */
 export default function SegmentedControl({
   label,
   options,
   value,
   onChange,
   palette = palettes.blue,
+  isCompact = false,
 }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -25,6 +29,7 @@ export default function SegmentedControl({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              !isCompact && styles.growingSegment,
               isSelected && { backgroundColor: palette.fill },
               pressed && styles.pressedSegment,
             ]}
@@ -48,7 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   segment: {
-    flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.lg,
   },
+  growingSegment: { flexGrow: 1 },
   pressedSegment: { opacity: 0.7 },
   label: { fontSize: 16, lineHeight: 22 },
 });

@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.button - 2 * sizes.border,
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,
-    outlineWidth: 0,
   },
 });

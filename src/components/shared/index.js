@@ -17,3 +17,4 @@ export { default as SegmentedControl } from './SegmentedControl';
 export { default as Skeleton } from './Skeleton';
 export { default as SlideUpView } from './SlideUpView';
 export { default as TextField } from './TextField';
+export { default as TwoColumnGrid } from './TwoColumnGrid';

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import HeroScreen from '../../components/HeroScreen';
-import { Row } from '../../components/shared';
+import { TwoColumnGrid } from '../../components/shared';
 import { FAMILY_IDS } from '../../config/tenses';
 import FamilyTile from './components/FamilyTile';
 import HomeHero from './components/HomeHero';
@@ -13,16 +12,12 @@ export default function HomeScreen() {
     <HeroScreen hero={<HomeHero />}>
       <StorageWarning />
       <NextStepCard />
-      <Row canWrap style={styles.tiles}>
+      <TwoColumnGrid>
         {FAMILY_IDS.map(familyId => (
           <FamilyTile key={familyId} familyId={familyId} />
         ))}
-      </Row>
+      </TwoColumnGrid>
       <Shortcuts />
     </HeroScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-});

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import HeroScreen from '../../components/HeroScreen';
 import Logo from '../../components/Logo';
 import Mascot from '../../components/Mascot';
-import { AppText, Row } from '../../components/shared';
+import { AppText, TwoColumnGrid } from '../../components/shared';
 import { CHINESE, ENGLISH } from '../../config/constants';
 import { palettes, spacing } from '../../config/theme';
 import { chooseFirstLanguage } from '../../state/settingsThunks';
@@ -24,7 +24,7 @@ export default function LanguageScreen() {
     <View style={styles.hero}>
       <Logo language={ENGLISH} />
       <Logo language={CHINESE} variant="title" />
-      <Mascot width="46%" style={styles.mascot} />
+      <Mascot width="54%" style={styles.mascot} />
     </View>
   );
 
@@ -37,7 +37,7 @@ export default function LanguageScreen() {
           </AppText>
         ))}
       </View>
-      <Row canWrap style={styles.cards}>
+      <TwoColumnGrid>
         {LANGUAGE_OPTIONS.map(({ language, palette }) => (
           <LanguageCard
             key={language}
@@ -46,7 +46,7 @@ export default function LanguageScreen() {
             onPress={() => dispatch(chooseFirstLanguage(language))}
           />
         ))}
-      </Row>
+      </TwoColumnGrid>
     </HeroScreen>
   );
 }
@@ -56,10 +56,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingTop: spacing.xxl + spacing.sm,
+    paddingTop: spacing.xxl,
   },
-  mascot: { maxWidth: 220, marginVertical: spacing.md },
+  mascot: { maxWidth: 240, marginVertical: spacing.md },
   titles: { gap: spacing.xs, paddingVertical: spacing.sm },
   title: { textAlign: 'center' },
-  cards: { alignItems: 'stretch', paddingBottom: spacing.sm },
 });

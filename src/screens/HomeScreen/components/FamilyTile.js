@@ -35,10 +35,9 @@ export default function FamilyTile({ familyId }) {
         <AppText
           variant="heading"
           color={colors.textOnFill}
-          maxFontSizeMultiplier={1.15}
           style={styles.title}
         >
-          {title}
+          {title.replace(' ', '\n')}
         </AppText>
         <Row gap={spacing.xs}>
           {masteryFlags.map((isMastered, index) => (
@@ -54,8 +53,9 @@ export default function FamilyTile({ familyId }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%' },
+  tile: { flexGrow: 1 },
   face: {
+    flexGrow: 1,
     minHeight: 136,
     justifyContent: 'space-between',
     gap: spacing.xs,

@@ -32,7 +32,9 @@ function LessonLink({ kind, tenseId }) {
         <AppText variant="caption" color={colors.textSecondary}>
           {caption}
         </AppText>
-        <AppText variant="heading">{tenseName}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+          {tenseName}
+        </AppText>
       </View>
       <IconCircle
         icon={isLocked ? 'lock' : 'play'}
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
   face: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.md,
   },
   text: { flex: 1 },

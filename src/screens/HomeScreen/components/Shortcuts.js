@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText, Button, Row } from '../../../components/shared';
+import { AppText, Button, TwoColumnGrid } from '../../../components/shared';
 import { colors, palettes, radii, spacing } from '../../../config/theme';
 import useToday from '../../../hooks/useToday';
 import { getRouteResource } from '../../../navigation/routeResources';
@@ -30,7 +30,6 @@ function Shortcut({ routeName, icon, label, dueCount = 0 }) {
       palette={isLocked ? palettes.gold : palettes.blue}
       label={label}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      style={styles.shortcut}
       onPress={() => navigation.navigate(routeName)}
     >
       {dueCount > 0 && (
@@ -51,7 +50,7 @@ export default function Shortcuts() {
     state => selectDueReviewItems(state, today).length,
   );
   return (
-    <Row canWrap style={styles.grid}>
+    <TwoColumnGrid>
       <Shortcut
         routeName="TutorChat"
         icon="chat-question"
@@ -73,13 +72,11 @@ export default function Shortcuts() {
         icon="cards"
         label={t('verbs.title')}
       />
-    </Row>
+    </TwoColumnGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.sm },
-  shortcut: { flexGrow: 1, minWidth: '48%' },
   count: {
     minWidth: 24,
     alignItems: 'center',

@@ -11,7 +11,6 @@ export default function LanguageCard({ language, palette, onPress }) {
       accessibilityLanguage={language}
       faceColor={palette.tint}
       edgeColor={palette.fill}
-      style={styles.card}
       faceStyle={styles.face}
       onPress={onPress}
     >
@@ -24,12 +23,11 @@ export default function LanguageCard({ language, palette, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '45%' },
   face: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
 });

@@ -15,7 +15,7 @@ function createPiece(index) {
   return {
     style: {
       [index % 2 === 0 ? 'left' : 'right']: `${1 + Math.random() * 17}%`,
-      top: `${13 + (index / PIECE_COUNT) * 32}%`,
+      top: `${13 + (index / PIECE_COUNT) * 24}%`,
       backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
     },
     fallDistance: 420 + Math.random() * 300,

@@ -13,7 +13,7 @@ import usePack from '../../../hooks/usePack';
 import useSpeech from '../../../hooks/useSpeech';
 import { selectAccess } from '../../../state/selectors/access';
 
-const MIN_HEIGHT = 84;
+const MIN_HEIGHT = 112;
 
 function SceneRow({ tenseId, scene, isAutoPlayed }) {
   const speech = useSpeech({ tenseId, ...scene });

@@ -4,18 +4,20 @@ import Mascot from '../../../components/Mascot';
 import { SegmentedControl } from '../../../components/shared';
 import { TIME_ICONS, TIMES } from '../../../config/tenses';
 import useAnimatedValue from '../../../hooks/useAnimatedValue';
+import useLayoutSize from '../../../hooks/useLayoutSize';
 
 const HOP_HEIGHT = 22;
 
 /** Past, now and future, with the mascot hopping to the selected one. */
 export default function TimePicker({ value, palette, onChange }) {
   const { t } = useTranslation();
+  const [width, onLayout] = useLayoutSize('width');
   const position = useAnimatedValue(TIMES.indexOf(value), { durationMs: 450 });
   const transform = [
     {
       translateX: position.interpolate({
-        inputRange: [0, 2],
-        outputRange: ['0%', '200%'],
+        inputRange: [0, 1],
+        outputRange: [0, width / TIMES.length],
       }),
     },
     {
@@ -27,7 +29,7 @@ export default function TimePicker({ value, palette, onChange }) {
   ];
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <Animated.View style={[styles.mascotSlot, { transform }]}>
         <Mascot width={58} />
       </Animated.View>

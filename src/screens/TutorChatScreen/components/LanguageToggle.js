@@ -11,6 +11,7 @@ export default function LanguageToggle() {
   const language = useSelector(selectTutorLanguage);
   return (
     <SegmentedControl
+      isCompact
       label={t('tutor.language.label')}
       options={[ENGLISH, CHINESE].map(value => ({
         value,

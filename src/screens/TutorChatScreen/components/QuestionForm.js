@@ -134,7 +134,5 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
