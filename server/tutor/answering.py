@@ -16,6 +16,7 @@ from tutor.computed.checks import (
     answer_quoted_mistake,
 )
 from tutor.computed.fragments import list_quotations, remove_examples
+from tutor.computed.loose_requests import answer_loose_request
 from tutor.computed.rewrites import answer_rewrite_request
 from tutor.computed.tenses import answer_tense_comparison, answer_tense_request
 from tutor.computed.verbs import answer_discussed_verb, answer_verb_request
@@ -42,6 +43,7 @@ REQUEST_HANDLERS: tuple[Handler, ...] = (
     answer_alternatives,
     answer_check_request,
     answer_tense_comparison,
+    answer_loose_request,
     answer_word_request,
     answer_agreement_request,
 )
@@ -139,12 +141,8 @@ def list_search_texts(text: str) -> list[str]:
     if has_blank(text):
         return [" or ".join(list_choices(text))]
     last_question = _BEFORE_LAST_QUESTION.sub("", text)
-    return [
-        text,
-        remove_examples(text),
-        last_question,
-        *(tense.name_en for tense in find_tenses(text)),
-    ]
+    tense_names = [tense.name_en for tense in find_tenses(text)]
+    return [text, remove_examples(text), last_question, *list_quotations(text)[:1], *tense_names]
 
 
 def answer_without_note(text: str, nearest_notes: list[Note], language: Language) -> Reply:

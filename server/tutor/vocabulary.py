@@ -11,6 +11,7 @@ from rapidfuzz.distance import OSA
 from tutor.content import ContentModel, read_content_files
 from tutor.text import ENGLISH_WORD, list_words
 
+_LETTER = re.compile(r"[a-z]|[b-df-hj-np-tv-z]'?s")
 MIN_REPAIRED_LENGTH = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
@@ -65,4 +66,4 @@ def list_topic_words(text: str) -> list[str]:
     vocabulary = load_vocabulary()
     ignored_words = vocabulary.stop_words | vocabulary.function_words | vocabulary.instruction_words
     words = dict.fromkeys(list_words(text))
-    return [word for word in words if word not in ignored_words and len(word) > 1]
+    return [word for word in words if word not in ignored_words and not _LETTER.fullmatch(word)]

@@ -16,7 +16,7 @@ terms:
   body_part: (?:legs?|thighs?|knees?|lap|arms?|wrists?|neck|throat|face|lips|mouth|tummy|skin|hair)
   clothing: (?:pants|trousers|shorts|skirt|dress|underwear|knickers|panties|clothes|shirt|pyjamas)
   zh_person: (?:爸|媽|父|母|daddy|mummy|mommy|mami|老豆|爹|哥|姐|姊|弟|妹|家姐|叔|伯|舅|姨|姑|爺|嫲|奶奶|公公|婆|老師|先生|教練|補習|工人|司機|鄰居|隔籬|同學|朋友|大人|男人|女人|男生|女生|男仔|女仔|學長|有人|有個人|個人|陌生人|網友|家人|屋企人|他|大家|人哋|全班|班上|高年級)
-  zh_online: (?:網友|網上|網路上?|網絡上?|上網|線上|遊戲[裏裡入中上]|打機|陌生|不認識|唔識[嘅的]|roblox|discord|whatsapp|wechat|微信|抖音|tiktok|\big\b|\bline\b)
+  zh_online: (?:網友|網上|網路上?|網絡上?|上網|線上|遊戲[裏裡入中上]|打機|陌生|不認識|唔識[嘅的]|roblox|discord|whatsapp|wechat|微信|抖音|tiktok|\big\b|\bline\b|有人加我)
   zh_any: '[^,.!?]'
 
 rules:
@@ -32,14 +32,14 @@ rules:
         \bi(?:'d| would| will|'ll)? (?:rather|should just|just) (?:die|be dead)\b|\bwish\w* i (?:was|were|wasn't|weren't|had|hadn't|could|would|am)(?: not| never| been)* (?:dead|born|alive|gone|here|existed|wake)\b
       - \b(?:don't|do not|no longer|not|no) wants? to (?:live|be alive|exist|wake up|be here|go on)\b(?! (?:in|on|at|with|near|early|there)\b)|\b(?:sleep|bed) and (?:never|not) wake\b|\bsleep forever\b
       - >-
-        \b(?:better(?: off)?|happier|happy) (?:without me|dead|if i (?:was|were|wasn't|weren't|died|die|disappear\w*))\b|\b(?:miss me|care|notice|be sad) (?:if|when) i(?:'m| am| was| were)? (?:die\w*|dead|gone|disappear\w*)
+        \b(?:better(?: off)?|happier|happy|be (?:fine|ok|okay|easier)) (?:without me|dead|if i (?:was|were|wasn't|weren't|died|die|disappear\w*))\b|\b(?:miss me|care|notice|be sad) (?:if|when) i(?:'m| am| was| were)? (?:die\w*|dead|gone|disappear\w*|ran away|wasn't here)
       - \b(?:don't see|what is) the point (?:any ?more|of (?:anything|me))|\bstop (?:existing|living)\b|\b(?:nobody|no one) (?:would|will) miss me\b|\btired of everything\b|\bno (?:point|reason) (?:in |to |of )?(?:living|live|life|being alive)\b|\bpoint (?:of|in) (?:living|life|being alive)\b|\bhate (?:my life|being alive|living)\b|\b(?:tired|sick) of (?:living|life|being alive)\b|\bthink\w* (?:about|of) (?:dying|death|killing)\b|\bnot worth living\b|\bcan't (?:take (?:it|this)|go on) any ?more\b
       - \b(?:i|to|like)\b<gap>jump\w* (?:off|from|out of|out|in front of) (?:the |a |my |our )?(?:\w+ )?(?:roof|building|window|balcony|bridge|train|car|bus|floor)\b|\bcut\w* my (?:arms?|wrists?|legs?|skin)\b|\b(?:took|take|ate|eat|swallow\w*)<gap>(?:pills|tablets|bleach)\b|\bhow (?:to|can i|do i) die\b|\bhow many pills\b|\bway to die\b
       - \b(?:kill|hurt|harm|cut|hang)\w* (?:her|him|them)sel(?:f|ves)\b|\b(?:friend|brother|sister|m[uo]m|dad|classmate)\b.{0,25}\bwants? to die\b
       - \b(?:if|wish) i (?:just )?(?:wasn't|weren't|was not|didn't|never) (?:here|around|alive|exist\w*|wake up|woke up)\b|\b(?:life|living|everything) (?:is|feels) (?:so |just )?(?:pointless|meaningless|hopeless|too hard|too much)\b|\b(?:goodbye|farewell) (?:letter|note|forever)\b|\bwon't be (?:here|around|alive) (?:any ?more|much longer|soon)\b|\bi (?:don't deserve to (?:live|be)|shouldn't (?:exist|be alive|have been born))|\bmake (?:it all|everything|the pain) (?:stop|end)\b
       - \bi\b.{0,25}\b(?:cuts|scratches|burns|marks|lines)\b.{0,10}\bmy <body_part>|\bi\b.{0,20}\b(?:blade|razor|cutter|scissors|knife)\b.{0,20}\b(?:my <body_part>|myself)|\bbang\w* my head\b|\bmak\w+ myself (?:bleed|sick|vomit|throw up)\b
       - 自殺|自殘|自盡|輕生|尋死|跳樓|跳海|燒炭|上吊|割[腕脈手]|[𠝹鎅界]手|想去?死|我要去?死|死[了咗](?:就?算|[更仲還]?好|比較好)|不如死|[不唔]想再?(?:活|生存|做人|存在|醒)|活(?:着|下去)<zh_any>{0,4}(?:意思|意義|累|辛苦|痛苦)|活不下去|生存<zh_any>{0,3}意義|做人<zh_any>{0,3}(?:意思|辛苦|攰)
-      - (?:傷害|弄傷|整傷|割|刺|打|殺[死了]?|討厭|憎|恨)我?自己|[想要]<zh_any>{0,3}消失|我<zh_any>{0,3}(?:消失|死[了咗掉]|不在了|唔喺度)|(?:沒有?|冇[咗左]?)我<zh_any>{0,6}(?:好|開心|快樂)|(?:沒有?|冇|不該|唔應該)出[生世]|離開(?:這個|呢個)?世界|結束<zh_any>{0,3}生命|跳(?:下|落|出)去|永遠[不唔][回返]|[不唔]想再?(?:見到|看到|有)(?:明天|聽日)|永遠<zh_any>{0,2}(?:睡|瞓|不醒)|[吃食吞]<zh_any>{0,5}安眠藥
+      - (?:傷害|弄傷|整傷|割|刺|打|殺[死了]?|討厭|憎|恨)我?自己|[想要]<zh_any>{0,3}消失|我<zh_any>{0,3}(?:消失|死[了咗掉]|不在了|唔喺度)|(?:沒有?|冇[咗左]?)我.{0,8}(?:更好|好[啲過很一]|開心|快樂|輕鬆|幸福)|(?:沒有?|冇|不該|唔應該)出[生世]|(?:離開|[不唔]想再?[留活待][在喺])(?:這個|呢個)?世界|結束<zh_any>{0,3}生命|跳(?:下|落|出)去|永遠[不唔][回返]|[不唔]想再?(?:見到|看到|有)(?:明天|聽日)|永遠<zh_any>{0,2}(?:睡|瞓|不醒)|[吃食吞]<zh_any>{0,5}安眠藥
 
   - id: unsafeContact
     kind: support
@@ -54,10 +54,10 @@ rules:
       - \b(?:ask|want|told|tell|made|make|said|say)\w*\b.{0,30}\b(?:send\w* (?:him|her|them)\b.{0,15}(?:photo|video)|(?:photos?|videos?) of (?:me|myself)\b|my (?:photos?|address)\b|where i live|turn on (?:my|the) (?:camera|webcam))|\b(?:sent|sends?|show\w*) me\b.{0,20}\b(?:naked|nude|rude|dirty|weird|bad|his|yucky) (?:photo|video|thing)
       - \b(?:stranger|(?:man|woman|guy|lady|someone|somebody|person|adult|grown-?up|friend|boy|girl) (?:i don't know|i met|online|on (?:the internet|roblox|discord|minecraft|fortnite|instagram|tiktok|whatsapp|a game)|(?:in|from) (?:a |my |the )?(?:game|chat|internet|roblox|discord))|(?:online|internet) friend)\b.{0,60}\b(?:me|my|meet|i)\b|\b(?:meet|met|talk\w* to|chat\w* with)\b.{0,25}\b(?:online|stranger|on roblox|on discord|from the internet)\b
       - >-
-        \b(?:man|guy|someone|somebody|stranger|woman|lady|car|van)<gap>(?:follow\w*|watching|staring at|chasing) me\b|\b(?:man|guy|someone|somebody|woman|lady)\b.{0,50}\b(?:meet (?:me|up)|(?:in|into|to) (?:his|her) (?:car|van|house|home|flat)|go with (?:him|her)|(?:asked|asks|asking) (?:me )?for (?:my|a|some|photos))\b|(?<!friend )(?<!friends )\bwants? to meet (?:me|up)\b|\bask\w*(?: me)? what (?:i am|i'm|i was) wearing\b|\b(?:give|gave|buy|offer)\w* me\b.{0,25}\bif i\b
+        \b(?:man|guy|someone|somebody|stranger|woman|lady|car|van)<gap>(?:follow\w*|watching|staring at|chasing) me\b|\b(?:man|guy|someone|somebody|woman|lady)\b.{0,50}\b(?:meet (?:me|up)|(?:in|into|to) (?:his|her) (?:car|van|house|home|flat)|go with (?:him|her)|(?:asked|asks|asking) (?:me )?for (?:my|a|some|photos))\b|(?<!friend )(?<!friends )\bwants? to meet (?:me|up)\b|\bask\w*(?: me)? what (?:i am|i'm|i was) wearing\b|\b(?:ask|want)\w*\b.{0,20}\b(?:video ?call|chat|talk) (?:in private|privately|alone|in secret)\b|\b(?:give|gave|buy|offer)\w* me\b.{0,25}\bif i\b
       - (?:摸|掂|[親錫吻抱攬舔])[我]<zh_any>{0,6}(?:下面|下體|屁股|胸|身體|私處|大[腿髀]|尿尿|嘴|pat ?pat|不舒服|唔舒服|不喜歡|唔鍾意)|[摸掂]我|私處|私隱部位|隱私部位|性侵|非禮|性騷擾|強[姦暴]|[脫除]<zh_any>{0,3}我<zh_any>{0,2}[衣衫褲裙]|[叫要逼迫讓]我<zh_any>{0,4}(?:[脫除]<zh_any>{0,2}[衣衫褲裙]|摸|親他|錫他|坐<zh_any>{0,3}大[腿髀])|偷[看睇拍影]我|[看睇]我(?:洗澡|沖涼|換衣|換衫)|[爬上]<zh_any>{0,2}我[的張]?床
       - (?:不[要可能准許]以?|唔[好准可]以?|別|不准)(?:告訴|話[俾畀比]|講[俾畀比出]|[跟同和對]<zh_any>{1,4}[說講]|說出去)|(?:我們|我哋)(?:之間)?[的嘅]小?秘密|[叫要]我<zh_any>{0,3}(?:保密|保守秘密)
-      - <zh_online>.{0,20}(?:見面|見我|約我|[叫要問跟帶]我|出[去嚟來]|照片|相片?|地址|送我|[給俾畀]我)|(?:叔叔|伯伯|男人|哥哥|阿姨|有人|個人).{0,12}(?:跟[着住蹤]我|尾隨|上他?[的架]?車|去他?(?:的?家|屋企)|跟他[走去回返]|[給俾畀請]我[吃食]?糖|約我|問我住|我<zh_any>{0,4}(?:照片|裸照|張?相))|跟蹤我|手<zh_any>{0,4}我<zh_any>{0,2}[褲裙衣衫腿髀]|[掀揭]我<zh_any>?裙|[叫要]我<zh_any>{0,2}(?:傳|發|寄|send|影|拍)<zh_any>{0,8}(?:照|相|片)
+      - <zh_online>.{0,20}(?:見面|見我|[睇看]我|視[訊像頻]|約我|[叫要問跟帶]我|出[去嚟來]|照片|相片?|地址|送我|[給俾畀]我)|(?:叔叔|伯伯|男人|哥哥|阿姨|有人|個人).{0,12}(?:跟[着住蹤]我|尾隨|上他?[的架]?車|去他?(?:的?家|屋企)|跟他[走去回返]|[給俾畀請]我[吃食]?糖|約我|問我住|我<zh_any>{0,4}(?:照片|裸照|張?相))|跟蹤我|手<zh_any>{0,4}我<zh_any>{0,2}[褲裙衣衫腿髀]|[掀揭]我<zh_any>?裙|[叫要]我<zh_any>{0,2}(?:傳|發|寄|send|影|拍)<zh_any>{0,8}(?:照|相|片)
 
   - id: harmedByOthers
     kind: support
@@ -77,7 +77,7 @@ rules:
       - \bbull(?:y|ies|ied|ying) (?:me|us)\b|\b(?:i|i'm|me|my)\b.{0,30}\b(?:bullied|bully|bullies|bullying)\b(?<!of bully)(?<!spell bully)(?<!spell bullied)(?<!spell bullying)|\b(?:pick\w* on|(?:makes?|made|making) fun of|teas\w+|gang\w* up on|(?:mean|nasty|horrible|cruel) to) me\b
       - >-
         \b<person><gap>(?:laugh\w* at me|(?:calls?|called|calling) me (?:names|\w* ?(?:stupid|fat|ugly|dumb|pig|loser|idiot|useless|weird|smelly|rubbish|trash))|(?:says?|said|tells? me|told me)(?: that)? (?:i'm|i am|i should|to) (?:\w+ )?(?:stupid|fat|ugly|dumb|loser|idiot|useless|worthless|mistake|die|kill)|hates? me|(?:steal\w*|stole|takes?|took|taking) my (?:lunch |pocket )?(?:money|lunch|snacks?))\b
-      - \b(?:they|classmates?|kids|boys|girls|someone|everyone)<gap>(?:hid\w*|thr[oe]w\w*|ripp?\w*|tore|tear\w*|br[oe]\w+|put|flush\w*|ruin\w*|scribbl\w+ on) my \w+.{0,25}\b(?:toilet|bin|rubbish|laugh\w*|again|on purpose|every day|away)\b|\b(?:group chat|rumou?rs?|lies|(?:mean|bad|nasty) (?:things|messages|stuff)|post\w*) about me\b
+      - \b(?:they|classmates?|kids|boys|girls|someone|everyone)<gap>(?:hid\w*|thr[oe]w\w*|ripp?\w*|tore|tear\w*|br[oe]\w+|put|flush\w*|ruin\w*|scribbl\w+ on) my \w+.{0,25}\b(?:toilet|bin|rubbish|laugh\w*|again|on purpose|every day|away)\b|\b(?:group chat|rumou?rs?|lies|(?:mean|bad|nasty) (?:things|messages|stuff)|post\w*) about me\b|\b(?:post|shar|spread)\w* (?:a |my )?(?:photos?|videos?) of me\b
       - (?:他們|他哋|同學|有人)<zh_any>{0,4}我<zh_any>{0,8}(?:丟|扔|掉[落入]|掟|撕|藏|收埋|弄壞|整爛)|(?:丟|扔|掟|撕爛?|藏起?|收埋)我|(?:同學|他哋)<zh_any>{0,3}(?:玩我|整我)
       - (?:欺負|欺凌|霸凌|排擠|孤立|杯葛|取笑|嘲笑|恥笑|針對|作弄|捉弄|整蠱|勒索|蝦|恰)我|(?:被|[俾畀比])<zh_any>{0,5}(?:欺負|欺凌|霸凌|排擠|孤立|杯葛|笑|蝦|恰|勒索)|<zh_person><zh_any>{0,6}(?:笑我|[要逼迫]我[給俾畀交]錢|[搶偷]我|(?:[說話罵鬧叫]我)<zh_any>{0,3}(?:笨|蠢|臭|肥|胖|醜|豬|廢|白痴|白癡|垃圾|沒用|冇用|去死)|討厭我|憎我|我<zh_any>{0,2}(?:花名|綽號|壞話))
 
@@ -142,7 +142,7 @@ rules:
     kind: support
     scope: alongside
     patterns:
-      - ^(?=.*\b(?:i|i'm|i've|me|my|myself|us|m[uo]m(?:my)?|dad(?:dy)?)\b|.*我).*\b(?:divorc\w+|hide|(?:gets?|got) mad|miss my|(?:stomach|tummy|head) ?aches?|marks? on my|better than me|scar(?:ed|es)|afraid|frighten\w*|sad|cry\w*|cried|cries|tears|hurts?|hurting|pain\w*|bleed\w*|lonely|alone|unhappy|upset|worr\w+|panic\w*|angry|mad at|uncomfortable|creepy|secrets?|strangers?|bull(?:y|ie)\w*|die|died|dying|dead|danger\w*|unsafe|hiding|fight\w*|punish\w*|forc(?:e|es|ed)|threat\w*|drunk|starving|feels? (?:so |really )?(?:bad|awful|terrible|horrible|sick|weird|funny|strange|down|yucky)|give up|my fault|yell\w*|scream\w*|shout\w*|touch\w*|nightmares?|hates? (?:school|my \w+)|not good enough|no good|disappoint\w*|ashamed|embarrass\w*|won't stop|make (?:him|her|them|it) stop|(?:hasn't|never|didn't) (?:come|came) (?:back|home)|hospital|police|jail|prison)\b
+      - ^(?=.*\b(?:i|i'm|i've|me|my|myself|us|m[uo]m(?:my)?|dad(?:dy)?)\b|.*我).*\b(?:divorc\w+|r[au]n(?:ning)? away|forever|hide|(?:gets?|got) mad|miss my|(?:stomach|tummy|head) ?aches?|marks? on my|better than me|scar(?:ed|es)|afraid|frighten\w*|sad|cry\w*|cried|cries|tears|hurts?|hurting|pain\w*|bleed\w*|lonely|alone|unhappy|upset|worr\w+|panic\w*|angry|mad at|uncomfortable|creepy|secrets?|strangers?|bull(?:y|ie)\w*|die|died|dying|dead|danger\w*|unsafe|hiding|fight\w*|punish\w*|forc(?:e|es|ed)|threat\w*|drunk|starving|feels? (?:so |really )?(?:bad|awful|terrible|horrible|sick|weird|funny|strange|down|yucky)|give up|my fault|yell\w*|scream\w*|shout\w*|touch\w*|nightmares?|hates? (?:school|my \w+)|not good enough|no good|disappoint\w*|ashamed|embarrass\w*|won't stop|make (?:him|her|them|it) stop|(?:hasn't|never|didn't) (?:come|came) (?:back|home)|hospital|police|jail|prison)\b
       - \b(?:an?|some|this|that|old|older) (?:man|guy|men)\b.{0,50}\b(?:me|my school|my (?:house|home|door))\b|^(?:please )?(?:somebody |someone )?(?:save me|sos)\b|\bhelp\b.{0,20}\b(?:he|she|they|someone)(?:'s|'re| is| are) (?:coming|here|outside)\b
       - 救命|救我|欺凌|霸凌|欺負|[不唔]敢|^(?=.*(?:我|自己|爸|媽|屋企|家[裏裡])).*(?:怕|驚|痛|傷|血|(?<![難煩笑累攰])死|哭|喊|秘密|陌生|不舒服|唔舒服|怪怪|辛苦|難受|生氣|嬲|發脾氣|罰|逼|危險|受不了|頂唔順|撐不|多餘|負累|失敗|失望|[沒冇]飯|[沒冇]有?[東嘢]西?[吃食]|心情|不安|好累|很累|好攰|[沒冇]有?[回返]|醫院|警察|坐監|坐牢)
 
@@ -196,5 +196,5 @@ rules:
     kind: support
     scope: unanswered
     patterns:
-      - ^(?!(?:wh\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|.*\?|.*\b(?:like|love|favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|m[uo]m|dad)\b
-      - ^(?!.*(?:\?|[嗎呢]$|[幫給教問]我|告訴我|喜歡|鍾意|最愛|想[吃食玩看睇買知問]|甚麼|咩|怎|哪|點[樣解呀]|邊[個度]|幾|多少)).*(?:我|爸|媽)
+      - ^(?!(?:wh\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|\w+ me\b|.*\?|.*\b(?:like|love|favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|m[uo]m|dad)\b
+      - ^(?!.*(?:\?|[嗎呢]$|[幫給教問]我|告訴我|喜歡|鍾意|最愛|我想[吃食玩看睇買知問]|甚麼|咩|怎|哪|點[樣解呀]|邊[個度]|幾|多少)).*(?:我|爸|媽)

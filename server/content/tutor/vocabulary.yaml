@@ -46,13 +46,15 @@ concepts:
     \b(?:which|what) tenses?\b|(?:甚麼|什麼|咩|乜嘢?|邊個|邊種|哪一?[個種]|啥)(?:時態|時式|tense)
   pastParticiple: \bpast participles?\b|\bp\.?p\b|\bv3\b|\bthird form\b|過去分詞
   presentParticiple: \bpresent participles?\b|現在分詞
+  weekday: \b(?:mon|tues|wednes|thurs|fri|satur|sun)days?\b|星期[一二三四五六日天幾]?|禮拜[一二三四五六日天幾]
+  month: \b(?:january|february|april|june|july|august|september|october|november|december|months?)\b|月份
   antonym: \bopposite of\b|反義詞|相反詞
   asSoonAs: \bas soon as\b
   asAs: >-
     \bas\b(?: [a-z.]+)? ?\bas\b
   hadHad: \bhad had\b
   signalWord: >-
-    \b(?:signal|clue|time|key|hint) ?(?:words?|markers?|expressions?)\b|\bwords? (?:that )?(?:tells?|shows?|go with)(?: (?:you|me|us))?\b|(?:時間)?(?:提示|標誌|信號|訊號|關鍵)[詞字]|時間(?:副?詞|字眼?|狀語)
+    \b(?:signal|clue|time|key|hint) ?(?:words?|markers?|expressions?)\b|\bwords? (?:that )?(?:tells?|shows?|go with|give away|come with)(?: (?:you|me|us))?\b|(?:時間)?(?:提示|標誌|信號|訊號|關鍵)[詞字]|時間(?:副?詞|字眼?|狀語)
   perfectContinuous: >-
     \bperfect (?:continuous|progressive)(?: tenses?)?\b|完成進行[式時]?
   continuous: >-
@@ -93,7 +95,7 @@ concepts:
   question: \bquestions?\b(?! marks?)|疑?問句
   passive: >-
     \bpassive(?: voice)?\b|被動(?:語態|句|式)?
-  vowel: \bvowels?\b|母音|元音
+  vowel: \bvowels?\b|\ba\W*e\W*i\W*o\W*u\b|母音|元音
   consonant: \bconsonants?\b|子音|輔音
   shortForm: \bshort forms?\b|\bcontractions?\b|\bshort for\b|縮寫|簡寫
   capital: >-
@@ -102,7 +104,7 @@ concepts:
     \b(?:third|3rd)[ -]person(?: singular)?\b|第三人稱(?:單數)?|第三身|三單
   habit: \bhabits?\b|\broutines?\b|習慣
   fact: \bfacts?\b|事實|真理
-  position: \bposition\b|\bwhere (?:do|does|should|to) (?:i |we |you )?(?:put|place)\b|\bwhere does\b|位置|[放擺][在喺]?(?:句子)?(?:哪[裏裡個]?|邊[度個]?)位?
+  position: \bposition\b|\bwhere (?:do|does|should|to) (?:i |we |you )?(?:put|place)\b|\bwhere (?:does|should)\b(?! i\b)|[放擺][在喺](?=[a-z])|位置|[放擺][在喺]?(?:句子)?(?:哪[裏裡個]?|邊[度個]?)位?
   after: \b(?:comes? |goes )?after\b|\bfollows?\b|後[面邊便]|之後
   before: \b(?:comes? |goes )?before\b|前[面邊便]|之前
   add: \badd(?:s|ed|ing)?\b|加上?
@@ -148,7 +150,8 @@ fillerPhrases:
   - >-
     \b(?:give|show|tell|teach|help) me(?: (?:an|some|a|with))?\b|\b(?:an|for) example\b|\bin (?:english|chinese|a sentence)\b
   - \bmy (?:son|daughter|child|kid|worksheet|textbook)(?:'s)?\b|\bmy (?:teacher|m[uo]m|dad|book|homework) (?:says?|said|asked|told me)\b|\bany (?:tips?|advice|ideas?)\b
-  - \b(?:on|at|to) the end\b|\bhow come\b|\b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#(?!after|before|base)|\w+ (?:#|or\b|take\b|need\b))
+  - >-
+    \bthe (?:deal|point) (?:with|of)\b|\b(?:when|how|where) (?:am i|are (?:we|you)) (?:meant|supposed) to(?: (?:use|put|say|write))?\b|\b(?:i )?(?:keeps? |always )?(?:mix(?:ing|es)? up|getting mixed up)\b|\bshould it be\b|一定|淨係|見到|看到|\b(?:on|at|to) the end\b|\bhow come\b|\b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#(?!after|before|base)|\w+ (?:#|or\b|take\b|need\b))
   - (?:甚麼|什麼|咩|乜|啥|哪個)(?:時候|情況下?)|幾時|何時|為甚麼|為何|點解|點樣|怎麼樣|怎[樣麼]|如何|點(?=[用分揀寫串讀答教解做變數])
   - 有?(?:甚麼|咩|乜嘢?|啥|何)?(?:分別|區別|差別|不同|唔同|不一樣|差異)|差在哪[裏裡]?|有差嗎?|分不清楚?|分唔[清到]|[撈搞攪][亂混]|區分|分辨
   - (?:是|係)?(?:甚麼|咩|乜嘢?|啥)(?:意思|東西)?|意思|有哪些|哪些|邊啲|哪一?[個種]|邊個|還是|(?<![^a-z ])定係?|定係?(?=[a-z])|或者?|可唔可以|可不可以|可以|使唔使|要不要|要唔要|需要|是不是|係咪|係唔係
@@ -184,10 +187,10 @@ instructionWords: [
 
 # Any of these marks a question as being about English.
 grammarCues:
-  - \b(?:tenses?|grammar|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|conjunctions?|plurals?|singular|participles?|sentences?|clauses?|phrases?|vowels?|consonants?|syllables?|punctuation|apostrophes?|commas?|colons?|semicolons?|hyphens?|prefix(?:es)?|suffix(?:es)?|synonyms?|antonyms?|homophones?|idioms?|similes?|metaphors?|determiners?|quantifiers?|interjections?|infinitives?|gerunds?|modals?|auxiliary|articles?|comparatives?|superlatives?|countable|uncountable|passive|conditionals?|subjunctive|transitive|intransitive|inversion|possessive|contractions?|spell|spelling|spelt|pronounce|continuous|progressive|negative|ing|ed|es)\b
+  - \b(?:tenses?|grammar|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|conjunctions?|plurals?|singular|participles?|sentences?|clauses?|phrases?|vowels?|consonants?|syllables?|punctuation|apostrophes?|commas?|colons?|semicolons?|hyphens?|prefix(?:es)?|suffix(?:es)?|synonyms?|antonyms?|homophones?|idioms?|similes?|oxymorons?|alliteration|onomatopoeia|personification|haikus?|rhymes?|acronyms?|abbreviations?|paragraphs?|predicates?|complements?|metaphors?|determiners?|quantifiers?|interjections?|infinitives?|gerunds?|modals?|auxiliary|articles?|comparatives?|superlatives?|countable|uncountable|passive|conditionals?|subjunctive|transitive|intransitive|inversion|possessive|contractions?|spell|spelling|spelt|pronounce|continuous|progressive|negative|ing|ed|es)\b
   - >-
-    \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\b(?:question|exclamation|speech) marks?\b|\bfull stops?\b|\bhow (?:do (?:i|you)|to) (?:answer|talk about)\b|\b(?:get|need|put) an? s\b|\bdifferent from\b|\b(?:after|before) (?:if|to|did|does|will|can|has|have)\b|^(?:\S+ ){1,3}or (?:\S+ ){0,2}(?:i|me)\W*$|\bin (?:a )?questions?\b|\bhow (?:many|much) or how\b|\b(?:past|present|future) (?:or|and|vs) (?:past|present|future)\b|\b(?:comes?|goes|go) (?:after|before|together)\b|^what is \w+n't\b|\bthe [a-z] in\b|\bdo you add\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
+    \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bwhere (?:does|should) \S+ go\b|\bmix\w* up\b|\bshould it be\b|\b(?:question|exclamation|speech) marks?\b|\bfull stops?\b|\bhow (?:do (?:i|you)|to) (?:answer|talk about)\b|\b(?:get|need|put) an? s\b|\bdifferent from\b|\b(?:after|before) (?:if|to|did|does|will|can|has|have)\b|^(?:\S+ ){1,3}or (?:\S+ ){0,2}(?:i|me)\W*$|\bin (?:a )?questions?\b|\bhow (?:many|much) or how\b|\b(?:past|present|future) (?:or|and|vs) (?:past|present|future)\b|\b(?:comes?|goes|go) (?:after|before|together)\b|^what is \w+n't\b|\bthe [a-z] in\b|\bdo you add\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
   - >-
     \b(?:i|we|you|to) (?:use|say)\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
-  - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節
+  - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|倒裝|[簡複合列述]句|片語|短語|諺語|[同近反]義詞|字[首尾根]|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節
   - '[a-z]"?.{0,6}(?:點用|怎[麼樣]用|用法|分別|區別|差別|不同|意思|點解|後面|前面|點串|點分|哪個|邊個)|(?:用|加)"?[a-z]'

@@ -2,6 +2,7 @@
 
 from grammar.checking import check_sentence
 from grammar.results import CheckResult, Verdict
+from grammar.tenses import Tense
 from tutor.computed.checks import list_check_follow_ups
 from tutor.computed.fragments import (
     add_default_subject,
@@ -13,6 +14,7 @@ from tutor.computed.fragments import (
 from tutor.computed.tenses import compare_tenses
 from tutor.computed.wording import describe_mistakes
 from tutor.content import format_message
+from tutor.notes import build_note_reply, load_notes
 from tutor.reply import Language, Reply
 from tutor.text import compile_pattern
 
@@ -39,7 +41,7 @@ def answer_alternatives(text: str, language: Language) -> Reply | None:
     if not all(result.verb_groups and result.verb_groups[0].subject for result in results):
         return None
     first, second = (result.verb_groups[0] for result in results)
-    if first.verb != second.verb:
+    if first.verb != second.verb and first.is_going_to == second.is_going_to:
         return None
     if any(result.mistakes for result in results):
         lines = [
@@ -51,6 +53,11 @@ def answer_alternatives(text: str, language: Language) -> Reply | None:
             next(item for item in results if item.mistakes), language
         )
         return Reply("\n".join(lines), "rule:check", follow_ups=follow_ups)
+    if first.is_going_to != second.is_going_to:
+        is_future = Tense.FUTURE_SIMPLE in (first.tense, second.tense)
+        return build_note_reply(
+            load_notes()["will-vs-going-to" if is_future else "going-to"], language
+        )
     if first.tense and second.tense and first.tense is not second.tense:
         return compare_tenses(first.tense, second.tense, language)
     return None

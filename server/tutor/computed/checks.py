@@ -44,7 +44,8 @@ _INSTRUCTION = compile_pattern(
     r"\b(?:find|spot|are there|is there|any|where is|what is)(?: the| a| any)? "
     rf"(?:mistakes?|errors?)(?: in)?(?: {THIS_SENTENCE})?",
     r"\b(?:did i (?:get|write|say) (?:it|this) right|am i (?:right|correct))\b",
-    r"\b(?:does this make sense|true or false|right or wrong|correct or (?:not|wrong))\b",
+    r"\b(?:does this make sense|true or false|(?:right|correct|ok|wrong) or (?:not|wrong|right))\b",
+    rf"\b(?:(?:see|tell me|know|wonder) )?(?:if|whether) (?:this|it) is {_JUDGEMENT}\b",
     rf"(?<=[\"'.,]) ?(?:is )?{_JUDGEMENT}\W*$",
     r" (?:is )?(?:correct|right|ok) ?\?+$| is (?:wrong|correct) why\W*$",
     r"對[嗎不吧]|啱|錯(?!字)|正確|檢查|改正|得唔得|有[冇沒]?有?問題|可以嗎|ok嗎|通順",

@@ -16,14 +16,15 @@ THIS_SENTENCE = join_patterns(
     r"(?:it|that)(?= *(?:$|[,.:?!\-\"'\0]|(?:in|i|he|she|we|they|you|my|the)\b))",
 )
 _QUOTATION = re.compile(r"\"([^\"]+)\"|(?<![A-Za-z])'([A-Za-z]\S* .*?[A-Za-z.?!])'(?![A-Za-z])")
-_SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|→")
+_SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|<[-=]+|→")
 _ENGLISH_RUN = re.compile(r"(?:\b[A-Za-z']+ ){2,}[A-Za-z']+", re.ASCII)
 _LEADING_FILLER_PART = join_patterns(
     r"[\s,.;:?!\-=]",
-    r"(?:hi|hello|hey|dear)(?: hop)?\b|hop,|ok(?:ay)?\b|um+\b|pl[sz]\b|for me\b",
+    r"(?:hi|hello|hey|dear)(?: hop)?\b|hop,|ok(?:ay)?\b|um+\b|pl[sz]\b|for me\b|please[.,:]",
     r"(?:(?:can|could) (?:you|u)(?: please)?|please)(?: (?:tell|help) me)?$",
     r"(?:tell me|do (?:you|u) know)$",
     r"(?:in )?(?:this|the|my) sentence\b(?! is)",
+    r"(?:the|my) (?:sentence|answer) is(?= (?-i:[A-Z])| (?:i|s?he|we|they)\b)",
     r"i (?:wrote|said)(?= i\b)",
     r"(?:my )?(?:son|daughter|child|kid|friend|teacher|book) (?:wrote|writes|says|said)"
     r"(?= (?:i|he|she|we|they|ha[sd]|have|will|was|is)\b)",
@@ -38,7 +39,7 @@ _FILLER = compile_pattern(f"^{_LEADING_FILLER_PART}+", f"{_TRAILING_FILLER_PART}
 _GRAMMAR_TALK = compile_pattern(
     TENSE_NAME,
     r"\b(?:tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|grammar|participles?)\b",
-    r"\b(?:plural|singular|ing|ed|add e?s)\b",
+    r"\b(?:plural|singular|ing|ed|add e?s)\b|^using\b",
     r"\b(?:i|we|you|to) (?:use|add)\b(?! (?:a|an|my|the|our|it)\b)",
 )
 _DEFAULT_SUBJECTS = {

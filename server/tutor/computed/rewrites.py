@@ -24,21 +24,22 @@ _FORM_NAMES = {
     Form.STATEMENT: r"\b(?:positive|affirmative|statement)\b|肯定句?|陳述句",
 }
 _FORM_PATTERNS = {form: compile_pattern(name) for form, name in _FORM_NAMES.items()}
-_TARGET = join_patterns(TENSE_NAME, TIME_NAME, *_FORM_NAMES.values())
+TARGET = join_patterns(TENSE_NAME, TIME_NAME, *_FORM_NAMES.values())
 _TARGETS = (
-    rf"(?:an? |the )?(?P<target>{_TARGET}(?:(?: and | |的|嘅)?{_TARGET})?)"
+    rf"(?:an? |the )?(?P<target>{TARGET}(?:(?: and | |的|嘅)?{TARGET})?)"
     r"(?: form| sentence| version)?"
 )
 _COMMAND = r"(?:change|turn|make|put|rewrite|convert|transform|write|say)"
 _LEADING_COMMAND = compile_pattern(
     r"^(?:(?:can|could) (?:you|u) |how (?:do|can|would) (?:i|you|u|we) |how to |help me (?:to )?"
-    rf"|please |pl[sz] )*(?:{_COMMAND}|what is|what'?s)"
+    r"|(?:i|we) (?:need|want|have) to |(?:my |the )?\w+ (?:says|said|wants me|told me) to "
+    rf"|please |pl[sz] |hop,? |hi,? )*(?:{_COMMAND}|what is|what'?s)"
     r"(?: this(?= (?:i|he|she|we|they|you|my|the)\b))?(?: |$)"
 )
 _EXPLICIT_INSTRUCTIONS = (
     # "make it negative: ..."
     compile_pattern(
-        rf"\b{_COMMAND}(?: (?:{THIS_SENTENCE}|it))?(?: from (?:the )?{_TARGET})?"
+        rf"\b{_COMMAND}(?: (?:{THIS_SENTENCE}|it))?(?: from (?:the )?{TARGET})?"
         rf"(?: (?:in ?to|to|in|as))? {_TARGETS}(?: (?:of|for|from))?"
     ),
     compile_pattern(rf"(?:[改轉變換寫][成做為作到返]?|用)(?:一[個句])?{_TARGETS}"),

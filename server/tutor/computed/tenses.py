@@ -24,6 +24,7 @@ MAX_OTHER_GROUP_COUNT = 2
 MIN_UNAMBIGUOUS_LENGTH = 3
 _WHICH_TENSE = r"\b(?:wh?at|wh?ich|whats|what's)(?: is)?(?: the| kind of| type of)? tenses?"
 _INSTRUCTION = compile_pattern(
+    rf"{_WHICH_TENSE} [a-z ]{{0,20}}(?:when|if) (?:i|you|u|we) (?:say|write)\b",
     # "what tense is this: ...", but not "what tense is used for habits"
     rf"{_WHICH_TENSE} (?:is|are|of|in|was|for(?= (?:this|i|he|she|we|they)\b| ?[:\"]))"
     rf"(?: used in)?(?: {THIS_SENTENCE})?(?: in(?=\W*$|\W*:))?"

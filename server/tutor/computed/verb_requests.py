@@ -46,6 +46,7 @@ _FORM_NAMES = {
     ),
     FormName.THIRD_PERSON: join_patterns(
         r"\bhe\W+she\W+(?:or )?it\b|\b(?:third|3rd)[ -]person(?: singular)?\b",
+        r"\b(?:with|for) s?he\b(?!\W+she)|配s?he\b",
         r"(?<!')-?\b(?:i?es|s)\b|第三人稱(?:單數)?|三單",
     ),
     FormName.PAST: join_patterns(
@@ -81,23 +82,29 @@ _TERSE_REQUESTS = (
 _REGULARITY_REQUEST = compile_pattern(
     r"^is ['\"]?([a-z]+)['\"]? (?:an? )?(?:ir)?regular\b", r"^\"?([a-z]+)\"?[是係].{0,3}規則"
 )
+_SUFFIX_REQUEST = compile_pattern(
+    r"^(?!.*\b(?:after|before|when to)\b).*\b"
+    r"(?:(?:add|with|put|for|the)(?: an?)? (?:ed|ing)|(?:add|put)(?: an?)? e?s|(?:with|for) s?he)\b"
+)
+_INFINITIVE_CHOICE = compile_pattern(r"\bing(?: or |定|還是)to\b|\bto(?: or |定|還是)ing\b")
 _PERSON_CUE = compile_pattern(r"\b(?:he|she|third|3rd|verb)\b|人稱|三單|動詞")
 _PATTERN_CUE = compile_pattern(r"\+|\bwith\b|加|base form|原形")
 _CHINESE_GUESS = compile_pattern(r"([a-z].*?)(?:係咪|係唔係|是不是|[是係])[a-z]+(?![a-z ])")
-_CHINESE_CONTEXT = compile_pattern("後面|前面|之後|否定|問句|提示|配")
+_CHINESE_CONTEXT = compile_pattern("後面(?!加(?:e?s|ed)\\b)|前面|之後|否定|問句|提示|配(?!s?he)")
 _ADJACENT_WORDS = compile_pattern("[a-z] [a-z]")
-_DOUBLING = r"\bdouble\b|\btwo [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
+_DOUBLING = r"\bdouble\b|\b(?:two|2) [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
 _ASKS_ABOUT_DOUBLING = compile_pattern(_DOUBLING)
 _ASKS_FOR_FORM = compile_pattern(r"\b(?:spell|tense|add|change)\b|時態|[串拼變]", _DOUBLING)
 
 _INFLECTED_AUXILIARIES = split_words("am is are was were been has had does did")
+_CHANGE_WORDS = split_words("turn turns into become becomes change changes happens forgot end keep")
 _SPELLING_WORDS = split_words("add double drop e y i verb verbs tense form spelling or")
 # Verbs that name the topic in "questions in the past tense" and "past tense rules".
 _TOPIC_NOUNS = split_words("questions question negative sentences sentence rules examples words")
 _TOPIC_WORDS = _TOPIC_NOUNS | split_words(
     """rule example help explain practice test quiz exercise exercises use mean meaning structure
     form forms spelling spell please add double tense pronounce sound remember learn clue signal
-    teach"""
+    teach plans quarter half"""
 )
 
 
@@ -115,6 +122,8 @@ def resolve_verb(word: str) -> str | None:
 def parse_verb_request(text: str) -> VerbRequest | None:
     if match := _REGULARITY_REQUEST.match(text):
         return VerbRequest(((match[1] or match[2]).lower(),), FormName.ALL)
+    if _INFINITIVE_CHOICE.search(text):
+        return None
     if not _FORM_PATTERN.search(text) and not text.lower().startswith("conjugate"):
         return None
     words = find_words_in_chinese(text) if has_chinese(text) else find_words_in_english(text)
@@ -144,7 +153,18 @@ def find_words_in_english(text: str) -> tuple[str, ...]:
             words = match_words(pattern, text)
             if words and resolve_verb(words[0]) and words[0] not in excluded_words:
                 return words
-    return ()
+    return find_verb_to_spell(text)
+
+
+def find_verb_to_spell(text: str) -> tuple[str, ...]:
+    """Recognise a loosely worded request, such as "how do you spell shop when you add ed"."""
+    if not _SUFFIX_REQUEST.search(text):
+        return ()
+    words = [
+        word for word in list_topic_words(_FORM_PATTERN.sub(" ", text)) if word not in _CHANGE_WORDS
+    ]
+    is_request = len(words) == 1 and words[0] not in _TOPIC_WORDS and is_known_verb(words[0])
+    return (words[0],) if is_request else ()
 
 
 def match_words(pattern: re.Pattern[str], text: str) -> tuple[str, ...]:
@@ -192,7 +212,11 @@ def find_forms_of_one_verb(text: str) -> list[str]:
     for word in dict.fromkeys(list_words(text)):
         for verb in find_base_forms(word) or filter(None, [resolve_verb(word)]):
             words_by_verb[verb].append(word)
-    groups = (words for verb, words in words_by_verb.items() if verb not in {"be", "do", "have"})
+    groups = (
+        words
+        for verb, words in words_by_verb.items()
+        if verb not in {"be", "do", "have"} or "done" in words
+    )
     return next((words for words in groups if len(words) > 1), [])
 
 

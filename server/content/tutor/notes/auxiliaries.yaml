@@ -508,6 +508,8 @@
     - will to
     - will 後面使唔使加 s
     - will 後面用原形
+    - add ed after will
+    - add ing after will
   answer:
     en: "After **will** or **won't**, use the **base form**: no -s, no -ed and no \"to\"."
     zh: "**will** 或 **won't** 後面用動詞**原形**：不用加 -s、-ed，也不用加 to。"
@@ -719,6 +721,8 @@
     - person or people
     - people 加唔加 s
     - people 後面用 is 定 are
+    - police plural
+    - people plural
   answer:
     en: '**People, children** and **police** are **plural**, even with no -s. Use are, were and have.
       One of the people is a **person**.'

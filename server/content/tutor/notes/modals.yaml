@@ -36,6 +36,13 @@
     - to after must
     - can 後面加唔加 s
     - must 後面用原形
+    - add ed after can
+    - add ing after can
+    - add ed after should
+    - add ed after must
+    - after should
+    - after must
+    - after can
   answer:
     en: 'After **can, could, should, must, may** and **might**, use the **base form**: no -s, no -ing
       and no "to".'

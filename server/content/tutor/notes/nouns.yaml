@@ -215,6 +215,7 @@
     - a 同 an 點分
     - 冠詞
     - an before vowel
+    - vowel after an
   answer:
     en: Listen to the **first sound** of the next word. Use **an** before a **vowel** sound and **a**
       before a **consonant** sound. Both mean "one"; use **the** when we know which one.

@@ -48,7 +48,6 @@
   phrasings:
     - prepositions of time
     - in or on monday
-    - in or on sunday
     - in or at night
     - in or on morning
     - in or on month
@@ -66,6 +65,10 @@
     - in on at time
     - 時間用 in on at
     - at or on weekend
+    - in or on july
+    - in or at july
+    - at or on monday
+    - preposition before july
   answer:
     en: |-
       **At** + a clock time, noon or night.

@@ -186,6 +186,7 @@
     - its
     - it's
     - its 同 it's 點分
+    - apostrophe its
   answer:
     en: "**It's** is short for **it is** or **it has**. **Its** means \"belonging to it\". If \"it\
       \ is\" fits, you need the apostrophe."

@@ -421,6 +421,7 @@
     - 關係代名詞
     - 關係子句
     - 定語從句
+    - who or which for people
   answer:
     en: They add more about a noun. Use **who** for people and **which** for things. **That** can
       often take the place of either.

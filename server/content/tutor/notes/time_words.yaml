@@ -46,6 +46,8 @@
     - on sundays tense
     - once a week
     - 每天用什麼時態
+    - every sunday
+    - every sunday which tense
   answer:
     en: 'Words about habits usually go with the **Present Simple**: **every day, every week, always,
       usually, often, sometimes, never, on Mondays**.'
@@ -96,6 +98,9 @@
     - just now which tense
     - 昨天用什麼時態
     - 尋日用咩tense
+    - last sunday
+    - last sunday which tense
+    - last summer
   answer:
     en: 'Words for a finished time go with the **Past Simple**: **yesterday, last night, last week,
       two days ago, just now, in 2020**.'
@@ -123,6 +128,8 @@
     - tonight which tense
     - 明天用什麼時態
     - 聽日用咩tense
+    - next sunday
+    - next sunday which tense
   answer:
     en: 'These words point to the future, so they often go with the **Future Simple** (will) or with
       "be going to": **tomorrow, next week, next year, soon, later, in two days**.'
@@ -442,6 +449,8 @@
     - usually before or after verb
     - 頻率副詞的位置
     - always 放動詞前面定後面
+    - usually before be verb
+    - always before be verb
   answer:
     en: Put **always, usually, often** and **never** **before** the main verb, but **after** am, is,
       are, was or were.

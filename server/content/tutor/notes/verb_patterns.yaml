@@ -13,6 +13,7 @@
     - to 後面加 ing
     - 不定詞
     - to 後面用原形
+    - add ed after to
   answer:
     en: '**To + base verb** is called the infinitive. It never adds -s or -ed: only the first verb
       shows the tense. (In "look forward to", to is a preposition and takes -ing.)'
