@@ -38,8 +38,7 @@ function checkPrerequisites(env) {
       "The server's packages are not installed. Run: poetry -C server install",
     );
   }
-  const scriptPath = path.join(__dirname, 'create_database.py');
-  const { status, stderr } = spawnPython([scriptPath], env);
+  const { status, stderr } = spawnPython(['-m', 'dev.create_database'], env);
   if (status !== 0) {
     exitWithMessage(
       'PostgreSQL is unreachable or refused the request. Start it, or set ' +
