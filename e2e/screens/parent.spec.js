@@ -134,5 +134,14 @@ describeScreenStates(
     await tap('common.back');
     await parent.openSubscription();
     await capture('subscription-unverified');
+
+    await page.route('**/entitlement', async route => {
+      const body = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...body, status: 'expired' } });
+    });
+    await preview.updateSettings({ isOffline: false });
+    await captureText('subscription-ended', 'subscription.states.ended.title');
+    await tap('subscription.seePlans');
+    await captureText('paywall-lapsed', 'paywall.lapsed');
   },
 );

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, alignItems: 'stretch' },
   key: { flex: 1 },
   face: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import CheckAgainButton from '../../components/CheckAgainButton';
 import LegalRows from '../../components/LegalRows';
+import ManageButton from '../../components/ManageButton';
 import RestoreButton from '../../components/RestoreButton';
 import {
   AppText,
   Button,
   GradientFill,
+  Notice,
   Screen,
   ScreenHeader,
 } from '../../components/shared';
@@ -85,6 +87,17 @@ export default function PaywallScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('paywall.title')} />}>
       <PaywallHero summary={summary} />
+      {/* Google Play hides a paused or on-hold plan from the app, and would sell a second one. */}
+      {summary.subscriptionState === 'ended' && (
+        <>
+          <Notice
+            icon="information"
+            message={t('paywall.lapsed')}
+            palette={palettes.gold}
+          />
+          <ManageButton runner={runner} />
+        </>
+      )}
       <PlanOffer runner={runner} onPurchase={startPurchase} />
       <RestoreButton runner={runner} />
       {['renewalTerms', 'freeTerms'].map(key => (

@@ -85,6 +85,17 @@ describe('the offer', () => {
     expect(querySubscribeButton()).toBeNull();
   });
 
+  it('points a lapsed subscriber to Manage first', async () => {
+    services.fakes.server.addFault('/entitlement', response => ({
+      ...response,
+      body: { ...response.body, status: 'expired', plan: 'monthly' },
+    }));
+    await renderPaywall();
+    await findText(/paused or a payment failed/);
+    await pressButton('Manage subscription');
+    expect(billing.getManageCallCount()).toBe(1);
+  });
+
   it('is withheld offline', async () => {
     await renderPaywall();
     await act(async () => services.fakes.netInfo.setOnline(false));

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import CheckAgainButton from '../../components/CheckAgainButton';
+import ManageButton from '../../components/ManageButton';
 import RestoreButton from '../../components/RestoreButton';
 import { Button, Screen, ScreenHeader } from '../../components/shared';
-import StoreButton from '../../components/StoreButton';
 import useSubscriptionSummary from '../../hooks/useSubscriptionSummary';
 import useThunkRunner from '../../hooks/useThunkRunner';
-import { manageSubscription } from '../../state/purchaseThunks';
 import SubscriptionCard from './components/SubscriptionCard';
 
 export default function SubscriptionScreen() {
@@ -30,15 +29,7 @@ export default function SubscriptionScreen() {
         <CheckAgainButton />
       )}
       <RestoreButton runner={runner} />
-      <StoreButton
-        runner={runner}
-        name="manage"
-        isCompact
-        variant="outlined"
-        icon="cog"
-        label={t('store.manage')}
-        onPress={() => runner.runThunk('manage', manageSubscription())}
-      />
+      <ManageButton runner={runner} />
     </Screen>
   );
 }
