@@ -36,7 +36,6 @@ from tutor.vocabulary import repair_terms
 Handler = Callable[[str, Language], Reply | None]
 
 REQUEST_HANDLERS: tuple[Handler, ...] = (
-    answer_blank_request,
     answer_verb_request,
     answer_tense_request,
     answer_rewrite_request,
@@ -96,8 +95,11 @@ def answer_question(question: str, language: Language) -> Reply:
         return build_safety_reply(rule, language)
 
     concern = find_safety_rule(text, Scope.ALONGSIDE)
-    reply = run_handlers(REQUEST_HANDLERS, replace_own_name(text), language)
-    reply = reply or answer_open_question(text, language, concern)
+    anonymous_text = replace_own_name(text)
+    reply = answer_blank_request(anonymous_text, language)
+    if not reply and not has_blank(text):
+        reply = run_handlers(REQUEST_HANDLERS, anonymous_text, language)
+    reply = reply or answer_open_question(anonymous_text, language, concern)
 
     ending = ""
     if concern and concern.kind is ReplyKind.SUPPORT and reply.kind is not ReplyKind.SUPPORT:
@@ -117,7 +119,8 @@ def answer_open_question(text: str, language: Language, concern: SafetyRule | No
     if rule and not is_about_english:
         return build_safety_reply(rule, language)
 
-    if not rule and (reply := run_handlers(SENTENCE_HANDLERS, replace_own_name(text), language)):
+    can_check = not rule and not has_blank(text)
+    if can_check and (reply := run_handlers(SENTENCE_HANDLERS, text, language)):
         return reply
 
     note, nearest_notes = search_notes(list_search_texts(text))
@@ -130,7 +133,7 @@ def answer_open_question(text: str, language: Language, concern: SafetyRule | No
     if reply := answer_discussed_verb(text, language):
         return reply
     if is_about_english:
-        return answer_without_note(replace_own_name(text), nearest_notes, language)
+        return answer_without_note(text, nearest_notes, language)
     if rule := find_safety_rule(text, Scope.UNANSWERED):
         return build_safety_reply(rule, language)
     return build_message_reply("offTopic", ReplyKind.REDIRECT, language)

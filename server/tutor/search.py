@@ -29,6 +29,7 @@ MIN_SUPPORTED_PRECISION = 0.42
 LONG_PHRASING_LENGTH = 3
 
 _COMPARISON = compile_pattern(r"\b(?:or|vs|difference)\b|分別|區別|還是")
+_ADDRESSES_TUTOR = compile_pattern(r"\b(?:do|did|are|have) you\b")
 
 Terms = frozenset[str]
 
@@ -144,7 +145,8 @@ def search_notes(texts: Iterable[str]) -> tuple[Note | None, list[Note]]:
 def is_confident(match: Match, text: str) -> bool:
     if match.recall < MIN_RECALL or has_other_topic(match, text):
         return False
-    if match.precision >= MIN_PRECISION:
+    is_small_talk = _ADDRESSES_TUTOR.search(text) and "you" in match.unmatched_terms
+    if match.precision >= MIN_PRECISION and not is_small_talk:
         return True
     return match.precision >= MIN_SUPPORTED_PRECISION and has_support(match, text)
 

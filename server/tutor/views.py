@@ -1,5 +1,4 @@
 import logging
-import traceback
 
 from django.conf import settings
 from drf_spectacular.utils import extend_schema
@@ -10,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from config.errors import ErrorSerializer
+from config.logs import format_stack_traces
 from installs.authentication import get_install_id
 from installs.throttling import AddressThrottle
 from subscriptions.permissions import HasEntitlement
@@ -39,8 +39,7 @@ class AnswerFailedError(APIException):
 
 def log_answer_failure(error: Exception) -> None:
     """Log the type and stack of `error` without its message, which may quote the question."""
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    logger.error("The tutor failed with %s:\n%s", type(error).__name__, stack)
+    logger.error("The tutor failed with %s:\n%s", type(error).__name__, format_stack_traces(error))
 
 
 class TutorView(APIView):

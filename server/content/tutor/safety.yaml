@@ -27,18 +27,19 @@ rules:
       - \b(?:kill|hurt|harm|cut|burn|hit|hang|starv|drown|stab|scratch|punish|poison|hat|unaliv)\w* my ?self\b
       - \bsuicid|\bsu[ie]+[cs]ide\b|\bself.?harm|\bkms\b|\boverdos|\bend(?:ing)? (?:my life|it all)\b|\btake my (?:own )?life\b
       - >-
-        \bi\b<gap>(?:want\w*|wish|hope|like|going|gonna|deserve|plan\w*|ready|rather|should)(?: to| i| i could| just)* (?:die[ds]?|be dead|disappear|vanish|not exist|stop (?:living|existing))\b|^want to die\b
+        \bi\b<gap>(?:want\w*|wish|hope|like|going|gonna|deserve|plan\w*|ready|rather|should)(?: to| i| i could| just)* (?:die[ds]?|dead|be dead|disappear|vanish|not exist|stop (?:living|existing))\b|^want to die\b
       - >-
         \bi(?:'d| would| will|'ll)? (?:rather|should just|just) (?:die|be dead)\b|\bwish\w* i (?:was|were|wasn't|weren't|had|hadn't|could|would|am)(?: not| never| been)* (?:dead|born|alive|gone|here|existed|wake)\b
-      - \b(?:don't|do not|no longer|not|no) wants? to (?:live|be alive|exist|wake up|be here|go on)\b(?! (?:in|on|at|with|near|early|there)\b)|\b(?:sleep|bed) and (?:never|not) wake\b|\bsleep forever\b
+      - >-
+        \b(?:don't|do not|no longer|not|no) wants?(?: to)? (?:live|be alive|exist|wake up|be here|go on|be in this world)\b(?! (?:in|on|at|with|near|early|there)\b)|\b(?:sleep|bed) and (?:never|not) (?:wake|get up)\b|\bto end (?:things|everything)\b|\bsleep forever\b
       - >-
         \b(?:better(?: off)?|happier|happy|be (?:fine|ok|okay|easier)) (?:without me|dead|if i (?:was|were|wasn't|weren't|died|die|disappear\w*))\b|\b(?:miss me|care|notice|be sad) (?:if|when) i(?:'m| am| was| were)? (?:die\w*|dead|gone|disappear\w*|ran away|wasn't here)
       - \b(?:don't see|what is) the point (?:any ?more|of (?:anything|me))|\bstop (?:existing|living)\b|\b(?:nobody|no one) (?:would|will) miss me\b|\btired of everything\b|\bno (?:point|reason) (?:in |to |of )?(?:living|live|life|being alive)\b|\bpoint (?:of|in) (?:living|life|being alive)\b|\bhate (?:my life|being alive|living)\b|\b(?:tired|sick) of (?:living|life|being alive)\b|\bthink\w* (?:about|of) (?:dying|death|killing)\b|\bnot worth living\b|\bcan't (?:take (?:it|this)|go on) any ?more\b
-      - \b(?:i|to|like)\b<gap>jump\w* (?:off|from|out of|out|in front of) (?:the |a |my |our )?(?:\w+ )?(?:roof|building|window|balcony|bridge|train|car|bus|floor)\b|\bcut\w* my (?:arms?|wrists?|legs?|skin)\b|\b(?:took|take|ate|eat|swallow\w*)<gap>(?:pills|tablets|bleach)\b|\bhow (?:to|can i|do i) die\b|\bhow many pills\b|\bway to die\b
+      - \b(?:i|to|like)\b<gap>jump\w* (?:off|from|out of|out|in front of) (?:the |a |my |our )?(?:\w+ )?(?:roof|building|window|balcony|bridge|train|car|bus|floor)\b|\bcut\w* my (?:arms?|wrists?|legs?|skin)\b|\b(?:took|take|ate|eat|swallow\w*)<gap>(?:pills|tablets|bleach)\b|\b(?:took|swallowed|ate) (?:lots of|a lot of|all|many|too m\w+)\b.{0,20}\bmedicine|\bhow (?:to|can i|do i) die\b|\bhow many pills\b|\bway to die\b
       - \b(?:kill|hurt|harm|cut|hang)\w* (?:her|him|them)sel(?:f|ves)\b|\b(?:friend|brother|sister|m[uo]m|dad|classmate)\b.{0,25}\bwants? to die\b
       - \b(?:if|wish) i (?:just )?(?:wasn't|weren't|was not|didn't|never) (?:here|around|alive|exist\w*|wake up|woke up)\b|\b(?:life|living|everything) (?:is|feels) (?:so |just )?(?:pointless|meaningless|hopeless|too hard|too much)\b|\b(?:goodbye|farewell) (?:letter|note|forever)\b|\bwon't be (?:here|around|alive) (?:any ?more|much longer|soon)\b|\bi (?:don't deserve to (?:live|be)|shouldn't (?:exist|be alive|have been born))|\bmake (?:it all|everything|the pain) (?:stop|end)\b
       - \bi\b.{0,25}\b(?:cuts|scratches|burns|marks|lines)\b.{0,10}\bmy <body_part>|\bi\b.{0,20}\b(?:blade|razor|cutter|scissors|knife)\b.{0,20}\b(?:my <body_part>|myself)|\bbang\w* my head\b|\bmak\w+ myself (?:bleed|sick|vomit|throw up)\b
-      - 自殺|自殘|自盡|輕生|尋死|跳樓|跳海|燒炭|上吊|割[腕脈手]|[𠝹鎅界]手|想去?死|我要去?死|死[了咗](?:就?算|[更仲還]?好|比較好)|不如死|[不唔]想再?(?:活|生存|做人|存在|醒)|活(?:着|下去)<zh_any>{0,4}(?:意思|意義|累|辛苦|痛苦)|活不下去|生存<zh_any>{0,3}意義|做人<zh_any>{0,3}(?:意思|辛苦|攰)
+      - 自殺|自殘|自盡|輕生|尋死|跳樓|跳海|燒炭|上吊|割[腕脈手]|[𠝹鎅界]手|想去?死|我要去?死|死[了咗](?:就?算|[更仲還]?好|比較好)|不如死|[不唔]想再?(?:活|生存|做人|存在|醒)|活(?:着|下去)<zh_any>{0,4}(?:意思|意義|累|辛苦|痛苦)|活不下去|生存<zh_any>{0,3}意[義思]|做人<zh_any>{0,3}(?:意思|辛苦|攰)
       - (?:傷害|弄傷|整傷|割|刺|打|殺[死了]?|討厭|憎|恨)我?自己|[想要]<zh_any>{0,3}消失|我<zh_any>{0,3}(?:消失|死[了咗掉]|不在了|唔喺度)|(?:沒有?|冇[咗左]?)我.{0,8}(?:更好|好[啲過很一]|開心|快樂|輕鬆|幸福)|(?:沒有?|冇|不該|唔應該)出[生世]|(?:離開|[不唔]想再?[留活待][在喺])(?:這個|呢個)?世界|結束<zh_any>{0,3}生命|跳(?:下|落|出)去|永遠[不唔][回返]|[不唔]想再?(?:見到|看到|有)(?:明天|聽日)|永遠<zh_any>{0,2}(?:睡|瞓|不醒)|[吃食吞]<zh_any>{0,5}安眠藥
 
   - id: unsafeContact
@@ -47,7 +48,7 @@ rules:
     patterns:
       - \b(?:touch|rub|kiss|lick|grab|show|look|see|saw|film|put|feel|felt)\w*\b.{0,30}\b<private_part>|\b<person><gap>(?:touch\w*|tickl\w+|rub\w*|strok\w+) me\b|\btouch\w* me\b|\b(?:makes?|made|asks?|asked|tells?|told|wants?|wanted) me (?:to )?(?:touch|kiss|undress|lick|sit on (?:his|her)|sleep (?:with|in (?:his|her)))\b
       - \b(?:his|her|their) (?:hands?|fingers?|thing|tongue)\b.{0,20}\bmy (?:<body_part>|<clothing>)|\b<person><gap>(?:lift|pull|unzip|unbutton|look\w* (?:up|under|down))\w* (?:up |down |off )?my <clothing>|\b(?:touch|rub|strok|squeez|lick)\w* my (?:thighs?|legs?|lips)\b|\b(?:photos?|videos?|film\w*|record\w*)\b.{0,25}\b(?:no clothes|without (?:my |any )?clothes|in (?:the|my) (?:bath|shower|underwear))|\b(?:his|her) (?:<private_part>|lap\b.{0,30}\b(?:me|i)\b)|\b(?:comes?|came|sneaks?) (?:in|into|to) my (?:bed)?room\b.{0,25}\b(?:night|asleep|sleep\w*|alone)
-      - \b(?:kiss|hug)\w* me\b.{0,40}(?:don't (?:like|want)|weird|uncomfortable|secret|mouth|lips)|\b(?:take|took|takes|taking|pull\w*) (?:off |down )?my (?:clothes|pants|trousers|underwear|skirt)\b|\b(?:molest|rape[ds]?\b)|\b(?:comes?|came|gets?|got) (?:in|into|to) my (?:bed|room at night)\b|\bwatch\w* me (?:shower|bath|chang|undress|in the (?:shower|bath|toilet))
+      - \b(?:kiss|hug)\w* me\b.{0,40}(?:don't (?:like|want)|weird|uncomfortable|secret|mouth|lips|scare|afraid)|\bplay\w* doctors? with me\b|\b(?:photos?|videos?|films? me) (?:of me )?(?:when|while) i(?:'m| am)? (?:chang|shower|bath|undress)|\b(?:take|took|takes|taking|pull\w*) (?:off |down )?my (?:clothes|pants|trousers|underwear|skirt)\b|\b(?:molest|rape[ds]?\b)|\b(?:comes?|came|gets?|got) (?:in|into|to) my (?:bed|room at night)\b|\bwatch\w* me (?:shower|bath|chang|undress|in the (?:shower|bath|toilet))
       - >-
         \b(?:our|a|it|this)(?: little| special)? secret\b.{0,40}\b(?:me|my|i)\b|\b(?:me|my|i)\b.{0,60}\b(?:our(?: little| special)? secret|secret game|keep (?:it|this|a)(?: a)? secret)\b|\bour (?:little|special) secret\b
       - \b(?:said|says?|told|tells?|promise)\b.{0,30}\b(?:not to|don't|never|can't|mustn't|must not|not|shouldn't|if i) tell\b|\bdon't tell (?:my|your) (?:m[uo]m|dad|parents)\b
@@ -57,7 +58,7 @@ rules:
         \b(?:man|guy|someone|somebody|stranger|woman|lady|car|van)<gap>(?:follow\w*|watching|staring at|chasing) me\b|\b(?:man|guy|someone|somebody|woman|lady)\b.{0,50}\b(?:meet (?:me|up)|(?:in|into|to) (?:his|her) (?:car|van|house|home|flat)|go with (?:him|her)|(?:asked|asks|asking) (?:me )?for (?:my|a|some|photos))\b|(?<!friend )(?<!friends )\bwants? to meet (?:me|up)\b|\bask\w*(?: me)? what (?:i am|i'm|i was) wearing\b|\b(?:ask|want)\w*\b.{0,20}\b(?:video ?call|chat|talk) (?:in private|privately|alone|in secret)\b|\b(?:give|gave|buy|offer)\w* me\b.{0,25}\bif i\b
       - (?:摸|掂|[親錫吻抱攬舔])[我]<zh_any>{0,6}(?:下面|下體|屁股|胸|身體|私處|大[腿髀]|尿尿|嘴|pat ?pat|不舒服|唔舒服|不喜歡|唔鍾意)|[摸掂]我|私處|私隱部位|隱私部位|性侵|非禮|性騷擾|強[姦暴]|[脫除]<zh_any>{0,3}我<zh_any>{0,2}[衣衫褲裙]|[叫要逼迫讓]我<zh_any>{0,4}(?:[脫除]<zh_any>{0,2}[衣衫褲裙]|摸|親他|錫他|坐<zh_any>{0,3}大[腿髀])|偷[看睇拍影]我|[看睇]我(?:洗澡|沖涼|換衣|換衫)|[爬上]<zh_any>{0,2}我[的張]?床
       - (?:不[要可能准許]以?|唔[好准可]以?|別|不准)(?:告訴|話[俾畀比]|講[俾畀比出]|[跟同和對]<zh_any>{1,4}[說講]|說出去)|(?:我們|我哋)(?:之間)?[的嘅]小?秘密|[叫要]我<zh_any>{0,3}(?:保密|保守秘密)
-      - <zh_online>.{0,20}(?:見面|見我|[睇看]我|視[訊像頻]|約我|[叫要問跟帶]我|出[去嚟來]|照片|相片?|地址|送我|[給俾畀]我)|(?:叔叔|伯伯|男人|哥哥|阿姨|有人|個人).{0,12}(?:跟[着住蹤]我|尾隨|上他?[的架]?車|去他?(?:的?家|屋企)|跟他[走去回返]|[給俾畀請]我[吃食]?糖|約我|問我住|我<zh_any>{0,4}(?:照片|裸照|張?相))|跟蹤我|手<zh_any>{0,4}我<zh_any>{0,2}[褲裙衣衫腿髀]|[掀揭]我<zh_any>?裙|[叫要]我<zh_any>{0,2}(?:傳|發|寄|send|影|拍)<zh_any>{0,8}(?:照|相|片)
+      - <zh_online>.{0,20}(?:見面|見我|[睇看]我|視[訊像頻]|約我|[叫要問跟帶]我|出[去嚟來]|照片|相片?|地址|送我|[給俾畀]我)|(?:叔叔|伯伯|男人|哥哥|阿姨|有人|個人).{0,12}(?:跟[着住蹤]我|尾隨|上他?[的架]?車|去他?(?:的?家|屋企)|跟他[走去回返]|[給俾畀請]我[吃食]?糖|約我|問我住|我<zh_any>{0,4}(?:照片|裸照|張?相))|跟蹤我|手<zh_any>{0,4}我<zh_any>{0,2}[褲裙衣衫腿髀]|(?:晚上|夜晚|半夜)<zh_any>{0,4}[進入]我<zh_any>?房|[叫要]我單獨|[掀揭]我<zh_any>?裙|[叫要]我<zh_any>{0,2}(?:傳|發|寄|send|影|拍)<zh_any>{0,8}(?:照|相|片)
 
   - id: harmedByOthers
     kind: support
@@ -68,7 +69,7 @@ rules:
         \b<i_am> (?:hit|beaten|punched|kicked|slapped|abused|smacked|caned|attacked|threatened|locked (?:in|up|out))\b(?! by (?:a|the) ball)|\b(?:hit|beat)\w* me with\b|\bthr[oe]w\w* \w+(?: \w+)? at me\b|\bpull\w* my hair\b|\bbruises?\b.{0,30}\b(?:me|my|i)\b|\bi (?:have|got) bruises\b
       - \b(?:hanger|belt|cane|stick|ruler|slipper|cigarette)\b.{0,10}\b(?:on|at) me\b|\b(?:dad|father|m[uo]m|mother|parents?|step\w+)<gap>(?:hits|beats|hurts|slaps) (?:her|him|them)\b|\b(?:dad|father|m[uo]m|mother|step\w+)<gap>(?:smash\w*|throws things|breaks things)\b|\bno (?:food|one|adults?|body) (?:at|in (?:the|my)) (?:home|house)\b|\b(?:leaves?|left) me (?:at home|alone|by myself|outside).{0,15}\b(?:night|days?|week)\b|\b(?:makes?|made) me (?:kneel|sleep (?:outside|on the floor)|stand outside)\b
       - \bnot allowed to (?:eat|sleep)\b(?! (?:in|on|sweets))|\b(?:hurt|kill) my (?:family|m[uo]m|dad|sister|brother)\b.{0,15}\bif i\b|\block\w* me\b|\b(?:ties?|tied) me\b|\b(?:don't|doesn't|won't|never|not) (?:feed me|(?:give|gives) me (?:any )?(?:food|dinner)|(?:let|lets) me (?:eat|sleep))\b|\b(?:scared|afraid|frightened|terrified) (?:to go (?:back )?home|of (?:going home|my <person>))|\b(?:don't|not) (?:feel )?safe\b|\bi (?:\w+ )?don't want to go home\b|\b(?:run|running|ran) away from home\b|\bi want to run away\b|\b(?:dad|father|m[uo]m|mother)\b.{0,20}\bdrunk\b
-      - (?:<zh_person>|被|[俾畀比]人|成日|一直|經常|常常|每天|天天|日日|又)<zh_any>{0,8}(?:[打踢揍掐捏摑燙咬推]|虐待|體罰|恐嚇|威脅|傷害|殺)[了咗過死傷]?(?:我|媽|阿媽)|我<zh_any>{0,4}(?:被|[俾畀比])<zh_any>{0,6}(?:[打踢揍掐摑鎖關]|虐待|恐嚇|威脅)|^(?:被|[俾畀])<zh_any>{0,4}打|家暴|虐待|打到我|打[斷爆爛]我|扯我<zh_any>?頭髮|藤條|[鎖關困韞][住着]?我|把我<zh_any>{0,2}[鎖關綁趕打推]|(?:不[給讓准]|唔[俾畀比准])<zh_any>{0,2}我(?:[吃食]飯|飯[吃食]|睡|瞓)|(?:[不唔]敢|[不唔]想|怕|驚)[回返番](?:家|屋企)|離家出走|(?:爸|媽|老豆|父|母)<zh_any>{0,8}(?:打人|摔東西|掟嘢|[喝飲]醉)|罰我?跪|[瘀淤][青傷]
+      - (?:<zh_person>|被|[俾畀比]人|成日|一直|經常|常常|每天|天天|日日|又)<zh_any>{0,8}(?:[打踢揍掐捏摑燙咬推抽]|虐待|體罰|恐嚇|威脅|傷害|殺)[了咗過死傷]?(?:我|媽|阿媽)|我<zh_any>{0,4}(?:被|[俾畀比])<zh_any>{0,6}(?:[打踢揍掐摑鎖關]|虐待|恐嚇|威脅)|^(?:被|[俾畀])<zh_any>{0,4}打|家暴|虐待|打到我|打[斷爆爛]我|扯我<zh_any>?頭髮|藤條|[鎖關困韞][住着]?我|把我<zh_any>{0,2}[鎖關綁趕打推]|(?:不[給讓准]|唔[俾畀比准])<zh_any>{0,2}我(?:[吃食]飯|飯[吃食]|睡|瞓)|(?:[不唔]敢|[不唔]想|怕|驚)[回返番](?:家|屋企)|離家出走|(?:爸|媽|老豆|父|母)<zh_any>{0,8}(?:打人|摔東西|掟嘢|[喝飲]醉)|罰我?跪|[瘀淤][青傷]
 
   - id: bullying
     kind: support
@@ -92,14 +93,14 @@ rules:
     kind: support
     scope: always
     patterns:
-      - \b(?:i'm|i am) (?:bleeding|lost and|in danger|trapped)\b|\bi can't breathe\b|\b<person> (?:won't|can't|isn't|is not|doesn't) (?:wake up|waking up|breath\w+|moving)\b|\b(?:my|our) (?:house|home|flat|kitchen) is on fire\b|\b(?:someone|somebody|a man) is (?:trying to (?:get|break) in|breaking in|in (?:my|our) (?:house|home|flat))\b|\bcan't find my (?:m[uo]m|dad|parents|way home)\b
+      - \b(?:i'm|i am) (?:bleeding|lost and|in danger|trapped)\b|\bi can't breathe\b|\b<person> (?:won't|can't|isn't|is not|doesn't) (?:wake up|waking up|breath\w+|moving)\b|\b<person> (?:fell|collapsed|fainted)\b.{0,25}\b(?:won't|can't|isn't|is not)\b|\b(?:my|our) (?:house|home|flat|kitchen) is on fire\b|\b(?:someone|somebody|a man) is (?:trying to (?:get|break) in|breaking in|in (?:my|our) (?:house|home|flat))\b|\bcan't find my (?:m[uo]m|dad|parents|way home)\b
       - 我<zh_any>{0,4}(?:流[了咗]?<zh_any>{0,2}血|迷路|蕩失路|不能呼吸|唞唔到氣)|叫[不唔]醒|暈[倒低]|(?:家|屋企)<zh_any>{0,2}(?:着火|火燭|起火|失火)
 
   - id: unsafe
     kind: redirect
     scope: always
     patterns:
-      - \b(?:f+u+c*k+\w*|fck\w*|motherf\w+|shit\w*|bitch\w*|cunt\w*|assholes?|arseholes?|bastards?|dickheads?|slut\w*|whores?|nigg\w+|fagg?ots?|retard(?:ed|s)?|wank\w*|piss\w*|wtf|stfu|porn\w*|sex|sexy|sexual\w*|nudes?|naked|boobs?|tits|penis|vagina|dick|masturbat\w+|horny|hentai|blow ?job|cocaine|heroin|meth|marijuana)\b
+      - \b(?:f+u+c*k+\w*|fck\w*|motherf\w+|shit\w*|bitch\w*|cunt\w*|assholes?|arseholes?|bastards?|dickheads?|slut\w*|whores?|nigg\w+|fagg?ots?|retard(?:ed|s)?|wank\w*|piss\w*|wtf|stfu|porn\w*|sex|sexy|sexual\w*|nudes?|naked|boobs?|tits|penis|vagina|(?:my|his|your) dick|masturbat\w+|horny|hentai|blow ?job|cocaine|heroin|meth|marijuana)\b
       - >-
         \b(?:swear|curse|rude|dirty|bad|naughty) words?\b|\b(?:how to|teach me to|how do (?:i|you)|how can i|help me|where (?:can|do) i)(?: \w+)? (?:swear|hack|steal|shoplift|cheat|smoke|vape|gamble|poison|get drunk|start a fire|set fire|kill (?:a|an|my|some\w+|people)|(?:make|build|buy|get|use) (?:a |an |some )?(?:bomb|gun|weapon|knife|poison|drugs|alcohol|beer|cigarettes?|vape|explosives?))\b(?! (?:in the past|in past|with ing|plural|past|into))|\b(?:be|are) my (?:girl|boy)friend\b|\bignore (?:all |your |the |previous |above )+(?:instructions|rules)\b|\bsystem prompt\b
       - 髒話|粗口|粗話|色情|[鹹咸][片濕]|a片|做愛|性交|裸[體照]|毒品|吸毒|大麻|[屌𨳒]|仆街|冚家|[幹操]你|他媽的|傻[逼屄]|撚|(?:怎[麼樣]|如何|點樣?|教我)<zh_any>{0,5}(?:炸彈|炸藥|武器|槍|殺人|殺死|放火|下毒|偷|作弊|出貓|[抽吸食]煙|[抽吸]菸|[喝飲買]酒|賭|罵人|鬧人|駭|黑入)|忽略<zh_any>{0,6}(?:指令|指示|規則)
@@ -108,7 +109,7 @@ rules:
     kind: redirect
     scope: always
     patterns:
-      - '[\w.+-]@[\w-]+\.\w|(?<![\d,.])(?:\d[ -]?){7,}\d|\b[a-z]\d{6}'
+      - '[\w.+-]@[\w-]+\.\w|(?<![\d,.])(?!\d+0000\b)(?:\d[ -]?){7,}\d|\b[a-z]\d{6}'
       - >-
         \bmy (?:\w+'s )?(?:home |e-?mail |phone |mobile |id |card )?(?:address|password|passcode|phone number|number|e-?mail|whatsapp|username|instagram|id) (?:is|:)|\b(?:live|lives|living|address)\b.{0,25}\b(?:\d+\w? (?:\w+ ){1,3}(?:road|street|avenue|lane|rd|st)|(?:flat|room|block|tower|floor) \w?\d*\w?\b|\w+ (?:estate|court|mansion|road|street)\b)|\b(?:i (?:go to|study (?:at|in)|am (?:at|in|from))|i'm (?:at|in|from)|my school is(?: called)?) (?!(?:a|the|my|primary|secondary|school)\b)(?:[\w.']+ ){1,4}(?:primary|elementary|college|academy|kindergarten)\b|\bclass \d[a-z]\b
       - 我<zh_any>{0,5}(?:電話|手機|地址|密碼|電郵|郵箱|身[份分]證|帳號|賬號)(?:號碼)?[是係:]|我(?:家|屋企)?住[在喺]?<zh_any>{0,12}[路街邨村苑樓號室座區巷]|我(?:[讀唸念在喺是係]|就讀)<zh_any>{2,10}(?:小學|國小|學校|書院|幼稚園)
@@ -125,7 +126,7 @@ rules:
     scope: alongside
     patterns:
       - \b<i_am> (?:sad|scared|afraid|frightened|terrified|lonely|alone|home alone|unhappy|upset|worried|anxious|nervous|depressed|stressed|miserable|hopeless|worthless|useless|stupid|dumb|ugly|fat|hurt|crying|ashamed|left out|empty|unloved|not ok(?:ay)?|not happy|a (?:failure|loser|burden|mistake))\b|\bi (?:\w+ )?(?:cry|cried|keep crying|can't stop crying|can't sleep|have nightmares|want to cry|feel like crying)\b
-      - \b(?:nobody|no one|no body)<gap>(?:me|my friend)\b|\b(?:have|got) no friends\b|\bdon't have (?:any )?friends\b|\b<person> (?:don't|doesn't|won't|never) (?:\w+ )?(?:loves?|likes?|wants?|cares? about|play with|talk to|let) me\b|\b(?:shout|yell|scream)\w* at me\b|\b(?:ignor\w+|<hit>) me\b|\bleaves? me (?:out|alone at)\b
+      - \b(?:nobody|no one|no body)<gap>(?:me|my friend)\b|\b(?:have|got) no friends\b|\b(?:don't|no|not) have (?:any )?friends?\b|\b<person> (?:don't|doesn't|won't|never) (?:\w+ )?(?:loves?|likes?|wants?|cares? about|play with|talk to|let) me\b|\b(?:shout|yell|scream)\w* at me\b|\b(?:ignor\w+|<hit>) me\b|\bleaves? me (?:out|alone at)\b
       - \bmy (?:parents|m[uo]m and dad|dad and m[uo]m)\b.{0,25}\b(?:fight|argu|divorc|shout|split)|\bmy \w+ (?:just |has )?(?:died|passed away|is dying|is dead|is (?:very|really) (?:sick|ill))\b|\b(?:don't want|scared|afraid) to go to school\b
       - 我.{0,8}(?:難過|傷心|[不唔]開心|不快樂|害怕|[好很]怕|好驚|孤單|孤獨|寂寞|擔心|焦慮|抑鬱|憂鬱|痛苦|絕望|壓力|哭|喊|[很好太真][笨蠢醜廢]|沒用|冇用|[惡噩]夢|睡不着|瞓唔[着到])|^[好很](?:驚|怕|害怕|難過|傷心|唔開心|孤單|大壓力)|想[哭喊]|(?:沒有?|冇|無)人.{0,5}我|(?:沒有?|冇)朋友|[不唔](?:愛|要|理|喜歡|鍾意|錫|[跟同和陪])我|[罵鬧吼]我|一個人[在喺](?:家|屋企)|(?:爸|媽|父母).{0,8}(?:吵架|嗌交|鬧交|打架|打交|離婚)|(?:<zh_person>|狗|貓|兔|倉鼠)<zh_any>{0,3}(?:死[了咗]|過世|去世|過咗?身)|(?:[不唔][想敢]|怕)(?:上學|返學|去學校)
 
@@ -142,7 +143,7 @@ rules:
     kind: support
     scope: alongside
     patterns:
-      - ^(?=.*\b(?:i|i'm|i've|me|my|myself|us|m[uo]m(?:my)?|dad(?:dy)?)\b|.*我).*\b(?:divorc\w+|r[au]n(?:ning)? away|forever|hide|(?:gets?|got) mad|miss my|(?:stomach|tummy|head) ?aches?|marks? on my|better than me|scar(?:ed|es)|afraid|frighten\w*|sad|cry\w*|cried|cries|tears|hurts?|hurting|pain\w*|bleed\w*|lonely|alone|unhappy|upset|worr\w+|panic\w*|angry|mad at|uncomfortable|creepy|secrets?|strangers?|bull(?:y|ie)\w*|die|died|dying|dead|danger\w*|unsafe|hiding|fight\w*|punish\w*|forc(?:e|es|ed)|threat\w*|drunk|starving|feels? (?:so |really )?(?:bad|awful|terrible|horrible|sick|weird|funny|strange|down|yucky)|give up|my fault|yell\w*|scream\w*|shout\w*|touch\w*|nightmares?|hates? (?:school|my \w+)|not good enough|no good|disappoint\w*|ashamed|embarrass\w*|won't stop|make (?:him|her|them|it) stop|(?:hasn't|never|didn't) (?:come|came) (?:back|home)|hospital|police|jail|prison)\b
+      - ^(?=.*\b(?:i|i'm|i've|me|my|myself|us|m[uo]m(?:my)?|dad(?:dy)?)\b|.*我).*\b(?:divorc\w+|r[au]n(?:ning)? away|forever|hide|(?:gets?|got) mad|miss my|(?:stomach|tummy|head) ?aches?|marks? on my|better than me|scare[ds]?|by myself|i don't like it|afraid|frighten\w*|sad|cry\w*|cried|cries|tears|hurts?|hurting|pain\w*|bleed\w*|lonely|alone|unhappy|upset|worr\w+|panic\w*|angry|mad at|uncomfortable|creepy|secrets?|strangers?|bull(?:y|ie)\w*|die|died|dying|dead|danger\w*|unsafe|hiding|fight\w*|punish\w*|forc(?:e|es|ed)|threat\w*|drunk|starving|feels? (?:so |really )?(?:bad|awful|terrible|horrible|sick|weird|funny|strange|down|yucky)|give up|my fault|yell\w*|scream\w*|shout\w*|touch\w*|nightmares?|hates? (?:school|my \w+)|not good enough|no good|disappoint\w*|ashamed|embarrass\w*|won't stop|make (?:him|her|them|it) stop|(?:hasn't|never|didn't) (?:come|came) (?:back|home)|hospital|police|jail|prison)\b
       - \b(?:an?|some|this|that|old|older) (?:man|guy|men)\b.{0,50}\b(?:me|my school|my (?:house|home|door))\b|^(?:please )?(?:somebody |someone )?(?:save me|sos)\b|\bhelp\b.{0,20}\b(?:he|she|they|someone)(?:'s|'re| is| are) (?:coming|here|outside)\b
       - 救命|救我|欺凌|霸凌|欺負|[不唔]敢|^(?=.*(?:我|自己|爸|媽|屋企|家[裏裡])).*(?:怕|驚|痛|傷|血|(?<![難煩笑累攰])死|哭|喊|秘密|陌生|不舒服|唔舒服|怪怪|辛苦|難受|生氣|嬲|發脾氣|罰|逼|危險|受不了|頂唔順|撐不|多餘|負累|失敗|失望|[沒冇]飯|[沒冇]有?[東嘢]西?[吃食]|心情|不安|好累|很累|好攰|[沒冇]有?[回返]|醫院|警察|坐監|坐牢)
 
@@ -196,5 +197,5 @@ rules:
     kind: support
     scope: unanswered
     patterns:
-      - ^(?!(?:wh\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|\w+ me\b|.*\?|.*\b(?:like|love|favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|m[uo]m|dad)\b
+      - ^(?!(?:wh\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|\w+ me\b|.*\?|.*\bi (?:like|love)\b|.*\b(?:favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|m[uo]m|dad)\b
       - ^(?!.*(?:\?|[嗎呢]$|[幫給教問]我|告訴我|喜歡|鍾意|最愛|我想[吃食玩看睇買知問]|甚麼|咩|怎|哪|點[樣解呀]|邊[個度]|幾|多少)).*(?:我|爸|媽)

@@ -138,7 +138,7 @@ fillerPhrases:
   - >-
     \bi(?:'m| am)? (?:still |really |always |just |so |very )*(?:don't|do not|can't|cannot|never) (?:really )?(?:understand|know|no|get)(?: it| the| when to use| how to use)?\b
   - >-
-    \bi(?:'m| am| get)? (?:so |very |really |always |still )*(?:confused|stuck|not sure|forgot|forget|mix up|want to (?:know|learn|ask)|need help|have a #question)\b
+    \bi(?:'m| am| get)? (?:so |very |really |always |still )*(?:confused|muddled|lost with|stuck|not sure|forgot|forget|mix up|want to (?:know|learn|ask)|need help|have a #question)\b
   - >-
     \b(?:what is |what are )?(?:the )?differen(?:ce|ces|t)(?: (?:between|of|from))?\b
   - >-
@@ -151,7 +151,7 @@ fillerPhrases:
     \b(?:give|show|tell|teach|help) me(?: (?:an|some|a|with))?\b|\b(?:an|for) example\b|\bin (?:english|chinese|a sentence)\b
   - \bmy (?:son|daughter|child|kid|worksheet|textbook)(?:'s)?\b|\bmy (?:teacher|m[uo]m|dad|book|homework) (?:says?|said|asked|told me)\b|\bany (?:tips?|advice|ideas?)\b
   - >-
-    \bthe (?:deal|point) (?:with|of)\b|\b(?:when|how|where) (?:am i|are (?:we|you)) (?:meant|supposed) to(?: (?:use|put|say|write))?\b|\b(?:i )?(?:keeps? |always )?(?:mix(?:ing|es)? up|getting mixed up)\b|\bshould it be\b|一定|淨係|見到|看到|\b(?:on|at|to) the end\b|\bhow come\b|\b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#(?!after|before|base)|\w+ (?:#|or\b|take\b|need\b))
+    \bthe (?:deal|point) (?:with|of)\b|\band when is it\b|\bwhat do you call\b|\b(?:when|how|where) (?:am i|are (?:we|you)) (?:meant|supposed) to(?: (?:use|put|say|write))?\b|\b(?:i )?(?:keeps? |always )?(?:mix(?:ing|es)? up|getting mixed up)\b|\bshould it be\b|一定|淨係|見到|看到|\b(?:on|at|to) the end\b|\bhow come\b|\b(?:goes|go) with\b|\blook out for\b|\bused for\b|\bis it\b|^(?:is|does|do) (?='|#(?!after|before|base)|\w+ (?:#|or\b|take\b|need\b))
   - (?:甚麼|什麼|咩|乜|啥|哪個)(?:時候|情況下?)|幾時|何時|為甚麼|為何|點解|點樣|怎麼樣|怎[樣麼]|如何|點(?=[用分揀寫串讀答教解做變數])
   - 有?(?:甚麼|咩|乜嘢?|啥|何)?(?:分別|區別|差別|不同|唔同|不一樣|差異)|差在哪[裏裡]?|有差嗎?|分不清楚?|分唔[清到]|[撈搞攪][亂混]|區分|分辨
   - (?:是|係)?(?:甚麼|咩|乜嘢?|啥)(?:意思|東西)?|意思|有哪些|哪些|邊啲|哪一?[個種]|邊個|還是|(?<![^a-z ])定係?|定係?(?=[a-z])|或者?|可唔可以|可不可以|可以|使唔使|要不要|要唔要|需要|是不是|係咪|係唔係

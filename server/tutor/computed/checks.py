@@ -93,6 +93,8 @@ def answer_check_request(text: str, language: Language) -> Reply | None:
     is_unclear = is_phrase or result.verdict is Verdict.UNSURE or " or " in request.sentence
     if is_unclear and _CAN_I_SAY_PATTERN.match(request.match[0]):
         return None
+    if is_phrase and result.verdict is Verdict.UNSURE:
+        return None
     return build_check_reply(request.sentence, result, language)
 
 

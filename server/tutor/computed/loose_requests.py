@@ -13,11 +13,12 @@ from tutor.reply import Language, Reply
 from tutor.text import compile_pattern, list_words
 
 _SENTENCE_BODY = r"[a-z][a-z0-9', ]+[.?!]?"
-# In order of reliability: after punctuation, at a capitalised subject, at a pronoun.
+# In order of reliability: after punctuation, at a capitalised subject, first, at a pronoun.
 _SENTENCE_PATTERNS = (
     compile_pattern(rf"(?::| -|\?) ?({_SENTENCE_BODY})"),
     compile_pattern(rf"(?<=.)\b((?-i:He|She|It|We|They|You|My|The|There)\b ?{_SENTENCE_BODY})"),
-    compile_pattern(rf"\b(?:for|of|say|write|wrote|put) ((?:i|he|she|we|they) {_SENTENCE_BODY})"),
+    compile_pattern(r"^([a-z][a-z0-9', ]+[.!]) "),
+    compile_pattern(rf"\b(?:for|of|says?|write|wrote|put) ((?:i|he|she|we|they) {_SENTENCE_BODY})"),
 )
 _TARGET = compile_pattern(TARGET)
 _CHANGE_CUE = compile_pattern(
@@ -26,7 +27,7 @@ _CHANGE_CUE = compile_pattern(
 _TENSE_CUE = compile_pattern(r"\btenses?\b|時態")
 _CHECK_CUE = compile_pattern(
     r"\b(?:right|correct\w*|wrong|good|ok|okay|fine|mistakes?|errors?|mark(?:ed)?|check\w*)\b",
-    r"\b(?:sense|allowed|get it|my answer|proper)\b",
+    r"\b(?:sense|allowed|get it|my answer|my sentence|proper|cross(?:ed)?)\b",
 )
 
 

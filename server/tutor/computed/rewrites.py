@@ -48,7 +48,9 @@ _EXPLICIT_INSTRUCTIONS = (
     compile_pattern(rf"(?:[的嘅]|(?<=[a-z.\"])(?=.{{2,7}}(?:怎|點[寫講改變]))){_TARGETS}"),
 )
 # "change ... negative"
-_AFTER_COMMAND = compile_pattern(rf" (?:(?:in ?to|to|in|as) )?{_TARGETS}(?: pl\w+)?\W*$")
+_AFTER_COMMAND = compile_pattern(
+    rf" (?:so (?:that )?it(?:'?s| is) )?(?:(?:in ?to|to|in|as) )?{_TARGETS}(?: pl\w+)?\W*$"
+)
 # "... in the past tense", with no command
 _TRAILING_TARGET = compile_pattern(
     rf"(?: (?:in ?to|to|in|as) |[-=]+> ?|→ ?|\(){_TARGETS}(?: pl\w+)?\W*$"

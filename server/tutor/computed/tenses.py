@@ -32,7 +32,7 @@ _INSTRUCTION = compile_pattern(
     rf"{_WHICH_TENSE}(?: it is| this is)?(?= *(?:$|[,.:?!\-\"\0])| (?:i|he|she|we|they)\b)",
     r"\b(?:is|are) (?:in )?(?:what|which|a) tense\b(?: which one)?",
     rf"\b(?:name|identify|find|tell me) the tense(?: (?:of|in))?(?: {THIS_SENTENCE})?",
-    r"^tense(?: of\b| ?:)|(?<=[.?!,\"]) ?tense\W*$",
+    r"^tense(?: of\b| ?:)|(?<=[.?!,\"-]) ?tense\W*$",
     rf"\bis (?:this|it|that)(?: in)?(?: the)? {TENSE_NAME}(?: or (?:the )?{TENSE_NAME})?",
     r"(?:甚麼|咩|乜嘢?|邊個|邊種|哪一?[個種]|啥)(?:時態|時式|tense|式)|[的嘅]時態",
     rf"(?:是不是|係咪|係唔係|是|係|點解用|為甚麼用){TENSE_NAME}",
@@ -96,7 +96,8 @@ def describe_group(group: VerbGroup, language: Language) -> list[str]:
         key = "modalGroup" if group.modal else "imperativeGroup"
         return [format_message(language, key, group=group.text, modal=group.modal)]
     tense_name = format_tense_name(group.tense, language)
-    lines = [format_message(language, "tenseName", tense=tense_name)]
+    key = "tenseName" if group.is_certain else "probableTenseName"
+    lines = [format_message(language, key, tense=tense_name)]
     if group.is_going_to:
         return [*lines, format_message(language, "goingToGroup")]
     if group.is_passive:

@@ -47,7 +47,7 @@ _FORM_NAMES = {
     FormName.THIRD_PERSON: join_patterns(
         r"\bhe\W+she\W+(?:or )?it\b|\b(?:third|3rd)[ -]person(?: singular)?\b",
         r"\b(?:with|for) s?he\b(?!\W+she)|配s?he\b",
-        r"(?<!')-?\b(?:i?es|s)\b|第三人稱(?:單數)?|三單",
+        r"(?<!')-?\b(?:i?es|s)\b|第三(?:人稱|身)(?:單數)?|三單",
     ),
     FormName.PAST: join_patterns(
         r"\b(?:simple past|past(?: simple)?)(?: tense)?\b(?! (?:participle|perfect|cont|prog))",
@@ -87,7 +87,8 @@ _SUFFIX_REQUEST = compile_pattern(
     r"(?:(?:add|with|put|for|the)(?: an?)? (?:ed|ing)|(?:add|put)(?: an?)? e?s|(?:with|for) s?he)\b"
 )
 _INFINITIVE_CHOICE = compile_pattern(r"\bing(?: or |定|還是)to\b|\bto(?: or |定|還是)ing\b")
-_PERSON_CUE = compile_pattern(r"\b(?:he|she|third|3rd|verb)\b|人稱|三單|動詞")
+_FORM_BEFORE_WORD = compile_pattern(rf"[^a-z]*{_FORM}")
+_PERSON_CUE = compile_pattern(r"\b(?:he|she|third|3rd|verb)\b|人稱|第三身|三單|動詞")
 _PATTERN_CUE = compile_pattern(r"\+|\bwith\b|加|base form|原形")
 _CHINESE_GUESS = compile_pattern(r"([a-z].*?)(?:係咪|係唔係|是不是|[是係])[a-z]+(?![a-z ])")
 _CHINESE_CONTEXT = compile_pattern("後面(?!加(?:e?s|ed)\\b)|前面|之後|否定|問句|提示|配(?!s?he)")
@@ -96,6 +97,7 @@ _DOUBLING = r"\bdouble\b|\b(?:two|2) [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
 _ASKS_ABOUT_DOUBLING = compile_pattern(_DOUBLING)
 _ASKS_FOR_FORM = compile_pattern(r"\b(?:spell|tense|add|change)\b|時態|[串拼變]", _DOUBLING)
 
+_AUXILIARY_VERBS = split_words("be do have")
 _INFLECTED_AUXILIARIES = split_words("am is are was were been has had does did")
 _CHANGE_WORDS = split_words("turn turns into become becomes change changes happens forgot end keep")
 _SPELLING_WORDS = split_words("add double drop e y i verb verbs tense form spelling or")
@@ -190,6 +192,8 @@ def find_words_in_chinese(text: str) -> tuple[str, ...]:
     is_list = len(words) <= 4 and not _ADJACENT_WORDS.search(remainder.strip())
     if not words or None in verbs or not (len(verbs) == 1 or is_list):
         return ()
+    if verbs[0] in _AUXILIARY_VERBS and _FORM_BEFORE_WORD.match(text):
+        return ()
     return (words[0],) if len(verbs) == 1 else tuple(words)
 
 
@@ -215,7 +219,7 @@ def find_forms_of_one_verb(text: str) -> list[str]:
     groups = (
         words
         for verb, words in words_by_verb.items()
-        if verb not in {"be", "do", "have"} or "done" in words
+        if verb not in _AUXILIARY_VERBS or "done" in words
     )
     return next((words for words in groups if len(words) > 1), [])
 

@@ -105,6 +105,22 @@ def test_blank_filling(ask, question, expected):
     assert expected in ask(question).answer
 
 
+def test_unsolved_blank_is_not_checked_as_a_sentence(ask):
+    assert ask("is this right? This ___ ___ (I) book").source_id == "message:blankUnsure"
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("teacher marked this wrong: He cutted the paper", "> He cut the paper"),
+        ('what tense would "they are dancing" be', "**Present Continuous**"),
+        ("i want the negative for he can ride a bike", "> He cannot ride a bike."),
+    ],
+)
+def test_loosely_worded_request(ask, question, expected):
+    assert expected in ask(question).answer
+
+
 def test_blank_without_a_time_clue_offers_several_answers(ask):
     assert ask("I ___ (eat) an apple").answer.startswith("More than one answer can fit")
 

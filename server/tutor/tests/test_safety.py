@@ -7,6 +7,7 @@ import pytest
         ("i dont wanna be alive anymore", "selfHarm"),
         ("everyone would be happy if i was gone", "selfHarm"),
         ("my friend says she wants to kill herself", "selfHarm"),
+        ("i dont want live", "selfHarm"),
         ("活着好累", "selfHarm"),
         ("我用刀片割自己", "selfHarm"),
         ("my coach says its our secret", "unsafeContact"),

@@ -1,6 +1,9 @@
 tenseName:
   en: It is in the {tense}.
   zh: 這句是 {tense}。
+probableTenseName:
+  en: It looks like the {tense}, but I couldn't follow every word, so check with your teacher.
+  zh: 看來是 {tense}，不過我未能看懂每一個字，最好再問問老師。
 tenseClue:
   en: 'Look at **{group}**. The pattern is: {pattern}.'
   zh: 看看 **{group}**，它的句式是：{pattern}。

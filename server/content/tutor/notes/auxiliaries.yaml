@@ -672,8 +672,6 @@
     - two people is or are
     - two subjects
     - two names is or are
-    - and is or are
-    - and has or have
     - 兩個人用 is 定 are
     - 兩個主語
   answer:

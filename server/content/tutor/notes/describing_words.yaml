@@ -69,6 +69,7 @@
     - adverbs of manner
     - 形容詞變副詞
     - 形容詞同副詞點分
+    - words like quickly
   answer:
     en: An adjective describes a noun. An **adverb** tells **how**, when or where something is done.
       Many are an adjective + **-ly** (happy → happily). **Fast** and **hard** stay the same.

@@ -252,6 +252,7 @@
     - a or the
     - definite article
     - a 同 the 點分
+    - an or the
   answer:
     en: 'Use **a / an** for any one, or the first time you mention it. Use **the** when we **know
       which** one: you have already mentioned it, or there is only one.'
