@@ -3,6 +3,7 @@
 from typing import Any
 
 from rest_framework.serializers import (
+    BooleanField,
     CharField,
     ChoiceField,
     DictField,
@@ -102,6 +103,7 @@ class QuestionSerializer(Serializer[Any]):
     hint = CharField(allow_blank=True)
     tenseIds = ListField(child=ChoiceField(TENSE_IDS), help_text="Named by a blank's instruction.")
     answerTenseId = ChoiceField(TENSE_IDS)
+    usesBePatterns = BooleanField(help_text="The answer follows its tense's `bePatterns`.")
     options = ListField(child=CharField())
     wordBank = ListField(child=CharField())
     answers = ListField(child=CharField(), help_text="The first one is the answer to display.")
@@ -130,6 +132,9 @@ class TenseSummarySerializer(Serializer[Any]):
     explanationEn = CharField()
     explanationZh = CharField()
     patterns = PatternSerializer(many=True)
+    bePatterns = PatternSerializer(
+        many=True, help_text="For the main verb be. Empty except in presentSimple and pastSimple."
+    )
 
 
 class PackSerializer(TenseSummarySerializer):

@@ -10,7 +10,15 @@ from grammar.tenses import Form, Tense
 from packs.building.answers import build_hint, list_accepted_answers, list_instruction_tenses
 from packs.building.mistakes import build_mistakes
 from packs.content.patterns import describe_pattern_part
-from packs.content.schema import Lesson, PackSource, Question, QuestionType, Sentence
+from packs.content.schema import (
+    DO_SUPPORT_TENSES,
+    Lesson,
+    PackSource,
+    Pattern,
+    Question,
+    QuestionType,
+    Sentence,
+)
 from packs.content.text import parse_marked_words
 from packs.speech import utterances
 from packs.speech.clips import ClipDirectory
@@ -129,6 +137,7 @@ class PackBuilder:
             "hint": build_hint(question),
             "tenseIds": list_instruction_tenses(question),
             "answerTenseId": question.tense,
+            "usesBePatterns": question.verb == "be" and question.tense in DO_SUPPORT_TENSES,
             "options": candidates if is_choice else [],
             "wordBank": candidates if question.distractors and not is_choice else [],
             "answers": list_accepted_answers(question),
@@ -163,18 +172,24 @@ def _build_summary(tense: Tense, lesson: Lesson) -> Json:
         "tenseId": tense,
         "explanationEn": lesson.explanation.en,
         "explanationZh": lesson.explanation.zh,
-        "patterns": [
-            {
-                "form": form,
-                "parts": [_build_pattern_part(part) for part in lesson.patterns[form].parts],
-                "example": [
-                    {"text": word.text, "role": word.role}
-                    for word in parse_marked_words(lesson.patterns[form].example)
-                ],
-            }
-            for form in Form
-        ],
+        "patterns": _build_patterns(lesson.patterns),
+        "bePatterns": _build_patterns(lesson.be_patterns),
     }
+
+
+def _build_patterns(patterns: Mapping[Form, Pattern]) -> list[Json]:
+    return [
+        {
+            "form": form,
+            "parts": [_build_pattern_part(part) for part in patterns[form].parts],
+            "example": [
+                {"text": word.text, "role": word.role}
+                for word in parse_marked_words(patterns[form].example)
+            ],
+        }
+        for form in Form
+        if form in patterns
+    ]
 
 
 def _build_pattern_part(part: str) -> Json:

@@ -6,9 +6,11 @@ _LABELS_BY_PART = {
     "subject": ("主語", Role.SUBJECT),
     "verb": ("動詞原形", Role.VERB),
     "verb(-s)": ("動詞(-s)", Role.VERB),
-    "verb-ed": ("動詞-ed", Role.VERB),
+    "past form": ("動詞過去式", Role.VERB),
     "verb-ing": ("動詞-ing", Role.VERB),
     "past participle": ("過去分詞", Role.VERB),
+    "be (am/is/are)": ("be (am/is/are)", Role.VERB),
+    "be (was/were)": ("be (was/were)", Role.VERB),
 }
 _AUXILIARY_PARTS = (
     *("am/is/are", "was/were", "be", "been", "do/does", "did"),

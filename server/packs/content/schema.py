@@ -24,6 +24,8 @@ QUESTIONS_PER_LEVEL = 30
 MAX_EXPLANATION_WORDS = 45
 MAX_EXAMPLE_WORDS = 9
 SCENE_VERBS = {"football": "play", "eating": "eat", "painting": "paint", "riding": "ride"}
+# The tenses whose negatives and questions use "do" with every main verb except "be".
+DO_SUPPORT_TENSES = frozenset({Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE})
 PERSONS_BY_PRONOUN = {person.lower(): person for person in Person} | {
     "she": Person.HE,
     "it": Person.HE,
@@ -102,6 +104,7 @@ class Example(Sentence):
 class Lesson(SourceModel):
     explanation: Explanation
     patterns: dict[Form, Pattern] = Field(min_length=len(Form))
+    be_patterns: dict[Form, Pattern] = Field(default={}, min_length=len(Form))
     signal_words: list[Translation] = Field(min_length=4, max_length=6)
     common_mistake: CommonMistake
     examples: list[Example] = Field(min_length=8, max_length=10)

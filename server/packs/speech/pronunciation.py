@@ -86,16 +86,23 @@ def _add_possessive(phones: str) -> str:
 
 
 def find_rising_word_indexes(text: str) -> tuple[int, ...]:
-    """Return the index of the last word of each yes/no question in `text`."""
+    """Return the index of the last word of each yes/no question in `text`.
+
+    A question that offers alternatives rises on the word before "or" and falls at the end.
+    """
     indexes = []
     is_clause_start, is_inverted = True, False
+    index_before_or = None
     for index, word in enumerate(text.lower().split()):
         if is_clause_start and _AUXILIARY.fullmatch(strip_punctuation(word)):
             is_inverted = True
+        if word == "or" and is_inverted:
+            index_before_or = index - 1
         final_character = word.rstrip('"”')[-1:]
         if final_character == "?" and is_inverted:
-            indexes.append(index)
+            indexes.append(index if index_before_or is None else index_before_or)
         is_sentence_end = final_character in {".", "!", "?"} and word not in {"mr.", "mrs."}
         is_clause_start = is_sentence_end or final_character in {",", ":"}
-        is_inverted = is_inverted and not is_sentence_end
+        if is_sentence_end:
+            is_inverted, index_before_or = False, None
     return tuple(indexes)

@@ -7,7 +7,13 @@ from grammar.conjugation import conjugate_verb
 from grammar.inflection import find_base_forms, inflect_verb
 from grammar.tenses import Form, Person, Tense
 from packs.content.problems import IRREGULAR_VERBS_FILE, Problem, get_lesson_file
-from packs.content.schema import PERSONS_BY_PRONOUN, SCENE_VERBS, IrregularVerb, PackSource
+from packs.content.schema import (
+    DO_SUPPORT_TENSES,
+    PERSONS_BY_PRONOUN,
+    SCENE_VERBS,
+    IrregularVerb,
+    PackSource,
+)
 from packs.content.text import MarkedWord, Role, parse_marked_words, strip_punctuation
 
 
@@ -24,11 +30,7 @@ def check_lesson(source: PackSource) -> Iterator[Problem]:
     for text, count in Counter(example.plain_text for example in lesson.examples).items():
         if count > 1:
             yield Problem(file, "examples", f"{text!r} is listed {count} times")
-    for form, pattern in lesson.patterns.items():
-        words = parse_marked_words(pattern.example)
-        verbs = find_base_forms(_join_words(words, Role.VERB))
-        if all(_find_form(words, verb, tense) is not form for verb in verbs):
-            yield Problem(file, f"patterns > {form}", f"the example is not a {tense} {form}")
+    yield from _check_patterns(source)
     for scene_id, verb in SCENE_VERBS.items():
         for form, sentence in lesson.scenes[scene_id].items():
             if _find_form(sentence.words, verb, tense, (Person.HE,)) is not form:
@@ -36,6 +38,19 @@ def check_lesson(source: PackSource) -> Iterator[Problem]:
                 yield Problem(file, f"scenes > {scene_id} > {form}", cause)
     if lesson.common_mistake.wrong == lesson.common_mistake.right:
         yield Problem(file, "commonMistake", "wrong and right are the same sentence")
+
+
+def _check_patterns(source: PackSource) -> Iterator[Problem]:
+    tense, lesson, file = source.tense, source.lesson, get_lesson_file(source.tense)
+    if bool(lesson.be_patterns) != (tense in DO_SUPPORT_TENSES):
+        cause = "required in presentSimple and pastSimple, and not allowed in any other tense"
+        yield Problem(file, "bePatterns", cause)
+    for field, patterns in (("patterns", lesson.patterns), ("bePatterns", lesson.be_patterns)):
+        for form, pattern in patterns.items():
+            words = parse_marked_words(pattern.example)
+            verbs = find_base_forms(_join_words(words, Role.VERB))
+            if all(_find_form(words, verb, tense) is not form for verb in verbs):
+                yield Problem(file, f"{field} > {form}", f"the example is not a {tense} {form}")
 
 
 def check_irregular_verbs(verbs: list[IrregularVerb]) -> Iterator[Problem]:

@@ -1,9 +1,9 @@
 explanation:
-  en: "Use the Past Simple for something that happened **before now** and is **finished**. Yesterday, Hop **played** in the park. Some verbs change in a special way, so we say Hop **ate** a carrot."
-  zh: "簡單過去式用來說**以前發生**、**已經結束**的事。Hop 昨天在公園玩，play 要變成 **played**。有些動詞的變法很特別，例如 eat 會變成 **ate**。"
+  en: "Use the Past Simple for something that happened **before now** and is **finished**. Most verbs add **-ed**. Yesterday, Hop **played**. Some verbs are special. Hop **ate** a carrot. The verb **be** becomes **was** or **were**."
+  zh: "簡單過去式用來說**以前發生**、**已經結束**的事。大部分動詞要加 **-ed**，例如 play 變成 **played**。有些動詞很特別，例如 eat 變成 **ate**，**be** 變成 **was** 或 **were**。"
 patterns:
   statement:
-    parts: [subject, verb-ed]
+    parts: [subject, past form]
     example: "{Mia|s} {played|v}."
   negative:
     parts: [subject, did, not, verb]
@@ -11,6 +11,16 @@ patterns:
   question:
     parts: [did, subject, verb]
     example: "{Did|a} {Mia|s} {play|v}?"
+bePatterns:
+  statement:
+    parts: [subject, be (was/were)]
+    example: "{Mia|s} {was|v} happy."
+  negative:
+    parts: [subject, be (was/were), not]
+    example: "{Mia|s} {was|v} {not|a} happy."
+  question:
+    parts: [be (was/were), subject]
+    example: "{Was|v} {Mia|s} happy?"
 signalWords:
   - {en: yesterday, zh: 昨天}
   - {en: last night, zh: 昨晚}
@@ -60,6 +70,10 @@ examples:
     verb: feed
     zh: 你昨晚餵魚了嗎？
     illustration: tropical-fish
+  - text: "{It|s} {was|v} {not|a} sunny yesterday."
+    verb: be
+    zh: 昨天不是晴天。
+    illustration: cloud-with-rain
 scenes:
   football:
     statement: {text: "{Hop|s} {played|v} football.", zh: Hop 那時踢了足球。}

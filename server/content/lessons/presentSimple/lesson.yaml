@@ -1,6 +1,6 @@
 explanation:
-  en: "Use the Present Simple for things we do **again and again**, and things that are **always true**. I play every day, and Hop **plays** every day too!"
-  zh: "簡單現在式用來說**經常做**的事，以及**一直都是這樣**的事。我每天都玩，用 play；Hop 也每天都玩，就要用 **plays**！"
+  en: "Use the Present Simple for things we do **again and again**, and things that are **always true**. I play every day, and Hop **plays** every day too! The verb **be** is special: I **am**, you **are**, Hop **is**."
+  zh: "簡單現在式用來說**經常做**的事，以及**一直都是這樣**的事。我每天都玩，用 play；Hop 也每天都玩，就要用 **plays**！動詞 **be** 很特別：I **am**、you **are**、Hop **is**。"
 patterns:
   statement:
     parts: [subject, verb(-s)]
@@ -11,6 +11,16 @@ patterns:
   question:
     parts: [do/does, subject, verb]
     example: "{Does|a} {Mia|s} {play|v}?"
+bePatterns:
+  statement:
+    parts: [subject, be (am/is/are)]
+    example: "{Mia|s} {is|v} happy."
+  negative:
+    parts: [subject, be (am/is/are), not]
+    example: "{Mia|s} {is|v} {not|a} happy."
+  question:
+    parts: [be (am/is/are), subject]
+    example: "{Is|v} {Mia|s} happy?"
 signalWords:
   - {en: every day, zh: 每天}
   - {en: always, zh: 總是}
@@ -61,6 +71,10 @@ examples:
     verb: drink
     zh: 爺爺每天都喝茶嗎？
     illustration: teacup-without-handle
+  - text: "{Hop|s} {is|v} {not|a} a bear."
+    verb: be
+    zh: Hop 不是一隻熊。
+    illustration: bear
 scenes:
   football:
     statement: {text: "{Hop|s} {plays|v} football.", zh: Hop 平時會踢足球。}

@@ -262,14 +262,14 @@
 
 - id: 22
   type: blank
-  sentence: "When [does the library open] on Saturdays?"
-  subject: the library
+  sentence: "When [does the art class start] on Saturdays?"
+  subject: the art class
   person: he
-  verb: open
+  verb: start
   form: question
   reason:
-    en: "The library is an “it”, so ask with “does” and keep “open”."
-    zh: "圖書館即是 it，用 does 發問，open 不變。"
+    en: "The art class is an “it”, so ask with “does” and keep “start”."
+    zh: "美術班即是 it，用 does 發問，start 不變。"
 
 - id: 23
   type: choice
