@@ -39,7 +39,7 @@ class AnswerFailedError(APIException):
 
 def log_answer_failure(error: Exception) -> None:
     """Log the type and stack of `error` without its message, which may quote the question."""
-    logger.error("The tutor failed with %s:\n%s", type(error).__name__, format_stack_traces(error))
+    logger.error("The tutor failed with %s", format_stack_traces(error))
 
 
 class TutorView(APIView):

@@ -17,6 +17,7 @@ THIS_SENTENCE = join_patterns(
 )
 _QUOTATION = re.compile(r"\"([^\"]+)\"|(?<![A-Za-z])'([A-Za-z]\S* .*?[A-Za-z.?!])'(?![A-Za-z])")
 _SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|<[-=]+|→")
+_TRAILING_EXAMPLE = compile_pattern(r":.*| (?:like|for example|such as|e\.?g\.?) \w+ \w+ .*")
 _ENGLISH_RUN = re.compile(r"(?:\b[A-Za-z']+ ){2,}[A-Za-z']+", re.ASCII)
 _LEADING_FILLER_PART = join_patterns(
     r"[\s,.;:?!\-=]",
@@ -111,7 +112,7 @@ def remove_examples(text: str) -> str:
     """Return the instruction alone: "change to passive" for "change to passive: I ate it"."""
     for quotation in list_quotations(text):
         text = text.replace(quotation, " ")
-    return _ENGLISH_RUN.sub(" ", text) if has_chinese(text) else text.partition(":")[0]
+    return _ENGLISH_RUN.sub(" ", text) if has_chinese(text) else _TRAILING_EXAMPLE.sub("", text)
 
 
 def add_default_subject(fragment: str) -> str:

@@ -17,7 +17,7 @@ _SENTENCE_BODY = r"[a-z][a-z0-9', ]+[.?!]?"
 _SENTENCE_PATTERNS = (
     compile_pattern(rf"(?::| -|\?) ?({_SENTENCE_BODY})"),
     compile_pattern(rf"(?<=.)\b((?-i:He|She|It|We|They|You|My|The|There)\b ?{_SENTENCE_BODY})"),
-    compile_pattern(r"^([a-z][a-z0-9', ]+[.!]) "),
+    compile_pattern(r"^([a-z][a-z0-9', ]+\.) "),
     compile_pattern(rf"\b(?:for|of|says?|write|wrote|put) ((?:i|he|she|we|they) {_SENTENCE_BODY})"),
 )
 _TARGET = compile_pattern(TARGET)

@@ -453,7 +453,7 @@
 
 - id: helping-verbs
   question:
-    en: What is a helping verb?
+    en: Which words are helping verbs?
     zh: 甚麼是助動詞？
   phrasings:
     - auxiliary verb

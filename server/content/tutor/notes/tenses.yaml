@@ -320,7 +320,7 @@
 
 - id: twelve-tenses
   question:
-    en: How many tenses are there?
+    en: How many tenses does English have?
     zh: 英文有多少種時態？
   phrasings:
     - list all tenses
@@ -468,7 +468,6 @@
     - general truth
     - always true
     - science facts tense
-    - the sun rises
     - 真理用咩tense
     - 不變的事實
     - 自然現象用什麼時態
@@ -590,6 +589,6 @@
       understand**. We usually keep them in a simple tense, even for now.'
     zh: 有些動詞說的是感覺或想法，不是動作，例如 **know、like、want、need、believe、understand**。就算說現在，通常也用簡單式，不用進行式。
   examples:
-    - I **know** the answer.
+    - I **know** this song.
     - She **wants** an ice cream now.
   related: [present-simple-vs-continuous, continuous-family, like-ing]
