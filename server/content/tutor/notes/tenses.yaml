@@ -320,7 +320,7 @@
 
 - id: twelve-tenses
   question:
-    en: How many tenses does English have?
+    en: What are the twelve tenses?
     zh: 英文有多少種時態？
   phrasings:
     - list all tenses
