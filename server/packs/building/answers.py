@@ -32,6 +32,9 @@ def list_accepted_answers(question: Question) -> list[str]:
     variants = conjugation.verb_groups + conjugation.clauses
     if question.text_before.endswith(f"{question.subject} "):
         variants += conjugation.clitic_groups
+    if " and " in question.subject:
+        # A clitic cannot join a coordinated subject: "Mia and I'll".
+        variants = tuple(item for item in variants if not item.endswith(conjugation.clitic_groups))
     written_answer = normalize_answer(question.answer)
     answers = dict.fromkeys(normalize_answer(variant) for variant in variants)
     answers.pop(written_answer, None)

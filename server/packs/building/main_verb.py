@@ -54,15 +54,15 @@ def diagnose_main_verb(
         for person in Person
         if expected.main_verb not in get_finite_forms(question.verb, person, question.tense.time)
     ):
-        return describe_agreement(question, expected.main_verb, actual.main_verb)
+        return describe_agreement(question, expected.quoted_verbs[-1], actual.quoted_verbs[-1])
     suffix, rule = find_suffix_rule(question, expected) or ("", None)
     kind, template_id = _select_template(question, forms, expected, actual, suffix, rule)
     return create_feedback(
         kind,
         template_id,
-        expected=expected.main_verb,
-        actual=actual.main_verb,
-        auxiliary="" if is_simple else expected.auxiliaries[-1],
+        expected=expected.quoted_verbs[-1],
+        actual=actual.quoted_verbs[-1],
+        auxiliary="" if is_simple else expected.quoted_verbs[-2],
         base=forms.base,
         past="/".join(forms.past) if forms.base == "be" else forms.past[0],
         participle=forms.past_participle[0],

@@ -8,7 +8,7 @@ singular_agreement:
   en: “{subject}” is like he, she or it, so use “{expected}”, not “{actual}”.
   zh: "{subject} 和 he、she、it 一樣，要用 {expected}，不是 {actual}。"
 plural_agreement:
-  en: “{subject}” is like “{pronoun}”, so use “{expected}”, not “{actual}”.
+  en: Think of “{subject}” as “{pronoun}”, so use “{expected}”, not “{actual}”.
   zh: "{subject} 可以換成 {pronoun}，所以用 {expected}，不是 {actual}。"
 other_word:
   en: Here we need “{expected}”, not “{actual}”.
@@ -29,26 +29,32 @@ tense_form:
 
 missing_auxiliary:
   en: Don't leave out “{expected}”.
-  zh: 別漏了 {expected}。
+  zh: 不要漏了 {expected}。
 extra_auxiliary:
   en: We don't need “{actual}” here.
   zh: 這裏不用加 {actual}。
 wrong_auxiliary:
   en: Use “{expected}” here, not “{actual}”.
   zh: 這裏要用 {expected}，不是 {actual}。
+auxiliary_form:
+  en: After “{auxiliary}”, use “{expected}”, not “{actual}”.
+  zh: "{auxiliary} 後面要用 {expected}，不是 {actual}。"
 
 missing_negation:
-  en: This sentence needs “not”.
-  zh: 這是否定句，要加 not。
+  en: "This sentence needs “not”: “{answer}”."
+  zh: 這是否定句，要有 not：{answer}。
 extra_negation:
   en: We don't need “not” here.
   zh: 這裏不用加 not。
 negation_order:
-  en: “Not” goes after “{operator}”.
-  zh: not 要放在 {operator} 後面。
+  en: “Not” goes straight after “{operator}”.
+  zh: not 要緊接在 {operator} 後面。
 question_order:
   en: In this question, “{operator}” comes before “{subject}”.
   zh: 這是問句，{operator} 要放在 {subject} 前面。
+subject_order:
+  en: In this question, “{subject}” goes straight after “{operator}”.
+  zh: 這是問句，{subject} 要緊接在 {operator} 後面。
 missing_subject:
   en: Put “{subject}” after “{operator}” to make the question.
   zh: 要在 {operator} 後面加上 {subject}，問句才完整。
@@ -57,11 +63,11 @@ missing_apostrophe:
   zh: "{expected} 的 t 前面要加小撇號（'）。"
 
 past_marked_twice:
-  en: “Did” already shows the past, so use “{expected}”, not “{actual}”.
-  zh: did 已經表示過去，所以要用 {expected}，不是 {actual}。
+  en: “{auxiliary}” already shows the past, so use “{expected}”, not “{actual}”.
+  zh: "{auxiliary} 已經表示過去，所以要用 {expected}，不是 {actual}。"
 third_person_marked_twice:
-  en: “Does” already has the s, so use “{expected}”, not “{actual}”.
-  zh: does 已經有 s，所以要用 {expected}，不是 {actual}。
+  en: “{auxiliary}” already has the s, so use “{expected}”, not “{actual}”.
+  zh: "{auxiliary} 已經有 s，所以要用 {expected}，不是 {actual}。"
 base_form:
   en: "After “{auxiliary}”, the verb does not change: “{expected}”."
   zh: "{auxiliary} 後面要用動詞原形 {expected}。"
@@ -76,10 +82,10 @@ irregular_participle:
   zh: "{auxiliary} 後面要用 {expected}。記住：{base}、{past}、{participle}。"
 past_form:
   en: In the Past Simple, “{base}” becomes “{expected}”.
-  zh: 在簡單過去式，{base} 要變成 {expected}。
+  zh: 用簡單過去式時，{base} 要變成 {expected}。
 unchanged_past_form:
   en: In the Past Simple, “{base}” is spelt just the same.
-  zh: 在簡單過去式，{base} 的寫法不變。
+  zh: 用簡單過去式時，{base} 的寫法不變。
 present_form:
   en: In the Present Simple, use “{expected}” here, not “{actual}”.
   zh: 這裏要用簡單現在式 {expected}，不是 {actual}。

@@ -11,7 +11,7 @@ from packs.building.diagnosis import diagnose_response
 from packs.building.main_verb import find_suffix_rule
 from packs.building.messages import Feedback
 from packs.building.responses import ParsedResponse, parse_response
-from packs.content.schema import Question, QuestionType
+from packs.content.schema import DO_SUPPORT_TENSES, Question, QuestionType
 
 _SHALL = re.compile(r"shall |shan't ")
 
@@ -39,12 +39,14 @@ def _predict_typed_errors(question: Question) -> Iterator[str]:
         yield from (group for group in conjugation.verb_groups if not _SHALL.match(group))
     for verbs in _list_faulty_chains(question, expected):
         yield from _write_verb_group(question, verbs)
+    statement_chain = " ".join(build_verb_chains(question.person, question.verb, question.tense)[0])
     if question.form is Form.QUESTION:
         chain = " ".join(expected.verbs)
-        yield from (chain, f"{question.subject} {chain}")
+        yield from (chain, f"{question.subject} {chain}", f"{question.subject} {statement_chain}")
     if question.form is Form.NEGATIVE:
-        yield " ".join(build_verb_chains(question.person, question.verb, question.tense)[0])
-        yield from (f"not {expected.main_verb}", question.answer.replace("'", ""))
+        yield from (statement_chain, f"not {expected.main_verb}")
+        verb_groups = conjugate_question(question).verb_groups
+        yield from (group.replace("'", "") for group in verb_groups if not _SHALL.match(group))
 
 
 def _list_confusable_tenses(question: Question) -> list[Tense]:
@@ -80,7 +82,7 @@ def _list_faulty_chains(question: Question, expected: ParsedResponse) -> Iterato
         yield [main_verb]
     if len(auxiliaries) > 1:
         yield [*auxiliaries[:-1], main_verb]
-    if question.verb != "be" and question.tense in {Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE}:
+    if question.verb != "be" and question.tense in DO_SUPPORT_TENSES:
         yield [get_finite_forms("be", question.person, question.tense.time)[0], forms.base]
 
 

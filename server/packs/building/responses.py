@@ -16,6 +16,8 @@ class ParsedResponse:
     # How many verbs precede "not" and the subject. None when the word is absent.
     negation_index: int | None
     subject_index: int | None
+    # `verbs` as feedback quotes them, with the negation attached: ("won't", "go").
+    quoted_verbs: tuple[str, ...]
 
     @property
     def auxiliaries(self) -> tuple[str, ...]:
@@ -31,15 +33,20 @@ def parse_response(question: Question, response: str) -> ParsedResponse:
     if question.adverb:
         text = text.replace(f" {question.adverb.lower()} ", " ", 1)
     verbs: list[str] = []
+    quoted_verbs: list[str] = []
     negation_index = subject_index = None
     for word in text.split():
         if word == "_":
             subject_index = len(verbs)
         elif word == "not":
             negation_index = len(verbs)
+            if negation_index == 1:
+                quoted_verbs[0] += " not"
         elif word in _AUXILIARIES_BY_CONTRACTION:
             verbs.append(_AUXILIARIES_BY_CONTRACTION[word])
+            quoted_verbs.append(word)
             negation_index = len(verbs)
         else:
             verbs.append(word)
-    return ParsedResponse(tuple(verbs), negation_index, subject_index)
+            quoted_verbs.append(word)
+    return ParsedResponse(tuple(verbs), negation_index, subject_index, tuple(quoted_verbs))

@@ -31,6 +31,11 @@ def test_rejects_a_clitic_that_would_join_another_word():
     assert "'ve left" not in list_accepted_answers(question)
 
 
+def test_rejects_a_clitic_on_a_coordinated_subject():
+    question = create_question("Mia and I [will go].", "Mia and I", "we", "go", "futureSimple")
+    assert not [answer for answer in list_accepted_answers(question) if "'ll" in answer]
+
+
 def test_rejects_the_variant_with_another_meaning():
     question = create_question("He [lay] in bed.", "He", "he", "lie", "pastSimple")
     assert list_accepted_answers(question) == ["lay", "he lay"]

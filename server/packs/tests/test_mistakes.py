@@ -12,6 +12,10 @@ HAS_EATEN = ("Ben [has eaten].", "Ben", "he", "eat", "presentPerfect")
 ARE_RUNNING = ("The dogs [are running].", "The dogs", "they", "run", "presentContinuous")
 WILL_SWIM = ("We [will swim].", "We", "we", "swim", "futureSimple")
 DIDNT_GO = ("I [didn't go].", "I", "I", "go", "pastSimple", {"form": "negative"})
+HAS_NOT_LEFT = ("He [has not left].", "He", "he", "leave", "presentPerfect", {"form": "negative"})
+DID_YOU_GO = ("Where [did you go]?", "you", "you", "go", "pastSimple", {"form": "question"})
+WILL_YOU = ("[Will you be going]?", "you", "you", "go", "futureContinuous", {"form": "question"})
+WILL_HAVE_LEFT = ("He [will have left].", "He", "he", "leave", "futurePerfect")
 IS_MIA = ("[Is Mia singing]?", "Mia", "he", "sing", "presentContinuous", {"form": "question"})
 
 
@@ -31,14 +35,18 @@ def get_mistakes(case, **fields):
         (HAS_EATEN, "has eated", "regularizedIrregular", "“Eat” is special: eat, ate, eaten."),
         (HAS_EATEN, "has ate", "wrongVerbForm", "After “has”, use “eaten”."),
         (HAS_EATEN, "have eaten", "agreement", "“Ben” is like he, she or it, so use “has”"),
-        (ARE_RUNNING, "is running", "agreement", "“The dogs” is like “they”, so use “are”"),
+        (ARE_RUNNING, "is running", "agreement", "Think of “The dogs” as “they”, so use"),
         (ARE_RUNNING, "running", "missingAuxiliary", "Don't leave out “are”."),
         (ARE_RUNNING, "are runing", "spelling", "Double the last letter of “run”"),
         (WILL_SWIM, "will swimming", "wrongVerbForm", "After “will”, the verb does not change"),
-        (DIDNT_GO, "didn't went", "doubleMarking", "“Did” already shows the past"),
-        (DIDNT_GO, "did not went", "doubleMarking", "“Did” already shows the past"),
+        (DIDNT_GO, "didn't went", "doubleMarking", "“Didn't” already shows the past"),
+        (DIDNT_GO, "did not went", "doubleMarking", "“Didn't” already shows the past"),
         (DIDNT_GO, "didnt go", "spelling", "“Didn't” needs the little mark"),
-        (DIDNT_GO, "went", "negation", "This sentence needs “not”."),
+        (DIDNT_GO, "went", "negation", "This sentence needs “not”: “didn't go”."),
+        (DIDNT_GO, "don't go", "unmarkedPast", "This is about the past, so “don't” becomes"),
+        (HAS_NOT_LEFT, "haven't left", "agreement", "With “he”, use “has not”, not “haven't”."),
+        (HAS_NOT_LEFT, "hasnt left", "spelling", "“Hasn't” needs the little mark"),
+        (DID_YOU_GO, "you went", "missingAuxiliary", "Don't leave out “did”."),
         (IS_MIA, "mia is singing", "wordOrder", "In this question, “is” comes before “Mia”."),
         (IS_MIA, "is singing", "wordOrder", "Put “Mia” after “is”"),
     ],
@@ -47,6 +55,26 @@ def test_explains_a_typed_error(case, response, expected_kind, expected_message)
     feedback = get_mistakes(case)[response]
     assert feedback.kind == expected_kind
     assert feedback.message_en.startswith(expected_message)
+
+
+@pytest.mark.parametrize(
+    ("case", "response", "expected_kind", "expected_message"),
+    [
+        (WILL_HAVE_LEFT, "will has left", "wrongVerbForm", "After “will”, use “have”, not “has”."),
+        (WILL_HAVE_LEFT, "will be left", "wrongAuxiliary", "After “will”, use “have”, not “be”."),
+        (WILL_SWIM, "will to swim", "wrongVerbForm", "We don't need “to” here."),
+        (DIDNT_GO, "wasn't go", "wrongAuxiliary", "Use “didn't” here, not “wasn't”."),
+        (
+            WILL_YOU,
+            "will be you going",
+            "wordOrder",
+            "In this question, “you” goes straight after “will”.",
+        ),
+    ],
+)
+def test_explains_a_distractor(case, response, expected_kind, expected_message):
+    feedback = get_mistakes(case, distractors=[response])[response]
+    assert (feedback.kind, feedback.message_en) == (expected_kind, expected_message)
 
 
 def test_explains_in_chinese():

@@ -62,3 +62,11 @@ def test_level_1_blank_has_a_word_bank_and_no_options(content_directory, get_pac
 
 def test_includes_the_lesson_of_each_contrasting_answer(get_pack):
     assert [tense["tenseId"] for tense in get_pack()["contrastTenses"]] == ["presentContinuous"]
+
+
+def test_a_question_on_be_points_to_the_be_patterns(get_pack):
+    pack = get_pack()
+    answers = {item["answers"][0] for item in pack["questions"] if item["usesBePatterns"]}
+    negative_parts = [part["textEn"] for part in pack["bePatterns"][1]["parts"]]
+    assert answers == {"am", "are", "aren't", "Are your shoes"}
+    assert negative_parts == ["subject", "be (am/is/are)", "not"]

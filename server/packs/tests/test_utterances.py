@@ -66,3 +66,7 @@ def test_pronounces_a_word_outside_the_verb_group(text, expected_phones):
 )
 def test_only_a_yes_no_question_rises(text, expected_indexes):
     assert find_rising_word_indexes(text) == expected_indexes
+
+
+def test_a_question_with_alternatives_rises_before_or():
+    assert find_rising_word_indexes("Is it hot or cold? Is it wet?") == (2, 7)

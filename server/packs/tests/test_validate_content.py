@@ -171,3 +171,8 @@ def test_rejects_simplified_characters(text):
 def test_normalizes_typographic_variants():
     translation = Translation(en=' He\u00a0doesn’t  say "go"\u200b ', zh="對")
     assert translation.en == "He doesn't say “go”"
+
+
+def test_requires_be_patterns_in_a_tense_with_do_support(content_directory, get_problems):
+    edit_lesson(content_directory, lambda lesson: lesson.pop("bePatterns"))
+    assert "lesson.yaml: bePatterns: required in presentSimple" in get_problems("--skip-audio")
