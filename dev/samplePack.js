@@ -108,6 +108,7 @@ function buildQuestion(tenseId, level, [verb, object], index) {
     hint: isChoice ? '' : verb,
     tenseIds: isChoice ? [] : [tenseId],
     answerTenseId: tenseId,
+    usesBePatterns: false,
     options: isChoice ? options : [],
     wordBank: !isChoice && level === 1 ? options : [],
     answers: [answer],
@@ -145,6 +146,7 @@ export function buildSamplePack(tenseId, version = 1) {
     explanationAudioUrl: getAudioUrl(`${tenseId}-explanation`),
     pattern: patterns[0].parts.map(({ textEn }) => textEn).join(' + '),
     patterns,
+    bePatterns: [],
     signalWords: [
       { textEn: 'often', textZh: '經常' },
       { textEn: 'today', textZh: '今天' },

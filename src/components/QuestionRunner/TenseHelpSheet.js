@@ -16,6 +16,9 @@ export default function TenseHelpSheet({ question, onClose }) {
   const tenseId = question.answerTenseId;
   const lesson =
     pack?.contrastTenses.find(item => item.tenseId === tenseId) ?? pack;
+  const patterns = question.usesBePatterns
+    ? lesson?.bePatterns
+    : lesson?.patterns;
 
   return (
     <BottomSheet
@@ -37,7 +40,7 @@ export default function TenseHelpSheet({ question, onClose }) {
         text={selectText(question.explanation, question.explanationZh)}
       />
       <Timeline tenseId={tenseId} />
-      {lesson && <PatternList patterns={lesson.patterns} />}
+      {patterns && <PatternList patterns={patterns} />}
     </BottomSheet>
   );
 }
