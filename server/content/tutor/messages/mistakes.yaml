@@ -123,3 +123,12 @@ mistake.missingPreposition:
 mistake.missingArticle:
   en: One thing that you can count needs "a" or "an".
   zh: 單數的可數名詞前面要加 a 或 an。
+mistake.uncountableNoun:
+  en: We don't count "{trigger}" here, so it does not take "a" or "an".
+  zh: '{trigger} 在這裏是不可數名詞，前面不用加 a 或 an。'
+mistake.turnOnOrOff:
+  en: We "turn on" and "turn off" things that use electricity. We "open" and "close" doors and boxes.
+  zh: 開關電器要說 turn on、turn off；open、close 用於門、盒子等。
+mistake.extraPreposition:
+  en: '"{trigger}" needs no small word (preposition) in front of it here.'
+  zh: '這裏的 {trigger} 前面不用加介詞。'
