@@ -713,6 +713,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Pattern'
+        bePatterns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pattern'
+          description: For the main verb be. Empty except in presentSimple and pastSimple.
         version:
           type: integer
         sizeBytes:
@@ -758,6 +763,7 @@ components:
             $ref: '#/components/schemas/AudioFile'
       required:
       - audioFiles
+      - bePatterns
       - commonMistake
       - contrastTenses
       - explanationAudioUrl
@@ -921,6 +927,9 @@ components:
           description: Named by a blank's instruction.
         answerTenseId:
           $ref: '#/components/schemas/TenseIdEnum'
+        usesBePatterns:
+          type: boolean
+          description: The answer follows its tense's `bePatterns`.
         options:
           type: array
           items:
@@ -960,6 +969,7 @@ components:
       - tenseId
       - tenseIds
       - type
+      - usesBePatterns
       - wordBank
     QuestionRequest:
       type: object
@@ -1106,7 +1116,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Pattern'
+        bePatterns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pattern'
+          description: For the main verb be. Empty except in presentSimple and pastSimple.
       required:
+      - bePatterns
       - explanationEn
       - explanationZh
       - patterns
