@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, radii, spacing } from '../../config/theme';
-import useAnnouncement from '../../hooks/useAnnouncement';
+import useAccessibilityFocus from '../../hooks/useAccessibilityFocus';
 import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
 import useSoundEffectOnMount from '../../hooks/useSoundEffectOnMount';
 import { AppText, Button, Icon, Row, SlideUpView } from '../shared';
@@ -25,7 +25,7 @@ export default function FeedbackSheet({
   const verdictName = getVerdictName(isCorrect);
   const { palette, icon } = VERDICTS[verdictName];
   const title = t(`exercise.verdicts.${verdictName}`);
-  useAnnouncement(`${title} ${announcement}`);
+  const heading = useAccessibilityFocus();
   useSoundEffectOnMount(verdictName);
 
   return (
@@ -40,7 +40,9 @@ export default function FeedbackSheet({
         <Row gap={spacing.sm}>
           <Icon name={icon} size={32} color={palette.edge} />
           <AppText
+            ref={heading}
             role="heading"
+            aria-label={`${title} ${announcement}`}
             variant="title"
             color={palette.edge}
             style={styles.title}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import { BLANK_MARKER } from '../../config/constants';
 import { colors, fonts, palettes, spacing } from '../../config/theme';
-import useAnnouncement from '../../hooks/useAnnouncement';
+import useAccessibilityFocus from '../../hooks/useAccessibilityFocus';
 import useContentLanguage from '../../hooks/useContentLanguage';
 import Mascot from '../Mascot';
 import { AppText, Card, RichText, Row } from '../shared';
@@ -37,12 +37,14 @@ export default function QuestionPrompt({
   const spokenPrompt = `${textBefore}${t('exercise.blank')}${hint}${textAfter}`;
   const filledText = result ? question.answers[0] : selectedOption;
   const palette = result ? palettes.correct : palettes.blue;
-  useAnnouncement(`${instruction.replaceAll('**', '')}. ${spokenPrompt}`);
+  const heading = useAccessibilityFocus();
 
   return (
     <>
       <RichText
+        ref={heading}
         role="heading"
+        aria-label={`${instruction.replaceAll('**', '')}. ${spokenPrompt}`}
         variant={isCompact ? 'detail' : 'body'}
         color={palettes.neutral.edge}
         text={instruction}
