@@ -1,30 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import PackLoader from '../../components/PackLoader';
-import {
-  AppText,
-  Button,
-  Icon,
-  Screen,
-  ScreenHeader,
-  TextField,
-} from '../../components/shared';
-import StatusMessage from '../../components/StatusMessage';
+import { Button, Screen, ScreenHeader } from '../../components/shared';
 import { IRREGULAR_VERBS_TENSE_ID } from '../../config/constants';
-import { colors, contentColumn, spacing } from '../../config/theme';
 import { selectStarredVerbs } from '../../state/selectors/verbs';
-import { searchVerbs } from '../../utils/irregularVerbs';
-import VerbRow from './components/VerbRow';
-
-const renderVerb = ({ item }) => <VerbRow verb={item} />;
+import VerbSearch from './components/VerbSearch';
 
 function VerbList({ verbs, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
   const starredCount = useSelector(selectStarredVerbs).length;
 
   return (
@@ -41,39 +26,7 @@ function VerbList({ verbs, header }) {
         />
       }
     >
-      {/* Uncontrolled, because setting `value` interrupts Chinese composition. */}
-      <View style={styles.search}>
-        <TextField
-          label={t('verbs.search')}
-          leading={<Icon name="magnify" color={colors.textSecondary} />}
-          autoCapitalize="none"
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-          onChangeText={setQuery}
-        />
-      </View>
-      <FlatList
-        data={searchVerbs(verbs, query)}
-        keyExtractor={verb => verb.base}
-        renderItem={renderVerb}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          query === '' && (
-            <AppText variant="detail" color={colors.textSecondary}>
-              {t('verbs.introduction')}
-            </AppText>
-          )
-        }
-        ListEmptyComponent={
-          <StatusMessage
-            pose="think"
-            title={t('verbs.noMatchTitle')}
-            message={t('verbs.noMatchMessage')}
-          />
-        }
-      />
+      <VerbSearch verbs={verbs} />
     </Screen>
   );
 }
@@ -91,13 +44,3 @@ export default function IrregularVerbsScreen() {
     </PackLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { ...contentColumn, paddingBottom: spacing.sm },
-  list: {
-    ...contentColumn,
-    flexGrow: 1,
-    gap: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-});
