@@ -34,6 +34,8 @@ function listSmallTargets(page) {
     .evaluateAll(
       (elements, minSize) =>
         elements
+          // A FlatList can unmount a row between the query and this measurement.
+          .filter(item => item.isConnected)
           .filter(
             item => Math.min(item.offsetWidth, item.offsetHeight) < minSize,
           )
