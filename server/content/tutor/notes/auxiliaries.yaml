@@ -11,6 +11,7 @@
     - has 同 have 點分
     - 幾時用 have
     - have been or has been
+    - sometimes have sometimes has
   answer:
     en: |-
       Use **has** with **he, she, it** or one person or thing.
@@ -255,6 +256,7 @@
     - difference between do and does
     - do 同 does 點分
     - 幾時用 does
+    - does she not do she
   answer:
     en: |-
       Use **does** with **he, she, it** or one person or thing.
@@ -378,8 +380,8 @@
     - did you or were you
     - did 同 was 點分
   answer:
-    en: Use **did** with an action verb in its base form. Use **was** or **were** with an adjective,
-      a place or a verb-ing.
+    en: Use **did** with a verb like run or want, in its base form. Use **was** or **were** with
+      an adjective, a place or a verb-ing.
     zh: 後面是動詞原形，用 **did**。後面是形容詞、地點或動詞-ing，用 **was** 或 **were**。
   examples:
     - '**Did** you **run**?'
@@ -443,9 +445,10 @@
     - verb after am
     - verb after are
   answer:
-    en: 'Not usually. Choose one: the verb **alone** for a habit, or **am / is / are + verb-ing**
-      for now. To join two action verbs, use **to** or **and**.'
-    zh: 通常不可以。說習慣，只用**動詞**；說正在做，用 **am / is / are + 動詞-ing**。要連接兩個動作，可以用 **to** 或 **and**。
+    en: 'Don''t put am, is or are straight before a base verb. Choose one: the verb **alone** for
+      a habit, or **am / is / are + verb-ing** for now. To join two action verbs, use **to** or
+      **and**.'
+    zh: am、is、are 後面不能直接加動詞原形。說習慣，只用**動詞**；說正在做，用 **am / is / are + 動詞-ing**。要連接兩個動作，可以用 **to** 或 **and**。
   examples:
     - I **go** to school every day.
     - I **am going** to school now.

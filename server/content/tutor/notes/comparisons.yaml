@@ -28,6 +28,7 @@
   phrasings:
     - difference between past simple and past continuous
     - 過去式同過去進行式點分
+    - was doing or did
   answer:
     en: |-
       **Past Simple** is for an action that **finished**.
@@ -70,9 +71,9 @@
     - difference between past perfect and past simple
     - 過去完成式同過去式點分
   answer:
-    en: Both are about the past. The thing that happened **first** takes the **Past Perfect** (had
-      + past participle). The thing that happened later takes the **Past Simple**.
-    zh: 兩個都說過去。**先**發生的事用 **Past Perfect**（過去完成式，had + 過去分詞），後發生的事用 **Past Simple**（簡單過去式）。
+    en: Both are about the past. The **Past Simple** tells things in the order that they happened.
+      The **Past Perfect** (had + past participle) steps back to something that happened **earlier**.
+    zh: 兩個都說過去。按先後次序說，用 **Past Simple**（簡單過去式）就可以；要回頭說**更早**發生的事，就用 **Past Perfect**（過去完成式，had + 過去分詞）。
   examples:
     - When I **got** home, Dad **had cooked** dinner.
   related: [past-perfect, by-the-time, before-after]

@@ -72,9 +72,9 @@
     - words like quickly
   answer:
     en: An adjective describes a noun. An **adverb** tells **how**, when or where something is done.
-      Many are an adjective + **-ly** (happy → happily). **Fast** and **hard** stay the same.
-    zh: 形容詞形容名詞；**副詞**（adverb）說動作**怎樣**、何時或在哪裏發生。很多副詞是形容詞加 **-ly**（happy → happily）。**fast** 和 **hard**
-      不用變。
+      Many are an adjective + **-ly** (quick → quickly, happy → happily). **Fast** and **hard**
+      stay the same.
+    zh: 形容詞形容名詞；**副詞**（adverb）說動作**怎樣**、何時或在哪裏發生。很多副詞是形容詞加 **-ly**（quick → quickly、happy → happily）。**fast** 和 **hard** 不用變。
   examples:
     - The tortoise is **slow**.
     - It walks **slowly**.
@@ -273,3 +273,30 @@
     - '**What** a big cake!'
     - '**How** lovely!'
   related: [so-such, end-punctuation, adjectives]
+
+- id: compound-words
+  question:
+    en: What is a compound word?
+    zh: 甚麼是複合詞？
+  phrasings: [compound, compound noun, 合成詞]
+  answer:
+    en: A **compound word** is two words joined to make a new one.
+    zh: '**複合詞**（compound word）是把兩個字合起來組成的新字。'
+  examples:
+    - rain + coat → **raincoat**
+    - foot + ball → **football**
+  related: [prefixes-suffixes, nouns]
+
+- id: prefixes-suffixes
+  question:
+    en: What are prefixes and suffixes?
+    zh: 甚麼是字首和字尾？
+  phrasings: [prefix, suffix, 字首, 前綴, 後綴]
+  answer:
+    en: A **prefix** goes at the start of a word and a **suffix** goes at the end. They change its
+      meaning or its job.
+    zh: '**字首**（prefix）加在一個字的前面，**字尾**（suffix）加在後面，用來改變它的意思或詞性。'
+  examples:
+    - happy → **un**happy
+    - help → help**ful**
+  related: [compound-words, adverbs]

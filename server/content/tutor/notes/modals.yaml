@@ -174,7 +174,6 @@
     - shouldn't
     - should or must
     - ought to
-    - had better
     - should 同 must 點分
   answer:
     en: 'Use **should + base verb** to give **advice**: it is a good idea. "Ought to" means the same.
@@ -242,3 +241,17 @@
   examples:
     - '**Shall we** go to the park?'
   related: [future-simple, lets, should]
+
+- id: would-rather
+  question:
+    en: How do I use 'would rather' and 'had better'?
+    zh: would rather 和 had better 怎樣用？
+  phrasings: [would rather, had better]
+  answer:
+    en: '**Would rather** tells what you prefer. **Had better** gives strong advice. Both take the
+      **base verb**, with no "to".'
+    zh: '**would rather** 是「寧願」，**had better** 是「最好」。兩個後面都用**動詞原形**，不加 to。'
+  examples:
+    - I **would rather stay** at home.
+    - You **had better take** an umbrella.
+  related: [should, would-like]

@@ -152,9 +152,9 @@
     - shorts
     - a pair of
   answer:
-    en: 'Things with **two matching parts** are plural: trousers, jeans, shorts, glasses, scissors.
+    en: 'Some things with **two matching parts** are plural: trousers, jeans, shorts, glasses, scissors.
       To count them, say **a pair of**.'
-    zh: 由**兩個相同部分**組成的東西是複數，例如 trousers、jeans、shorts、glasses、scissors。數的時候用 **a pair of**。
+    zh: 有些東西由兩個相同的部分組成，要用複數，例如 trousers、jeans、shorts、glasses、scissors。數的時候用 **a pair of**。
   examples:
     - My jeans **are** blue.
     - I have **a pair of** scissors.
@@ -234,10 +234,11 @@
     - a an exceptions
     - a an special words
     - a an 例外
+    - an umbrella a unicorn
   answer:
-    en: They don't! The rule is about the **sound**, not the letter. The h in "hour" is silent, so
-      it starts with a vowel sound. "Uniform" starts with a "y" sound.
-    zh: 其實沒有例外！規則看的是**發音**，不是字母。hour 的 h 不發音，所以是母音開頭；uniform 的第一個音像 y，是子音。
+    en: The rule for a and an is about the **sound**, not the letter. The h in "hour" is silent,
+      so it starts with a vowel sound. "Uniform" starts with a "y" sound.
+    zh: 用 a 還是 an，看的是**發音**，不是字母。hour 的 h 不發音，所以是母音開頭；uniform 的第一個音像 y，是子音。
   examples:
     - '**an** hour, **an** honest boy'
     - '**a** uniform, **a** university'
@@ -472,9 +473,9 @@
     - the other
     - another 同 other 點分
   answer:
-    en: '**Another** means "one more" and goes with a singular noun. **Other** goes with plurals.
-      **The other** is the last one left. **Others** stands alone.'
-    zh: '**another** 是「另一個」，配單數名詞；**other** 配複數。**the other** 是剩下的那一個；**others** 後面不加名詞。'
+    en: '**Another** means "one more" and goes with a singular noun. **Other** goes with plural
+      and uncountable nouns. **The other** is the last one left. **Others** stands alone.'
+    zh: '**another** 是「另一個」，配單數名詞；**other** 配複數或不可數名詞。**the other** 是剩下的那一個；**others** 後面不加名詞。'
   examples:
     - Can I have **another** biscuit?
     - One sock is here. Where is **the other**?

@@ -7,9 +7,9 @@
     - 介系詞
     - 前置詞
   answer:
-    en: 'A **preposition** is a small word that tells **where** or **when**: in, on, at, under, behind,
-      before, after.'
-    zh: '**介詞**（preposition）是表示**位置**或**時間**的小字，例如 in、on、at、under、behind、before、after。'
+    en: 'A **preposition** is a small word that tells **where** or **when**: in, on, at, under,
+      behind, before, after.'
+    zh: '**介詞**（preposition）是表示**位置**或時間的詞，例如 in、on、at、under、behind、before、after。'
   examples:
     - The cat sleeps **under** the bed **at** night.
   related: [time-prepositions, place-prepositions, position-words]

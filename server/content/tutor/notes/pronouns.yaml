@@ -231,3 +231,23 @@
   examples:
     - "**They're** over **there** with **their** dog."
   related: [its-its, your-youre, there-is-are]
+
+- id: pronoun-forms
+  question:
+    en: How do 'I', 'me' and 'my' differ?
+    zh: I、me、my 有甚麼分別？
+  phrasings: [he him his, she her hers, they them their, we us our]
+  answer:
+    en: |-
+      Doing the action: **I, he, she, we, they**
+      After a verb: **me, him, her, us, them**
+      Owner, before a noun: **my, his, her, our, their**
+      Owner, on its own: **mine, his, hers, ours, theirs**
+    zh: |-
+      做主語：**I、he、she、we、they**
+      在動詞後面：**me、him、her、us、them**
+      「……的」，後面有名詞：**my、his、her、our、their**
+      「……的」，後面沒有名詞：**mine、his、hers、ours、theirs**
+  examples:
+    - '**I** like **my** kite. Give it to **me**. It is **mine**.'
+  related: [subject-pronouns, possessive-pronouns]

@@ -181,7 +181,7 @@
   answer:
     en: '**How long** asks about a length of time. If it is still going on, use the Present Perfect
       or the Present Perfect Continuous. Answer with **for** or **since**.'
-    zh: '**how long** 問「多久」。事情仍在繼續的話，用現在完成式或現在完成進行式，回答時用 **for** 或 **since**。'
+    zh: '**how long** 問「多久」。事情仍在繼續的話，用 Present Perfect（現在完成式）或 Present Perfect Continuous（現在完成進行式），回答時用 **for** 或 **since**。'
   examples:
     - '**How long** have you had your dog? **For** two years.'
   related: [since-for, how-often, present-perfect-continuous]
@@ -535,9 +535,9 @@
     - and 後面使唔使過去式
     - sentence with two tenses
   answer:
-    en: Yes, when the same subject does both things at the same time in the story, both verbs take
-      the **same tense**.
-    zh: 要。同一個主語在同一段時間做兩件事，兩個動詞都要用**相同的時態**。
+    en: When one subject does two things at the same point in a story, the verbs joined by **and**
+      take the **same tense**.
+    zh: 同一個主語在同一段時間做兩件事，兩個動詞都要用**相同的時態**。
   examples:
     - She **opened** the door and **ran** out.
     - He **sings** and **dances**.
@@ -678,3 +678,47 @@
   examples:
     - Ben said, "Let's go!"
   related: [reported-speech, commas, end-punctuation]
+
+- id: starting-with-conjunctions
+  question:
+    en: Can a sentence start with 'because'?
+    zh: 句子可以用 because 開頭嗎？
+  phrasings:
+    - because at the start of a sentence
+    - start a sentence with and
+    - start a sentence with but
+    - begin a sentence with because
+    - but 開頭
+    - because 放句首
+  answer:
+    en: A sentence can start with **because**, if a main part follows the reason. Writers also start
+      sentences with **and** or **but**, though many teachers prefer you to join the two parts.
+    zh: 句子可以用 **because** 開頭，但說完原因，後面還要有主要部分。用 **and** 或 **but** 開頭不算錯，不過很多老師希望你把兩部分連成一句。
+  examples:
+    - '**Because** it was raining, we stayed at home.'
+  related: [because-so, conjunctions, what-is-sentence]
+
+- id: writing-tips
+  question:
+    en: How do I check my writing?
+    zh: 作文寫好後怎樣檢查？
+  phrasings:
+    - good composition
+    - write a composition
+    - write an essay
+    - improve writing
+    - 作文
+  answer:
+    en: |-
+      Read each sentence out loud and ask:
+      1. Does it have a **subject** and a **verb**?
+      2. Does the **tense** match the time?
+      3. Does it have a **capital letter** and an end mark?
+    zh: |-
+      把每一句讀出來，問問自己：
+      1. 有沒有**主語**和**動詞**？
+      2. **時態**和時間配合嗎？
+      3. 開頭有沒有**大寫**，句末有沒有標點？
+  examples:
+    - Last Sunday, we **went** to the beach.
+  related: [story-tense, sequence-words, capital-letters]

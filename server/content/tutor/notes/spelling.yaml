@@ -104,10 +104,10 @@
     - 孖字母
     - hopping or hoping
   answer:
-    en: Double it before -ing or -ed when the verb ends in **one vowel + one consonant** and that
+    en: 'Double it before -ing or -ed when the verb ends in **one vowel + one consonant** and that
       last syllable is **stressed**. Never double w, x or y. In "visit" the stress is at the start,
-      so the t stays single.
-    zh: 動詞以「**一個母音 + 一個子音**」結尾，而且**重音**在最後的音節，加 -ing 或 -ed 前就要重複最後的字母。w、x、y 不用重複。visit 的重音在前面，所以不用重複。
+      so the t stays single. British English also doubles a final l: travelled.'
+    zh: 動詞以「**一個母音 + 一個子音**」結尾，而且**重音**在最後的音節，加 -ing 或 -ed 前就要重複最後的字母。w、x、y 不用重複。visit 的重音在前面，所以不用重複。英式拼法還會重複結尾的 l：travelled。
   examples:
     - hop → **hopping**
     - forget → **forgetting**
@@ -152,9 +152,10 @@
     - does y change
     - y
   answer:
-    en: 'Look at the letter before the **y**. A **consonant**: change y to **i** and add -es or -ed.
-      A **vowel**: keep the y. Always keep the y before -ing.'
-    zh: 看看 **y** 前面的字母。是**子音**：把 y 變成 **i**，再加 -es 或 -ed。是**母音**：保留 y。加 -ing 時一定保留 y。
+    en: 'Look at the letter before the **y**. A **consonant**: change y to **i** and add -es or
+      -ed. A **vowel**: keep the y. (Say, pay and lay are special: said, paid, laid.) Always keep
+      the y before -ing.'
+    zh: 看看 **y** 前面的字母。是**子音**：把 y 變成 **i**，再加 -es 或 -ed。是**母音**：保留 y。（say、pay、lay 是例外：said、paid、laid。）加 -ing 時一定保留 y。
   examples:
     - carry → **carries, carried, carrying**
     - play → **plays, played, playing**
@@ -455,10 +456,10 @@
     - he's is or has
     - "'s 係咩意思"
   answer:
-    en: It can be either! Before verb-ing, an adjective or a noun, **'s** is usually **is**. Before
-      a past participle like "been" or "got", it is usually **has**. After a name it can also show
-      who owns something.
-    zh: 兩個都有可能！後面是動詞-ing、形容詞或名詞時，**'s** 通常是 **is**。後面是 been、got 等過去分詞時，通常是 **has**。在名字後面也可以表示「……的」。
+    en: The short form 's can be is or has. Before verb-ing, an adjective or a noun, **'s** is usually
+      **is**. Before a past participle like "been" or "got", it is usually **has**. After a name
+      it can also show who owns something.
+    zh: 縮寫 's 可以是 is，也可以是 has。後面是動詞-ing、形容詞或名詞時，**'s** 通常是 **is**。後面是 been、got 等過去分詞時，通常是 **has**。在名字後面也可以表示「……的」。
   examples:
     - She**'s** running. (is)
     - She**'s** finished her lunch. (has)

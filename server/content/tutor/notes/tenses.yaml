@@ -290,7 +290,7 @@
       The **Future Perfect Continuous** tells **how long** something will have been going on **by** a time in the future.
       Make it with **will have been + verb-ing**. It is long, but it is the same for every subject!
     zh: |-
-      **Future Perfect Continuous**（將來完成進行式）用來說到了將來某個時間，一件事會**持續**了多久。
+      **Future Perfect Continuous**（將來完成進行式）用來說到了將來某個時間，一件事已經持續了多久。
       句式是 **will have been + 動詞-ing**。雖然很長，但任何主語都一樣！
   examples:
     - By June, I **will have been learning** the piano for two years.
@@ -333,6 +333,9 @@
     - 有幾種時態
     - 十二種時態
     - how many tenses
+    - so many tenses
+    - 咁多時態
+    - 那麼多時態
   answer:
     en: 'We learn **12** tenses: three times (**Present, Past, Future**), each in four families (**Simple,
       Continuous, Perfect, Perfect Continuous**). Here are the four in the present:'
@@ -518,9 +521,9 @@
     - 現在進行式表示未來
     - 時間表用咩tense
   answer:
-    en: Yes! Use the **Present Continuous** for a plan that is already arranged, and the **Present
-      Simple** for a timetable.
-    zh: 可以！已經安排好的計劃可以用 **Present Continuous**（現在進行式）；時間表上的事可以用 **Present Simple**（簡單現在式）。
+    en: Present tenses can talk about the future too. Use the **Present Continuous** for a plan
+      that is already arranged, and the **Present Simple** for a timetable.
+    zh: 現在式也可以說將來的事。已經安排好的計劃可以用 **Present Continuous**（現在進行式）；時間表上的事可以用 **Present Simple**（簡單現在式）。
   examples:
     - We **are visiting** Grandma tomorrow.
     - The train **leaves** at nine tomorrow.

@@ -18,11 +18,11 @@
       so far → Present Perfect
     zh: |-
       **時間提示詞**是選擇時態的線索：
-      every day → 簡單現在式
-      now → 現在進行式
-      yesterday → 簡單過去式
-      tomorrow → 簡單將來式
-      so far → 現在完成式
+      every day → Present Simple（簡單現在式）
+      now → Present Continuous（現在進行式）
+      yesterday → Past Simple（簡單過去式）
+      tomorrow → Future Simple（簡單將來式）
+      so far → Present Perfect（現在完成式）
   examples:
     - I **went** swimming **yesterday**.
   related: [present-simple-signals, past-simple-signals, present-perfect-signals]
@@ -73,6 +73,7 @@
     - look listen
     - at present
     - 見到 now 用咩tense
+    - these days which tense
   answer:
     en: 'These clues say that something is happening now, so they usually go with the **Present Continuous**:
       **now, right now, at the moment, Look!, Listen!**'
@@ -178,8 +179,7 @@
   answer:
     en: 'Words that point to one moment in the past often go with the **Past Continuous**: **while,
       when, at that moment, at seven last night, this time yesterday**.'
-    zh: 指着過去某一刻的詞常常配 **Past Continuous**（過去進行式）：**while、when、at that moment、at seven last night、this
-      time yesterday**。
+    zh: 表示過去某一刻的詞常常配 **Past Continuous**（過去進行式）：**while、when、at that moment、at seven last night、this time yesterday**。
   examples:
     - '**At seven last night**, we **were having** dinner.'
   related: [when-while, past-continuous, past-simple-vs-continuous]
@@ -256,9 +256,9 @@
     - 剛剛用咩tense
     - just now
   answer:
-    en: '**Just** means "a very short time ago". In the Present Perfect, put it between **have / has**
-      and the past participle. "Just now" usually goes with the Past Simple.'
-    zh: '**just** 是「剛剛」。在 Present Perfect（現在完成式）裏，放在 **have / has** 和過去分詞中間。just now（剛才）通常配簡單過去式。'
+    en: '**Just** means "a very short time ago". In the Present Perfect, put it between **have /
+      has** and the past participle. "Just now" usually goes with the Past Simple.'
+    zh: '**just** 是「剛剛」。在 Present Perfect（現在完成式）裏，放在 **have / has** 和過去分詞中間。just now（剛才）通常配 Past Simple（簡單過去式）。'
   examples:
     - The bus has **just** left.
     - I saw him **just now**.
@@ -304,7 +304,7 @@
     en: '**Ago** counts back from now and goes after the length of time. It names a finished time,
       so use the **Past Simple**, not the Present Perfect. "Before" on its own means at any earlier
       time.'
-    zh: '**ago** 是從現在倒數的「……前」，放在一段時間後面。那個時間已經結束，所以用 **Past Simple**（簡單過去式），不用現在完成式。before 單獨用時是「以前」。'
+    zh: '**ago** 是從現在倒數的「……前」，放在一段時間後面。那個時間已經結束，所以用 **Past Simple**（簡單過去式），不用 Present Perfect（現在完成式）。before 單獨用時是「以前」。'
   examples:
     - We **moved** here three years **ago**.
     - I have been here **before**.
@@ -322,9 +322,9 @@
     - have with yesterday
     - 現在完成式可唔可以用 yesterday
   answer:
-    en: No. **Yesterday** and **last week** are finished times, so they need the **Past Simple**.
-      The Present Perfect does not say exactly when.
-    zh: 不可以。**yesterday**、**last week** 是已經結束的時間，要用 **Past Simple**（簡單過去式）。現在完成式不會說出確實的過去時間。
+    en: '**Yesterday** and **last week** are finished times, so they need the **Past Simple**. Don''t
+      use the Present Perfect with them.'
+    zh: '**yesterday**、**last week** 是已經結束的時間，要用 **Past Simple**（簡單過去式）。Present Perfect（現在完成式）不能和它們一起用。'
   examples:
     - I **saw** her yesterday.
     - I **have seen** her before.
@@ -364,9 +364,10 @@
     - past perfect signal words
     - by the end of
   answer:
-    en: '**By** and **by the time** mean "not later than", so the other action is already done. For
-      the past, use the **Past Perfect**. For the future, use the **Future Perfect**.'
-    zh: '**by** 和 **by the time** 是「到……的時候」，另一件事已經完成。說過去用 **Past Perfect**（過去完成式），說將來用 **Future Perfect**（將來完成式）。'
+    en: '**By** and **by the time** mean "not later than", so the other action is already done.
+      For the past, we often use the **Past Perfect**. For the future, we often use the **Future
+      Perfect**.'
+    zh: '**by** 和 **by the time** 是「到……的時候」，另一件事已經完成。說過去常用 **Past Perfect**（過去完成式），說將來常用 **Future Perfect**（將來完成式）。'
   examples:
     - By the time I woke up, Dad **had left**.
     - By Friday, I **will have read** it.
@@ -402,7 +403,7 @@
   answer:
     en: '**Before** means earlier and **after** means later. In a past story, the first action can
       take the **Past Perfect**. The Past Simple is fine too, because the order is clear.'
-    zh: '**before** 是「之前」，**after** 是「之後」。說過去的事時，先發生的可以用 **Past Perfect**（過去完成式）；因為先後已經很清楚，用簡單過去式也可以。'
+    zh: '**before** 是「之前」，**after** 是「之後」。說過去的事時，先發生的可以用 **Past Perfect**（過去完成式）；因為先後已經很清楚，用 Past Simple（簡單過去式）也可以。'
   examples:
     - '**After** I had washed my hands, I ate.'
     - I washed my hands **before** I ate.
@@ -427,7 +428,7 @@
   answer:
     en: 'They tell **how often**. From most to least: **always, usually, often, sometimes, seldom,
       never**. They often go with the Present Simple.'
-    zh: '**頻率副詞**說事情有多常發生。由多到少是：**always**（總是）、**usually**（通常）、**often**（經常）、**sometimes**（有時）、**seldom**（很少）、**never**（從不）。常配簡單現在式。'
+    zh: '**頻率副詞**說事情發生得多頻密。由多到少是：**always**（總是）、**usually**（通常）、**often**（經常）、**sometimes**（有時）、**seldom**（很少）、**never**（從不）。常配 Present Simple（簡單現在式）。'
   examples:
     - I **always** eat breakfast.
     - He **never** drinks coffee.
@@ -533,8 +534,8 @@
     - when 後面唔用 will
     - 時間子句
   answer:
-    en: When **when, before, after, until** or **as soon as** tells the time of a future action, use
-      the **Present Simple** after it. Keep **will** for the other part.
+    en: To tell the time of a future action, use the **Present Simple** after **when, before, after,
+      until** or **as soon as**. Keep **will** for the other part.
     zh: 用 **when、before、after、until、as soon as** 說將來的時間時，後面用 **Present Simple**（簡單現在式），**will** 留給句子的另一部分。
   examples:
     - I **will call** you when I **get** home.

@@ -163,8 +163,9 @@
     - go to swimming
     - go 後面加 ing
   answer:
-    en: Use **play** for ball games, **go** for activities that end in -ing, and **do** for the rest.
-    zh: 球類用 **play**，以 -ing 結尾的活動用 **go**，其他用 **do**。
+    en: Use **play** for ball games and board games, **go** for most activities that end in -ing,
+      and **do** for activities like judo, yoga and ballet.
+    zh: 球類和棋類用 **play**；以 -ing 結尾的活動多數用 **go**；柔道、瑜伽、芭蕾舞等用 **do**。
   examples:
     - '**play** tennis'
     - '**go** swimming'
@@ -180,9 +181,9 @@
     - 短語動詞
     - 動詞片語
   answer:
-    en: A **phrasal verb** is a verb plus a small word like up, on or off. Together they have a new
-      meaning. Only the verb changes for the tense.
-    zh: '**片語動詞**是動詞加上 up、on、off 等小字，合起來有新的意思。轉時態時只改動詞。'
+    en: A **phrasal verb** is a verb plus a small word like up, on or off. Together they have a
+      new meaning. Only the verb changes for the tense.
+    zh: '**短語動詞（片語動詞）**是動詞加上 up、on、off 等詞，合起來有新的意思。轉時態時只改動詞。'
   examples:
     - I **get up** at seven.
     - She **turned off** the light.
