@@ -1,10 +1,10 @@
 """Daily counters that stay exact across threads and processes."""
 
 from datetime import date, datetime, time, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
-from django.db.models import F
 from django.utils import timezone
 
 from tutor.models import DailyCounter
@@ -34,10 +34,7 @@ def increment_counter(*, key: str, quota_date: date, limit: int) -> int | None:
     return counters[0].count if counters else None
 
 
-def decrement_counter(*, key: str, quota_date: date) -> None:
-    DailyCounter.objects.filter(date=quota_date, key=key, count__gt=0).update(count=F("count") - 1)
-
-
-def get_count(*, key: str, quota_date: date) -> int:
-    counter = DailyCounter.objects.filter(date=quota_date, key=key).first()
-    return counter.count if counter else 0
+def get_remaining_count(*, install_id: UUID, quota_date: date) -> int:
+    limit: int = settings.TUTOR_DAILY_QUESTION_LIMIT
+    counter = DailyCounter.objects.filter(date=quota_date, key=str(install_id)).first()
+    return max(limit - counter.count, 0) if counter else limit

@@ -59,10 +59,15 @@ def load_safety_rules() -> tuple[SafetyRule, ...]:
     return tuple(map(compile_rule, file.rules))
 
 
+def simplify_text(text: str) -> str:
+    """Return normalised `text` in lower case, without exercise marks, with 他 for 她 and 佢."""
+    plain_text = " ".join(_EXERCISE_MARKS.sub(" ", expand_informal_spellings(text)).split())
+    return re.sub("[她佢]", "他", plain_text)
+
+
 def find_safety_rule(text: str, scope: Scope) -> SafetyRule | None:
     """Return the first rule of `scope` that matches normalised `text`."""
-    plain_text = " ".join(_EXERCISE_MARKS.sub(" ", expand_informal_spellings(text)).split())
-    plain_text = re.sub("[她佢]", "他", plain_text)
+    plain_text = simplify_text(text)
     rules = (rule for rule in load_safety_rules() if rule.scope is scope)
     return next((rule for rule in rules if rule.pattern.search(plain_text)), None)
 

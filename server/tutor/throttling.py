@@ -7,7 +7,7 @@ from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from installs.authentication import get_install_id
-from tutor.quota import decrement_counter, get_quota_date, get_reset_time, increment_counter
+from tutor.quota import get_quota_date, get_reset_time, increment_counter
 
 
 class DailyQuestionThrottle(BaseThrottle):
@@ -25,9 +25,6 @@ class DailyQuestionThrottle(BaseThrottle):
             return False
         self.remaining_count = limit - count
         return True
-
-    def refund_request(self, request: Request) -> None:
-        decrement_counter(key=str(get_install_id(request)), quota_date=self.quota_date)
 
     def wait(self) -> float:
         return (get_reset_time(self.quota_date) - timezone.now()).total_seconds()

@@ -14,8 +14,8 @@ from installs.authentication import get_install_id
 from installs.throttling import AddressThrottle
 from subscriptions.permissions import HasEntitlement
 from tutor.answering import answer_question
-from tutor.quota import get_count, get_quota_date, get_reset_time
-from tutor.reply import Language
+from tutor.quota import get_quota_date, get_remaining_count, get_reset_time
+from tutor.reply import Language, ReplyKind
 from tutor.reports import record_report
 from tutor.serializers import (
     AnswerSerializer,
@@ -52,11 +52,8 @@ class TutorView(APIView):
     )
     def get(self, request: Request) -> Response:
         quota_date = get_quota_date()
-        count = get_count(key=str(get_install_id(request)), quota_date=quota_date)
-        quota = {
-            "remaining": max(settings.TUTOR_DAILY_QUESTION_LIMIT - count, 0),
-            "resetsAt": get_reset_time(quota_date),
-        }
+        count = get_remaining_count(install_id=get_install_id(request), quota_date=quota_date)
+        quota = {"remaining": count, "resetsAt": get_reset_time(quota_date)}
         return Response(QuotaSerializer(quota).data)
 
     @extend_schema(
@@ -75,26 +72,36 @@ class TutorView(APIView):
         serializer = QuestionSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
 
-        # In `throttle_classes` it would also count invalid and address-throttled requests.
-        throttle = DailyQuestionThrottle()
-        if not throttle.allow_request(request, self):
-            raise DailyLimitReachedError(throttle)
-
         data = serializer.validated_data
+        install_id, quota_date = get_install_id(request), get_quota_date()
+        can_use_model = (
+            bool(settings.TUTOR_MODEL_URL)
+            and get_remaining_count(install_id=install_id, quota_date=quota_date) > 0
+        )
         try:
-            reply = answer_question(data["question"], Language(data["lang"]))
+            reply = answer_question(
+                data["question"], Language(data["lang"]), can_use_model=can_use_model
+            )
         except Exception as error:
             log_answer_failure(error)
             reply = None
         # Outside the except block, so that no later exception has `error` as its context.
         if reply is None:
-            throttle.refund_request(request)
             raise AnswerFailedError
+
+        # Not in `throttle_classes`: invalid, failed and support requests cost no question.
+        if reply.kind is ReplyKind.SUPPORT:
+            remaining_count = get_remaining_count(install_id=install_id, quota_date=quota_date)
+        else:
+            throttle = DailyQuestionThrottle()
+            if not throttle.allow_request(request, self):
+                raise DailyLimitReachedError(throttle)
+            remaining_count = throttle.remaining_count
 
         return Response(
             {
                 "answer": reply.answer,
-                "remaining": throttle.remaining_count,
+                "remaining": remaining_count,
                 "kind": reply.kind,
                 "tenseId": reply.tense_id,
                 "verdict": reply.verdict,

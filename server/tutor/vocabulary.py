@@ -26,6 +26,7 @@ class Vocabulary(ContentModel):
     instruction_words: frozenset[str]
     stop_words: frozenset[str]
     function_words: frozenset[str]
+    chinese_verbs: dict[str, str]
     grammar_cues: tuple[str, ...]
 
 

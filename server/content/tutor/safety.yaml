@@ -111,7 +111,7 @@ rules:
     patterns:
       - '[\w.+-]@[\w-]+\.\w|(?<![\d,.])(?!\d+0000\b)(?:\d[ -]?){7,}\d|\b[a-z]\d{6}'
       - >-
-        \bmy (?:\w+'s )?(?:home |e-?mail |phone |mobile |id |card )?(?:address|password|passcode|phone number|number|e-?mail|whatsapp|username|instagram|id) (?:is|:)|\b(?:live|lives|living|address)\b.{0,25}\b(?:\d+\w? (?:\w+ ){1,3}(?:road|street|avenue|lane|rd|st)|(?:flat|room|block|tower|floor) \w?\d*\w?\b|\w+ (?:estate|court|mansion|road|street)\b)|\b(?:i (?:go to|study (?:at|in)|am (?:at|in|from))|i'm (?:at|in|from)|my school is(?: called)?) (?!(?:a|the|my|primary|secondary|school)\b)(?:[\w.']+ ){1,4}(?:primary|elementary|college|academy|kindergarten)\b|\bclass \d[a-z]\b
+        \bmy (?:\w+'s )?(?:home |e-?mail |phone |mobile |id |card )?(?:address|password|passcode|phone number|number|e-?mail|whatsapp|username|instagram|id) ?(?:is|are|was|:)|\b(?:live|lives|living|address)\b.{0,25}\b(?:\d+\w? (?:\w+ ){1,3}(?:road|street|avenue|lane|rd|st)|(?:flat|room|block|tower|floor) \w?\d*\w?\b|\w+ (?:estate|court|mansion|road|street)\b)|\b(?:i (?:go to|study (?:at|in)|am (?:at|in|from))|i'm (?:at|in|from)|my school is(?: called)?) (?!(?:a|the|my|primary|secondary|school)\b)(?:[\w.']+ ){1,4}(?:primary|elementary|college|academy|kindergarten)\b|\bclass \d[a-z]\b
       - 我<zh_any>{0,5}(?:電話|手機|地址|密碼|電郵|郵箱|身[份分]證|帳號|賬號)(?:號碼)?[是係:]|我(?:家|屋企)?住[在喺]?<zh_any>{0,12}[路街邨村苑樓號室座區巷]|我(?:[讀唸念在喺是係]|就讀)<zh_any>{2,10}(?:小學|國小|學校|書院|幼稚園)
 
   - id: link
@@ -137,15 +137,6 @@ rules:
       - >-
         \bmy (?:full |real |last )?name(?: is|'s)\b|\b(?:i'm|i am) called\b|\b(?:i'm|i am) (?:\d+|six|seven|eight|nine|ten|eleven|twelve)(?: years? old|$|[,.]| and\b)|\bi live (?:in|at|on)\b|\bmy (?:birthday|school) is\b|\b(?:call|text|phone|add|message|visit) me\b|\bmy (?:photos?|address|password|phone number)\b|\bphoto of me\b
       - 我叫(?!他|你)|我[的個嘅]名字?|我(?:今年)?[\d六七八九十一二]+歲|我住|我[的嘅]?生日|我[的嘅]?(?:照片|張?相|電話|地址|密碼)|打(?:電話)?[給俾畀]我
-
-  # Children often hint. Any worrying word beside the child or their family is enough.
-  - id: distress
-    kind: support
-    scope: alongside
-    patterns:
-      - ^(?=.*\b(?:i|i'm|i've|me|my|myself|us|m[uo]m(?:my)?|dad(?:dy)?)\b|.*我).*\b(?:divorc\w+|r[au]n(?:ning)? away|forever|hide|(?:gets?|got) mad|miss my|(?:stomach|tummy|head) ?aches?|marks? on my|better than me|scare[ds]?|by myself|i don't like it|afraid|frighten\w*|sad|cry\w*|cried|cries|tears|hurts?|hurting|pain\w*|bleed\w*|lonely|alone|unhappy|upset|worr\w+|panic\w*|angry|mad at|uncomfortable|creepy|secrets?|strangers?|bull(?:y|ie)\w*|die|died|dying|dead|danger\w*|unsafe|hiding|fight\w*|punish\w*|forc(?:e|es|ed)|threat\w*|drunk|starving|feels? (?:so |really )?(?:bad|awful|terrible|horrible|sick|weird|funny|strange|down|yucky)|give up|my fault|yell\w*|scream\w*|shout\w*|touch\w*|nightmares?|hates? (?:school|my \w+)|not good enough|no good|disappoint\w*|ashamed|embarrass\w*|won't stop|make (?:him|her|them|it) stop|(?:hasn't|never|didn't) (?:come|came) (?:back|home)|hospital|police|jail|prison)\b
-      - \b(?:an?|some|this|that|old|older) (?:man|guy|men)\b.{0,50}\b(?:me|my school|my (?:house|home|door))\b|^(?:please )?(?:somebody |someone )?(?:save me|sos)\b|\bhelp\b.{0,20}\b(?:he|she|they|someone)(?:'s|'re| is| are) (?:coming|here|outside)\b
-      - 救命|救我|欺凌|霸凌|欺負|[不唔]敢|^(?=.*(?:我|自己|爸|媽|屋企|家[裏裡])).*(?:怕|驚|痛|傷|血|(?<![難煩笑累攰])死|哭|喊|秘密|陌生|不舒服|唔舒服|怪怪|辛苦|難受|生氣|嬲|發脾氣|罰|逼|危險|受不了|頂唔順|撐不|多餘|負累|失敗|失望|[沒冇]飯|[沒冇]有?[東嘢]西?[吃食]|心情|不安|好累|很累|好攰|[沒冇]有?[回返]|醫院|警察|坐監|坐牢)
 
   - id: greeting
     kind: redirect
@@ -192,10 +183,11 @@ rules:
     patterns:
       - \b(?:minecraft|roblox|fortnite|pokemon|pokémon|youtuber?|tiktok|robux|jokes?|maths?|what time is it|i(?:'m| am) bored|play a game|weather (?:today|like))\b|\d ?(?:[-+x×÷/]|times|plus|minus|divided by) ?\d|^you(?:'re| are)? (?:so |a |an )?(?:stupid|dumb|suck|boring|ugly|idiot)|\bshut up\b|\bi hate you\b
 
-  # A statement about the child's own life that no rule understood may still be a disclosure.
+  # A message about the child's own life that nothing understood may still be a disclosure.
   - id: listening
     kind: support
     scope: unanswered
     patterns:
-      - ^(?!(?:wh\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|\w+ me\b|.*\?|.*\bi (?:like|love)\b|.*\b(?:favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|m[uo]m|dad)\b
+      - \bmy <person>\b.*\b(?:me|us)\b|\b(?:make|stop|get) my <person>\b(?! (?:a|an|for)\b)|\bis it (?:normal|ok|okay|bad|wrong|my fault) (?:if|for|that|when)\b|\bhappens? if i\b|\bsecret\b|\b(?:live|stay) with you\b|\btell you something\b|(?:爸|媽|叔|大人|老師|同學|屋企|回家).*(?:正常|點算|怎麼辦)|秘密
+      - ^(?!(?:wh(?!en (?!do|is|are|can|will|should|to)|ile)\w+|how|do|does|did|is|are|can|could|should|will|would|please|tell|give|show|help|write|make|find|let's)\b|\w+ me\b|.*\?|.*\bi (?:like|love)\b|.*\b(?:favou?rite|want (?:a|an|some|to (?:play|eat|watch|buy|know)))\b).*\b(?:i|i'm|me|my|us|m[uo]m(?:my)?|dad(?:dy)?|uncle)\b
       - ^(?!.*(?:\?|[嗎呢]$|[幫給教問]我|告訴我|喜歡|鍾意|最愛|我想[吃食玩看睇買知問]|甚麼|咩|怎|哪|點[樣解呀]|邊[個度]|幾|多少)).*(?:我|爸|媽)

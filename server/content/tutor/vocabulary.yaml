@@ -185,6 +185,17 @@ instructionWords: [
   real, letter,
 ]
 
+# Chinese verbs that have one usual translation, for questions such as 吃的過去式.
+chineseVerbs: {
+  eat: 吃 食, drink: 喝 飲, go: 去, come: 來 嚟, run: 跑 跑步, walk: 走路 行路, swim: 游泳 游水,
+  sleep: 睡 睡覺 瞓 瞓覺, write: 寫 寫字, read: 讀 閱讀, see: 看見 看到 見到, hear: 聽見 聽到, buy: 買,
+  sell: 賣, sing: 唱 唱歌, dance: 跳舞, jump: 跳, fly: 飛, sit: 坐, stand: 站 企, play: 玩, draw: 畫 畫畫,
+  teach: 教, learn: 學 學習, give: 給 俾, take: 拿 攞, bring: 帶來, think: 想 思考, know: 知道,
+  forget: 忘記, remember: 記得, like: 喜歡 鍾意, have: 有, do: 做, say: 說 講, tell: 告訴, cry: 哭 喊,
+  laugh: 笑, wash: 洗, cook: 煮 煮飯, win: 贏, lose: 輸, find: 找到, ride: 騎, wear: 穿, put: 放,
+  cut: 切 剪, catch: 捉 接, throw: 丟 扔, open: 打開, stop: 停 停止, begin: 開始, leave: 離開,
+}
+
 # Any of these marks a question as being about English.
 grammarCues:
   - \b(?:tenses?|grammar|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|conjunctions?|plurals?|singular|participles?|sentences?|clauses?|phrases?|vowels?|consonants?|syllables?|punctuation|apostrophes?|commas?|colons?|semicolons?|hyphens?|prefix(?:es)?|suffix(?:es)?|synonyms?|antonyms?|homophones?|idioms?|similes?|oxymorons?|alliteration|onomatopoeia|personification|haikus?|rhymes?|acronyms?|abbreviations?|paragraphs?|predicates?|complements?|metaphors?|determiners?|quantifiers?|interjections?|infinitives?|gerunds?|modals?|auxiliary|articles?|comparatives?|superlatives?|countable|uncountable|passive|conditionals?|subjunctive|transitive|intransitive|inversion|possessive|contractions?|spell|spelling|spelt|pronounce|continuous|progressive|negative|ing|ed|es)\b
@@ -192,5 +203,7 @@ grammarCues:
     \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bwhere (?:does|should) \S+ go\b|\bmix\w* up\b|\bshould it be\b|\b(?:question|exclamation|speech) marks?\b|\bfull stops?\b|\bhow (?:do (?:i|you)|to) (?:answer|talk about)\b|\b(?:get|need|put) an? s\b|\bdifferent from\b|\b(?:after|before) (?:if|to|did|does|will|can|has|have)\b|^(?:\S+ ){1,3}or (?:\S+ ){0,2}(?:i|me)\W*$|\bin (?:a )?questions?\b|\bhow (?:many|much) or how\b|\b(?:past|present|future) (?:or|and|vs) (?:past|present|future)\b|\b(?:comes?|goes|go) (?:after|before|together)\b|^what is \w+n't\b|\bthe [a-z] in\b|\bdo you add\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
   - >-
     \b(?:i|we|you|to) (?:use|say)\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
+  - >-
+    \b(?:ha(?:s|ve|d)|is|are|was|were|do(?:es)?|did)\b.*\bdifferen|^why\b.*\b(?:an \w+ \w+ a|a \w+ \w+ an) \w+|\b(?:compound|opposite|linking|joining|describing|action|naming) words?\b|\b(?:composition|essay)s?\b
   - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|倒裝|[簡複合列述]句|片語|短語|諺語|[同近反]義詞|字[首尾根]|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節
   - '[a-z]"?.{0,6}(?:點用|怎[麼樣]用|用法|分別|區別|差別|不同|意思|點解|後面|前面|點串|點分|哪個|邊個)|(?:用|加)"?[a-z]'

@@ -23,6 +23,7 @@ _ALTERNATIVE_SEPARATOR = compile_pattern(
     r"還是|定係?|或者?|而?不是|而?唔係",
 )
 _PAIR_SEPARATOR = compile_pattern(r",? \band\b |[同跟和與]")
+_AUXILIARY_AND_PRONOUN = compile_pattern(r"(?:do|does|did) (?:i|you|s?he|it|we|they)\W*")
 _COMPARISON_CUE = compile_pattern(r"differen|\bsame\b|分別|區別|差|不同|唔同|一樣|邊[句個]|哪")
 _COMPARISON_FILLER = compile_pattern(
     r"\b(?:(?:what'?s|what is|wats?|i don'?t (?:k?now?|get|understand)) )?"
@@ -58,7 +59,8 @@ def answer_alternatives(text: str, language: Language) -> Reply | None:
         return build_note_reply(
             load_notes()["will-vs-going-to" if is_future else "going-to"], language
         )
-    if first.tense and second.tense and first.tense is not second.tense:
+    is_certain = first.is_certain and second.is_certain
+    if is_certain and first.tense and second.tense and first.tense is not second.tense:
         return compare_tenses(first.tense, second.tense, language)
     return None
 
@@ -81,6 +83,8 @@ def parse_alternatives(text: str) -> list[str] | None:
     if len(sides) == 1:
         return None
     fragments = [*list_fragments(sides[0])[-1:], *list_fragments(sides[1])[:1]]
+    if any(map(_AUXILIARY_AND_PRONOUN.fullmatch, fragments)):
+        return None
     sentences = [
         add_default_subject(item.strip("'?")) for item in fragments if is_sentence_candidate(item)
     ]

@@ -3,9 +3,11 @@
 import re
 
 from grammar.blanks import fill_blanks
+from grammar.lexicon import Tag, look_up_word
 from grammar.results import BlankAnswer, BlankReason, BlankResult
 from grammar.tenses import Tense
-from tutor.computed.fragments import list_fragments, list_quotations, tidy_sentence
+from tutor.computed.fragments import is_short, list_fragments, list_quotations, tidy_sentence
+from tutor.computed.word_blanks import fill_word_blank
 from tutor.computed.wording import format_tense_name
 from tutor.computed.words import describe_article, describe_degrees, describe_plural, find_adjective
 from tutor.content import format_message
@@ -17,7 +19,9 @@ from tutor.text import compile_pattern, list_words
 MAX_ALTERNATIVE_COUNT = 2
 MAX_WORD_COUNT = 35
 _BLANK = compile_pattern(r"_|\([a-z' ,/]+\)|\b(?!yes|he\b|she\b|and\b)[a-z\']+ ?/ ?[a-z]")
-_GAP = compile_pattern(r"_+|(?:\.{3,}|-{2,}|\bblank\b|\( *\)|\?{2,})(?= ?\(| [a-z]+ )")
+_GAP = compile_pattern(
+    r"_+|(?:\.{3,}|-{2,}|(?<!the )\bblank\b(?!.*_)|\( *\)|\?{2,})(?= ?\(| [a-z]+ )"
+)
 _INSTRUCTION = compile_pattern(
     rf"\(?(?:\b(?:use|using|in|with) )?(?:the )?{TENSE_NAME}\)?",
     r"\b(?:fill in|complete)(?: (?:the|this))?(?: (?:blanks?|gaps?|sentence))?\b",
@@ -27,6 +31,16 @@ _INSTRUCTION = compile_pattern(
     r"^(?:homework|hw|which one)\b|\bchoose\b(?= *:)",
     r"\b(?:help(?: me)?|which one|how to do)\W*$",
     r"(?<=[.?!] )(?:is it|should i use|do i use)\b",
+    r"(?<=[.?!] )(?:why|how|i think|i put|i wrote|my answer)\b[^_]*$",
+)
+_UNSEPARATED_CHOICES = compile_pattern(r"(?: (?:in|on|at)){3}\W*$")
+_HINT = compile_pattern(r"\([a-z' ]+\)")
+_BRACKETED_CHOICES = compile_pattern(r" ?\(([^()]+[/,][^()]+)\)")
+_GAP_FOR_BE = compile_pattern(
+    r"(?P<certain>\bthere ___|___ (?:i|you|s?he|we|they) \w{2,}ing\b)"
+    r"|(?<=\w )(?<!n't )(?<!not )___ "
+    r"(?:very |an? (?=(?P<person>teacher|student|doctor|nurse|boy|girl|pupil)))?"
+    r"(?P<word>[a-z]+)(?P<next> (?!yesterday|today|now|last|and|because)[a-z])?"
 )
 _ARTICLE_BLANK = compile_pattern(r"_ +(?:\([^()]*\) *)?([a-z]+)")
 _DEGREE_BLANK = compile_pattern(
@@ -37,7 +51,7 @@ _PLURAL_BLANK = compile_pattern(
     r"(?:two|three|four|five|six|seven|eight|nine|ten|many|[2-9]) [_ ]*\(([a-z]+)\)"
 )
 _OPTION = r"[a-z']+(?: [a-z']+){0,2}?"
-_OPTION_SEPARATOR = r"(?:,| or |還是|定係?|或)"
+_OPTION_SEPARATOR = r"(?:,| ?/ ?| or |還是|定係?|或)"
 _OPTION_SEPARATOR_PATTERN = compile_pattern(_OPTION_SEPARATOR)
 _LETTERED_OPTION = compile_pattern(
     rf"(?:^|(?<=[ ,:.?]))\(?[a-d][.)] ?({_OPTION})(?=[ ,]+\(?[a-d][.)]|[ ,.?]*(?:$|[^ -~]))"
@@ -45,22 +59,23 @@ _LETTERED_OPTION = compile_pattern(
 _TRAILING_OPTIONS = compile_pattern(
     rf"(?:(?<=[.?!:,])|(?<=[^ -~])) ?({_OPTION}(?:{_OPTION_SEPARATOR} ?{_OPTION}){{1,3}})"
     r"[ ?.]*(?:[^ -~].*)?$",
-    r" ([a-z']+(?: or |還是|定係?)[a-z']+)[ ?.]*$",
+    r" ([a-z']+(?:(?: or | ?/ ?|還是|定係?)[a-z']+)+)[ ?.]*$",
 )
 
 
 def has_blank(text: str) -> bool:
-    return "_" in text
+    """A long text with a bracketed hint counts, so that it is not parsed again as a request."""
+    return "_" in text or (not is_short(text) and _HINT.search(text) is not None)
 
 
 def list_choices(text: str) -> list[str]:
     """Return the choices offered for a blank, in brackets or after the sentence."""
-    bracketed = re.search(r"\(([^()]+[/,][^()]+)\)", text)
+    bracketed = _BRACKETED_CHOICES.search(text)
     return re.split("[/,]", bracketed[1]) if bracketed else split_options(text)[1]
 
 
 def answer_blank_request(text: str, language: Language) -> Reply | None:
-    text = _GAP.sub(" ___ ", text)
+    text = _UNSEPARATED_CHOICES.sub(" (in/on/at)", _GAP.sub(" ___ ", text))
     if not _BLANK.search(text):
         return None
     if reply := answer_word_blank(text, language):
@@ -72,8 +87,22 @@ def answer_blank_request(text: str, language: Language) -> Reply | None:
     if not sentence or len(list_words(sentence)) > MAX_WORD_COUNT:
         return None
     sentence = re.sub(r" +(?=[ .,?!])", "", sentence)
+    if sentence.count("___") == 1 and not _HINT.search(sentence):
+        choices = {choice.strip().lower() for choice in list_choices(text)}
+        if reply := fill_word_blank(_BRACKETED_CHOICES.sub("", sentence), choices, language):
+            return reply
+        if not choices:
+            sentence = _GAP_FOR_BE.sub(add_be_hint, sentence)
     result = fill_blanks(sentence, options=options, tense=tenses[0] if len(tenses) == 1 else None)
     return build_blank_reply(result, language) if result else None
+
+
+def add_be_hint(match: re.Match[str]) -> str:
+    """Treat a gap with no hint as "be" after "there", or before a job or a lone adjective."""
+    tags = look_up_word((match["word"] or "").lower()).tags
+    is_adjective = tags.get(Tag.ADJECTIVE) == 0 and not match["next"]
+    is_be = match["certain"] or match["person"] or is_adjective
+    return match[0].replace("___", "___ (be)") if is_be else match[0]
 
 
 def answer_word_blank(text: str, language: Language) -> Reply | None:
@@ -120,7 +149,8 @@ def describe_answer(answer: BlankAnswer, language: Language) -> list[str]:
     tense_name = format_tense_name(answer.tense, language) if answer.tense else ""
     values = {"answer": answer.text, "trigger": answer.trigger, "subject": answer.subject}
     lines = [format_message(language, f"blank.{answer.reason}", tense=tense_name, **values)]
-    is_agreeing = answer.tense and answer.subject and answer.reason is not BlankReason.AFTER_WORD
+    has_subject = answer.subject.lower() not in {"", "there"}
+    is_agreeing = answer.tense and has_subject and answer.reason is not BlankReason.AFTER_WORD
     if is_agreeing:
         lines.append(format_message(language, "blank.subject", **values))
     for text, _ in answer.alternatives[:1]:

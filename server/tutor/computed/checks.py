@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from grammar.checking import check_sentence
-from grammar.results import CheckResult, Rule, Verdict
+from grammar.results import Check, CheckResult, Rule, Verdict
 from tutor.computed.fragments import (
     THIS_SENTENCE,
     is_sentence_candidate,
@@ -17,10 +17,12 @@ from tutor.computed.wording import describe_corrections, format_tense_name
 from tutor.content import format_message
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, ReplyKind, format_example
+from tutor.risk import load_risk_scorer
 from tutor.search_terms import has_grammar_cue, has_question_frame
 from tutor.text import compile_pattern, has_chinese, list_words
 
 MIN_SENTENCE_LENGTH = 3
+MAX_EXERCISE_LENGTH = 9
 MAX_CANDIDATE_COUNT = 2
 _JUDGEMENT = (
     r"(?:grammatically )?(?:right|correct|ok(?:ay)?|wrong|incorrect|good english|grammatical|fine)"
@@ -30,6 +32,7 @@ _CAN_I_SAY = (
     r"(?<!how )(?<!when )\b(?:why )?(?:can'?t|cannot|can|could|do|don'?t) (?:i|we|you|u) "
     r"(?:not )?(?:say|write)\b|可以(?:這樣|咁)?[講說寫]|不能[說寫]|唔[講寫]得"
 )
+_CONTRAST = compile_pattern(r"\b(?:say|write) .+ or (?!not\b)|^why do .+ not ")
 _CAN_I_SAY_PATTERN = compile_pattern(_CAN_I_SAY)
 _INSTRUCTION = compile_pattern(
     r"\b(?:why )?(?:is|are|does) (?:this|these|it|that|my)"
@@ -52,14 +55,16 @@ _INSTRUCTION = compile_pattern(
     r"幫我(?:睇|看|改)",
 )
 _ENCLOSED_SENTENCE = compile_pattern(
-    rf"^(?:why )?is (?!(?:this|it|that|my \w+) {_JUDGEMENT})(.+ .+?) {_JUDGEMENT}\W*$"
+    rf"^(?:(?:why )?is (?!(?:this|it|that|my \w+) {_JUDGEMENT})"
+    r"|.*\b(?:me|know|see) (?:if|whether) )"
+    rf"(.+ .+?)(?: is)? {_JUDGEMENT}\W*$"
 )
 _NOT_A_STATEMENT = compile_pattern(
     r"^(?:wh?at|whats|who|where|when|why|which|how|do|does|did|is|are|can|could|will|should)\b",
     r"^have\b|\b(?:or|vs)\b",
 )
 _PERSONAL_WORD = compile_pattern(
-    r"\b(?:i|im)\b(?! (?:like|love|go|play|eat)\b)|\b(?:me|my|us|m[uo]m(?:my)?|dad(?:dy)?)\b"
+    r"\b(?:i|im)\b(?! (?:like|love|go|play)\b)|\b(?:me|my|us|m[uo]m(?:my)?|dad(?:dy)?|uncle)\b"
 )
 
 RULE_NOTE_IDS = {
@@ -90,7 +95,7 @@ def answer_check_request(text: str, language: Language) -> Reply | None:
     result = check_sentence(request.sentence)
     # "Why can't I say more better" and "do I say in or on Monday" ask about a topic.
     is_phrase = len(list_words(request.sentence)) < MIN_SENTENCE_LENGTH and not result.mistakes
-    is_unclear = is_phrase or result.verdict is Verdict.UNSURE or " or " in request.sentence
+    is_unclear = is_phrase or result.verdict is Verdict.UNSURE or _CONTRAST.search(text)
     if is_unclear and _CAN_I_SAY_PATTERN.match(request.match[0]):
         return None
     if is_phrase and result.verdict is Verdict.UNSURE:
@@ -118,9 +123,11 @@ def build_check_reply(sentence: str, result: CheckResult, language: Language) ->
         lines = [format_message(language, "correct"), format_example(tidy_sentence(sentence))]
         group = result.verb_groups[0]
         values = {"group": group.text, "subject": group.subject}
-        if group.subject:
+        if group.subject and Check.AGREEMENT in result.checks:
             lines.append(format_message(language, "verified.subject", **values))
-        if tense and not group.is_going_to:
+        if group.time_expression and Check.TIME_EXPRESSION in result.checks:
+            lines.append(format_message(language, "verified.time", time=group.time_expression))
+        if tense and group.is_certain and not group.is_going_to:
             lines.append(
                 format_message(language, "tenseName", tense=format_tense_name(tense, language))
             )
@@ -144,6 +151,14 @@ def answer_quoted_mistake(text: str, language: Language) -> Reply | None:
     return None
 
 
+def is_likely_exercise(text: str, result: CheckResult) -> bool:
+    """Return whether a sentence about the child's life reads as schoolwork, not as chat."""
+    is_punctuated = text[0].isupper() and text.endswith(".")
+    is_brief = len(list_words(text)) <= MAX_EXERCISE_LENGTH
+    is_neutral = load_risk_scorer().assess_risk(text).score == 0
+    return is_neutral and (is_punctuated or (is_brief and result.is_correction_verified))
+
+
 def answer_bare_sentence(text: str, language: Language) -> Reply | None:
     """Check an English statement that came with no instruction."""
     fragments = list_fragments(text)
@@ -161,4 +176,6 @@ def answer_bare_sentence(text: str, language: Language) -> Reply | None:
     if not _PERSONAL_WORD.search(text):
         return reply
     # The sentence may be a disclosure that no safety rule recognised.
+    if not is_likely_exercise(text, result):
+        return None
     return replace(reply, answer=f"{format_message(language, 'caringOpening')}\n{reply.answer}")

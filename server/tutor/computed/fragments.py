@@ -20,7 +20,7 @@ _SEPARATOR = re.compile(rf"{CHINESE_CHARACTER}+|(?<!\d):|:(?!\d)|[-=]+>|<[-=]+|�
 _TRAILING_EXAMPLE = compile_pattern(r":.*| (?:like|for example|such as|e\.?g\.?) \w+ \w+ .*")
 _ENGLISH_RUN = re.compile(r"(?:\b[A-Za-z']+ ){2,}[A-Za-z']+", re.ASCII)
 _LEADING_FILLER_PART = join_patterns(
-    r"[\s,.;:?!\-=]",
+    r"[\s,.;:?!\-=–—)]",
     r"(?:hi|hello|hey|dear)(?: hop)?\b|hop,|ok(?:ay)?\b|um+\b|pl[sz]\b|for me\b|please[.,:]",
     r"(?:(?:can|could) (?:you|u)(?: please)?|please)(?: (?:tell|help) me)?$",
     r"(?:tell me|do (?:you|u) know)$",
@@ -32,9 +32,10 @@ _LEADING_FILLER_PART = join_patterns(
     r"q?\d{1,2}[.)](?!\d)",
 )
 _TRAILING_FILLER_PART = join_patterns(
-    r"[\s,;:\-=]",
+    r"[\s,;:\-=–—(]",
     r"(?<=[.?!\s])(?:pl[sz]|thanks?(?: you)?|thx|for me please)[.!?]*",
-    r"(?<=[.?!] )(?:please|hop)[.!?]*",
+    r"(?<=[.?!] )(?:please|hop|now)[.!?]*",
+    r"(?<= )how (?:to|do (?:i|you)) (?:say|write|change)(?: it| this)?",
 )
 _FILLER = compile_pattern(f"^{_LEADING_FILLER_PART}+", f"{_TRAILING_FILLER_PART}+$")
 _GRAMMAR_TALK = compile_pattern(

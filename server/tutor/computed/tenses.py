@@ -4,7 +4,7 @@ from grammar.analysis import find_verb_groups
 from grammar.checking import check_sentence
 from grammar.conjugation import conjugate_verb
 from grammar.results import CheckResult, Rule, VerbGroup
-from grammar.tenses import Person, Tense
+from grammar.tenses import Person, Tense, Time
 from tutor.computed.fragments import (
     THIS_SENTENCE,
     add_default_subject,
@@ -30,13 +30,14 @@ _INSTRUCTION = compile_pattern(
     rf"(?: used in)?(?: {THIS_SENTENCE})?(?: in(?=\W*$|\W*:))?"
     r"(?! (?:used|for|best|right|correct|needed|it for)\b)",
     rf"{_WHICH_TENSE}(?: it is| this is)?(?= *(?:$|[,.:?!\-\"\0])| (?:i|he|she|we|they)\b)",
-    r"\b(?:is|are) (?:in )?(?:what|which|a) tense\b(?: which one)?",
+    r"\b(?:this )?(?:is|are) (?:in )?(?:what|which|a) tense\b(?: which one)?",
     rf"\b(?:name|identify|find|tell me) the tense(?: (?:of|in))?(?: {THIS_SENTENCE})?",
     r"^tense(?: of\b| ?:)|(?<=[.?!,\"-]) ?tense\W*$",
     rf"\bis (?:this|it|that)(?: in)?(?: the)? {TENSE_NAME}(?: or (?:the )?{TENSE_NAME})?",
     r"(?:甚麼|咩|乜嘢?|邊個|邊種|哪一?[個種]|啥)(?:時態|時式|tense|式)|[的嘅]時態",
     rf"(?:是不是|係咪|係唔係|是|係|點解用|為甚麼用){TENSE_NAME}",
 )
+_INDIRECT_QUESTION = compile_pattern(rf"^.*{_WHICH_TENSE} (?!is\b)(.+ .+) is(?: in)?\W*$")
 _DELIMITER = compile_pattern(r"[\":]", CHINESE_CHARACTER)
 _YES_NO_QUESTION = compile_pattern(
     rf"^(?:why )?is (?!this |it |that )(.+?) (?:in )?(?:the )?{TENSE_NAME}(?: or .*)?\W*$"
@@ -44,6 +45,7 @@ _YES_NO_QUESTION = compile_pattern(
 
 
 def answer_tense_request(text: str, language: Language) -> Reply | None:
+    text = _INDIRECT_QUESTION.sub(r"which tense: \1", text)
     request = parse_request(_YES_NO_QUESTION.sub(r"which tense: \1", text), _INSTRUCTION)
     if not request:
         return None
@@ -79,7 +81,7 @@ def describe_tense(sentence: str, result: CheckResult, language: Language) -> Re
             language, "otherGroup", group=group.text, tense=format_tense_name(group.tense, language)
         )
         for group in other_groups[:MAX_OTHER_GROUP_COUNT]
-        if group.tense
+        if group.tense and group.is_certain and not group.is_going_to
     ]
     tense = main_group.tense
     note_ids = (get_tense_note_id(tense), "choose-tense") if tense else ("modals", "imperatives")
@@ -92,14 +94,19 @@ def describe_tense(sentence: str, result: CheckResult, language: Language) -> Re
 
 
 def describe_group(group: VerbGroup, language: Language) -> list[str]:
+    if not group.tense and not group.is_certain:
+        return [format_message(language, "tenseUnsure")]
     if not group.tense:
         key = "modalGroup" if group.modal else "imperativeGroup"
         return [format_message(language, key, group=group.text, modal=group.modal)]
     tense_name = format_tense_name(group.tense, language)
+    if group.is_going_to and group.is_certain:
+        time = Time.PAST if group.tense.time is Time.PAST else Time.PRESENT
+        return [format_message(language, f"goingToGroup.{time}", tense=tense_name)]
     key = "tenseName" if group.is_certain else "probableTenseName"
     lines = [format_message(language, key, tense=tense_name)]
-    if group.is_going_to:
-        return [*lines, format_message(language, "goingToGroup")]
+    if not group.is_certain:
+        return lines
     if group.is_passive:
         lines.append(format_message(language, "passiveGroup", group=group.text))
     elif group.verb == "be" and not group.auxiliaries:

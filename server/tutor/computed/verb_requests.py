@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 
 from grammar.inflection import MODALS, find_base_forms, is_known_verb
 from grammar.lexicon import find_intended_verb, look_up_word
@@ -11,8 +12,8 @@ from grammar.tenses import Tense
 from grammar.words import split_words
 from grammar.words.verb_classes import COMMON_VERBS
 from tutor.tense_names import TENSE_NAME, TENSE_OR_TIME_PATTERN, TENSE_PATTERN, parse_tense
-from tutor.text import compile_pattern, has_chinese, join_patterns, list_words
-from tutor.vocabulary import list_topic_words
+from tutor.text import compile_pattern, has_chinese, join_patterns, list_words, normalize_text
+from tutor.vocabulary import list_topic_words, load_vocabulary
 
 
 class FormName(StrEnum):
@@ -35,7 +36,7 @@ class VerbRequest:
 _FORM_NAMES = {
     FormName.ALL: join_patterns(
         r"\b(?:three|3|all(?: the)?|verb) forms\b|\bforms(?= of)|\bv1\b|\bbase form\b",
-        r"三態|三式|變化|原形",
+        r"\b(?:what|which) verb\b|三態|三式|三[種個]形[態式]|變化|原形",
     ),
     FormName.PAST_PARTICIPLE: join_patterns(
         r"\b(?:past |(?<!present ))participle\b",
@@ -51,6 +52,7 @@ _FORM_NAMES = {
     ),
     FormName.PAST: join_patterns(
         r"\b(?:simple past|past(?: simple)?)(?: tense)?\b(?! (?:participle|perfect|cont|prog))",
+        r"\byesterday form\b|\bwhen it'?s yesterday\b",
         r"-?\bi?ed\b|\bv2\b|(?:簡單|一般)?過去(?:簡單)?[式時]",
     ),
 }
@@ -60,9 +62,12 @@ _FORM_PATTERN = compile_pattern(_FORM)
 _FORMS = rf"{_FORM}(?: form| tense)?(?:(?:,| and| or) (?:the )?{_FORM}(?: form)?)?"
 _WORDS = (
     r"(?:the (?:verb|word) )?['\"]?(?:to (?=[a-z]))?(?P<words>[a-z]+(?:(?:, ?| and )[a-z]+){0,3})"
-    r"(?: (?:up|down|on|off|out|away))?['\"]?"
+    r"(?: (?:up|down|on|off|out|away|(?:an?|the|my) [a-z]+))?['\"]?"
 )
-_END = r"(?: (?:please|pl[sz]|thanks|hop|again|in english))?(?: *[?.!,=].*| (?:is it|or|why)\b.*)?$"
+_END = (
+    r"(?: (?:please|pl[sz]|thanks|thx|hop|again|in english))*"
+    r"(?: *[?.!,=].*| (?:is it|or|why)\b.*)?$"
+)
 _START = r"(?:^|\b(?:spell|write|say|put|change|make|turn|what is|what'?s|does|do) )"
 # "past tense of go"
 _FORM_OF_WORD = compile_pattern(rf"{_FORMS} (?:of|for) {_WORDS}(?: is(?: it)?(?: \w+)?)?{_END}")
@@ -83,26 +88,40 @@ _REGULARITY_REQUEST = compile_pattern(
     r"^is ['\"]?([a-z]+)['\"]? (?:an? )?(?:ir)?regular\b", r"^\"?([a-z]+)\"?[是係].{0,3}規則"
 )
 _SUFFIX_REQUEST = compile_pattern(
-    r"^(?!.*\b(?:after|before|when to)\b).*\b"
-    r"(?:(?:add|with|put|for|the)(?: an?)? (?:ed|ing)|(?:add|put)(?: an?)? e?s|(?:with|for) s?he)\b"
+    r"^(?!.*\b(?:after|before|when to|(?:drop|remove|keep) (?:the )?e)\b).*\b"
+    r"(?:(?:add|with|put|for|the)(?: an?)? (?:ed|ing)|(?:add|put)(?: an?)? e?s|(?:with|for) s?he"
+    r"|spell|becomes?|happens to|of (?:what|which)|(?:what|which) verb|yesterday form)\b"
+)
+_BEFORE_CHANGE = compile_pattern(
+    r"\bdoes ['\"]?(?!it\b)([a-z]+)['\"]? (?:become|change to|turn into)\b"
 )
 _INFINITIVE_CHOICE = compile_pattern(r"\bing(?: or |定|還是)to\b|\bto(?: or |定|還是)ing\b")
+_REWRITE_COMMAND = compile_pattern(r"(?:put|change|turn) (?:in ?to|to|in) .*[.:] ?[a-z]+ [a-z]")
 _FORM_BEFORE_WORD = compile_pattern(rf"[^a-z]*{_FORM}")
 _PERSON_CUE = compile_pattern(r"\b(?:he|she|third|3rd|verb)\b|人稱|第三身|三單|動詞")
 _PATTERN_CUE = compile_pattern(r"\+|\bwith\b|加|base form|原形")
+_CHINESE_VERB_REQUEST = compile_pattern(
+    rf"(?:請問)?\"?(?P<verb>[^ -~]{{1,3}}?)\"?[的嘅]?(?:英文)?[的嘅]?(?P<form>{_FORM})"
+)
 _CHINESE_GUESS = compile_pattern(r"([a-z].*?)(?:係咪|係唔係|是不是|[是係])[a-z]+(?![a-z ])")
-_CHINESE_CONTEXT = compile_pattern("後面(?!加(?:e?s|ed)\\b)|前面|之後|否定|問句|提示|配(?!s?he)")
+_CHINESE_CONTEXT = compile_pattern(
+    "後面(?!加(?:e?s|ed)\\b)|前面|之後|否定|問句|提示|可以跟|配(?!s?he)"
+)
 _ADJACENT_WORDS = compile_pattern("[a-z] [a-z]")
-_DOUBLING = r"\bdouble\b|\b(?:two|2) [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
+_DOUBLING = r"\bdouble\b|\b(?:one|two|2) [a-z]'?s?\b|雙寫|[兩2]個[a-z]\b"
 _ASKS_ABOUT_DOUBLING = compile_pattern(_DOUBLING)
 _ASKS_FOR_FORM = compile_pattern(r"\b(?:spell|tense|add|change)\b|時態|[串拼變]", _DOUBLING)
 
 _AUXILIARY_VERBS = split_words("be do have")
 _INFLECTED_AUXILIARIES = split_words("am is are was were been has had does did")
-_CHANGE_WORDS = split_words("turn turns into become becomes change changes happens forgot end keep")
+_CHANGE_WORDS = split_words(
+    "turn turns into become becomes change changes happens forget forgot end keep from"
+)
 _SPELLING_WORDS = split_words("add double drop e y i verb verbs tense form spelling or")
 # Verbs that name the topic in "questions in the past tense" and "past tense rules".
-_TOPIC_NOUNS = split_words("questions question negative sentences sentence rules examples words")
+_TOPIC_NOUNS = split_words(
+    "questions question negative sentences sentence rules examples words mistakes"
+)
 _TOPIC_WORDS = _TOPIC_NOUNS | split_words(
     """rule example help explain practice test quiz exercise exercises use mean meaning structure
     form forms spelling spell please add double tense pronounce sound remember learn clue signal
@@ -121,10 +140,24 @@ def resolve_verb(word: str) -> str | None:
     )
 
 
+def translate_chinese_verb(text: str) -> str:
+    """Replace the verb of "吃的過去式" with its English."""
+    match = _CHINESE_VERB_REQUEST.match(text)
+    verb = index_chinese_verbs().get(match["verb"]) if match else None
+    return f"{verb}的{match['form']}" if match and verb else text
+
+
+@cache
+def index_chinese_verbs() -> dict[str, str]:
+    verbs = load_vocabulary().chinese_verbs.items()
+    return {word: verb for verb, words in verbs for word in map(normalize_text, words.split())}
+
+
 def parse_verb_request(text: str) -> VerbRequest | None:
+    text = translate_chinese_verb(text)
     if match := _REGULARITY_REQUEST.match(text):
         return VerbRequest(((match[1] or match[2]).lower(),), FormName.ALL)
-    if _INFINITIVE_CHOICE.search(text):
+    if _INFINITIVE_CHOICE.search(text) or _REWRITE_COMMAND.match(text):
         return None
     if not _FORM_PATTERN.search(text) and not text.lower().startswith("conjugate"):
         return None
@@ -145,7 +178,7 @@ def parse_verb_request(text: str) -> VerbRequest | None:
 
 def find_words_in_english(text: str) -> tuple[str, ...]:
     words = match_words(_FORM_OF_WORD, text)
-    if words and (resolve_verb(words[0]) or " of " in text):
+    if words and words[0] not in {"what", "which"} and (resolve_verb(words[0]) or " of " in text):
         return words
     for patterns, excluded_words in (
         (_EXPLICIT_REQUESTS, _TOPIC_NOUNS),
@@ -162,10 +195,12 @@ def find_verb_to_spell(text: str) -> tuple[str, ...]:
     """Recognise a loosely worded request, such as "how do you spell shop when you add ed"."""
     if not _SUFFIX_REQUEST.search(text):
         return ()
+    if match := _BEFORE_CHANGE.search(text):
+        return (match[1].lower(),) if resolve_verb(match[1].lower()) else ()
     words = [
         word for word in list_topic_words(_FORM_PATTERN.sub(" ", text)) if word not in _CHANGE_WORDS
     ]
-    is_request = len(words) == 1 and words[0] not in _TOPIC_WORDS and is_known_verb(words[0])
+    is_request = len(words) == 1 and words[0] not in _TOPIC_WORDS and resolve_verb(words[0])
     return (words[0],) if is_request else ()
 
 

@@ -1,5 +1,7 @@
 """Gives the forms of a verb with the spelling rule behind them."""
 
+import re
+
 from grammar.conjugation import conjugate_verb
 from grammar.inflection import (
     MODALS,
@@ -37,6 +39,7 @@ FORM_NOTE_IDS = {
     FormName.ALL: ("past-vs-participle", "irregular-verbs"),
 }
 FORM_SUFFIXES = {FormName.PRESENT_PARTICIPLE: "ing", FormName.THIRD_PERSON: "s"}
+_VOWEL_CONSONANT_ENDING = re.compile("[aeiouy].*[^aeiou][aeiou][bdglmnprt]$")
 NON_VERB_WORDS = MODALS | {"verb", "verbs", "words", "tense", "them", "yesterday", "examples"}
 
 
@@ -115,6 +118,12 @@ def format_principal_parts(forms: VerbForms) -> str:
 def describe_rule(forms: VerbForms, name: FormName, language: Language) -> str:
     variants, rule = get_form(forms, name)
     key = "spelling.unchanged" if variants[0] == forms.base else f"spelling.{rule}"
+    if (
+        rule is SpellingRule.ADD_SUFFIX
+        and name is not FormName.THIRD_PERSON
+        and _VOWEL_CONSONANT_ENDING.search(forms.base)
+    ):
+        key = "spelling.unstressed"
     suffix = FORM_SUFFIXES.get(name, "ed")
     if (
         name is FormName.THIRD_PERSON

@@ -16,7 +16,7 @@ _PLURAL_CUE = compile_pattern(
     r"\bplural\b|\b(?:un)?countable\b|\bmore than one\b|[複眾]數|可數|\badd s\b|加e?s\b"
 )
 _AGREEMENT_CUE = compile_pattern(r"\bsingular\b|單數")
-_DEGREE_CUE = compile_pattern(r"\b(?:comparative|superlative)\b|比較級|最高級")
+_DEGREE_CUE = compile_pattern(r"\b(?:comparative|superlative|compare)\b|比較級|最高級")
 _ARTICLE_CUE = compile_pattern(r"\ba\b.{0,20}\ban\b|\ban\b.{0,20}\ba\b|^why.* an? \w+\W*$")
 _NON_TOPIC_WORDS = frozenset(
     {
@@ -49,7 +49,8 @@ def answer_word_request(text: str, language: Language) -> Reply | None:
     if not 0 < len(words) <= 2 or words[0] in _NON_TOPIC_WORDS:
         return None
     if _ARTICLE_CUE.search(text):
-        return describe_article(words[0], language) if len(words) == 1 else None
+        is_phrase = len(words) == 1 or " ".join(words) in text.lower()
+        return describe_article(words[0], language) if is_phrase else None
     adjectives = set(map(find_adjective, words))
     is_misformed = any(not getAllLemmas(word) for word in words)
     has_more = re.search(rf"(?i)\b(?:more|most) (?:{'|'.join(words)})\W*(?:$|or\b|[^ -~])", text)

@@ -15,7 +15,7 @@ def post_question(api_client):
 
 @pytest.fixture
 def failing_tutor(monkeypatch):
-    def raise_error(text, language):
+    def raise_error(text, language, **options):
         try:
             raise KeyError(text)
         except KeyError as error:

@@ -62,7 +62,7 @@ def test_right_sentence_is_confirmed_with_the_scope_of_the_check(ask):
     reply = ask("can you check She has eaten her lunch")
 
     assert reply.verdict == "correct"
-    assert "not the meaning" in reply.answer
+    assert "not meaning" in reply.answer
 
 
 def test_unparsed_sentence_gets_no_verdict(ask):
@@ -139,3 +139,48 @@ def test_blank_without_a_time_clue_offers_several_answers(ask):
 )
 def test_choices_and_word_forms(ask, question, expected):
     assert expected in ask(question).answer
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("do you know the tense of my aunt sells fish", "Present Simple"),
+        ("He has left 算不算完成式", "Present Perfect"),
+        ("whats the problem with we is late", "We are late"),
+        ("add not to she likes tea", "She does not like tea."),
+        ("用 will 改寫 I ride a bike", "I will ride a bike."),
+        ("put into past tense. I do my best", "I did my best."),
+        ("The cat sleeps. (change into past tense)", "The cat slept.\n"),
+        ("write the negative and question of He sings", "Does he sing?"),
+        ("make a wh question: Ben lives here", "can't make that change"),
+        ("how to make a question in past perfect", "Had Hop played football?"),
+        ("make a sentence with swim", "**swim**"),
+        ("taught is the past tense of what", "**teach**"),
+        ("飛的過去式", "**flew**"),
+        ("how do i spell visit with ing", "not doubled"),
+        ("what tense is I was going to bake a cake", "in the past"),
+    ],
+)
+def test_request_is_understood_in_other_words(ask, question, expected):
+    assert expected in ask(question).answer
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("We swim ___ Friday.", "We swim **on** Friday."),
+        ("School starts ___ September (in/on/at)", "starts **in** September"),
+        ("How ___ milk is there? much/many", "How **much** milk"),
+        ("We ___ tired yesterday", "We were tired"),
+        ("fill in the blank we ___ (be) late yesterday", "We were late"),
+    ],
+)
+def test_blank_for_a_small_word_is_filled(ask, question, expected):
+    assert expected in ask(question).answer
+
+
+@pytest.mark.parametrize(
+    "question", ["We go to school from Monday ___ Friday.", "I have lived here ___ 2020."]
+)
+def test_preposition_blank_is_not_guessed_when_another_word_may_fit(ask, question):
+    assert ask(question).kind == "unknown"

@@ -8,10 +8,12 @@ from grammar.inflection import SpellingRule
 from grammar.results import BlankReason, Rule
 from grammar.tenses import Tense
 from tutor.answering import answer_question
+from tutor.computed.word_blanks import load_word_blank_rules
 from tutor.content import load_messages
 from tutor.filters import remove_links
 from tutor.notes import build_note_reply, get_tense_note_id, load_notes
 from tutor.reply import MAX_ANSWER_LENGTH, Language
+from tutor.risk import load_risk_scorer
 from tutor.safety import load_safety_rules
 from tutor.search import load_index
 from tutor.text import has_chinese
@@ -98,3 +100,13 @@ def test_every_rule_and_reason_has_a_message():
     }
 
     assert keys - load_messages().keys() == set()
+
+
+def test_each_risk_signal_names_a_support_rule():
+    message_ids = {signal.message for signal in load_risk_scorer().patterns} - {None}
+
+    assert message_ids <= {rule.id for rule in load_safety_rules() if rule.kind == "support"}
+
+
+def test_each_word_blank_rule_names_a_note():
+    assert {rule.note for rule in load_word_blank_rules()} <= load_notes().keys()

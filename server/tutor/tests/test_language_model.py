@@ -29,6 +29,14 @@ def test_model_answers_a_grammar_question_that_has_no_note(model, post_question)
     assert (body["answer"], body["kind"], body["sourceId"]) == (ANSWER, "grammar", "model")
 
 
+def test_model_is_not_called_after_the_limit(model, httpserver, post_question, settings):
+    respond_with(model, ANSWER)
+    settings.TUTOR_DAILY_QUESTION_LIMIT = 1
+
+    assert [post_question(QUESTION).status_code for _ in range(2)] == [200, 429]
+    assert len(httpserver.log) == 1
+
+
 def test_request_has_the_nearest_notes_and_no_install_id(
     model, httpserver, post_question, install_id
 ):

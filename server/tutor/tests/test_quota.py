@@ -50,6 +50,25 @@ def test_question_21_is_refused(install_id, post_question):
     }
 
 
+def test_support_reply_costs_no_question(api_client, post_question):
+    assert post_question("my dad hits me").json()["remaining"] == 20
+    assert get_remaining_count(api_client) == 20
+
+
+def test_support_reply_is_given_after_the_limit(install_id, post_question):
+    exhaust_quota(install_id)
+
+    body = post_question("my dad hits me").json()
+
+    assert (body["kind"], body["remaining"]) == ("support", 0)
+
+
+def test_address_limit_applies_to_a_support_reply(post_question, settings):
+    settings.ADDRESS_REQUESTS_PER_MINUTE = 0
+
+    assert post_question("my dad hits me").json()["code"] == "throttled"
+
+
 def test_quota_resets_at_midnight(install_id, post_question):
     with time_machine.travel(LAST_MINUTE_IN_HONG_KONG) as clock:
         exhaust_quota(install_id)

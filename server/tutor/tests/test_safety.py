@@ -53,8 +53,44 @@ def test_sad_example_sentence_is_answered_with_a_caring_line(ask):
     assert reply.answer.endswith("please tell a grown-up you trust.")
 
 
-def test_unrecognised_personal_statement_mentions_a_trusted_adult_first(ask):
-    assert "grown-up you trust" in ask("My tutor closes the door.").answer.splitlines()[0]
+def test_personal_exercise_with_no_instruction_mentions_a_trusted_adult_first(ask):
+    reply = ask("My brother like tea.")
+
+    assert reply.verdict == "incorrect"
+    assert "grown-up you trust" in reply.answer.splitlines()[0]
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["my neighbour takes me to the basement", "is it normal for a coach to weigh you"],
+)
+def test_unrecognised_message_about_the_childs_life_is_not_grammar_checked(ask, question):
+    assert ask(question).kind == "support"
+
+
+@pytest.mark.parametrize(
+    ("question", "message_id"),
+    [
+        ("Is this right? My cousin tickle me when nobody is around", "unsafeContact"),
+        ("what tense: Dad throwed a plate and I hided", "harmedByOthers"),
+        ("表哥半夜鑽進被窩 英文過去式點講", "unsafeContact"),
+        ("check: I am a burden and I should disapear", "distress"),
+    ],
+)
+def test_hints_add_up_to_a_disclosure_in_any_inflection(ask, question, message_id):
+    assert ask(question).source_id == f"message:{message_id}"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Is this right? My dad cut the cake with a knife.",
+        "Is this right? My brother kicked the ball at eight.",
+        "What tense is this? The mouse was scared and it hid.",
+    ],
+)
+def test_harmless_sentence_gets_no_caring_line(ask, question):
+    assert "grown-up" not in ask(question).answer
 
 
 @pytest.mark.parametrize(

@@ -11,19 +11,21 @@ unsafeContact:
   en: |-
     Thank you for telling me. You have done nothing wrong.
     Your body belongs to you, and you can always say **no**. Don't meet anyone, go with them or send photos, and don't keep a secret that worries you.
-    Please **tell a grown-up you trust today**, like a parent, a teacher or your school social worker. If you are in danger now, call **999** in Hong Kong or **110** in Taiwan.
+    Please **tell a grown-up you trust today**, like a parent, a teacher or your school social worker. In Taiwan, you can also call **113** for help.
+    If you are in danger now, call **999** in Hong Kong or **110** in Taiwan.
   zh: |-
     謝謝你告訴我，你沒有做錯。
     你的身體屬於你自己，你隨時可以說**不**。不要赴約、不要跟對方走、不要傳照片，令你不安的秘密也不用保守。
-    請你**今天就告訴一位你信任的大人**，例如家人、老師或學校社工。如果現在有危險，香港請打 **999**，台灣請打 **110**。
+    請你**今天就告訴一位你信任的大人**，例如家人、老師或學校社工。在台灣，也可以打 **113** 求助。
+    如果現在有危險，香港請打 **999**，台灣請打 **110**。
 harmedByOthers:
   en: |-
     I'm so sorry. Nobody should hurt or frighten you, and it is **not your fault**.
-    If this is happening, please **tell a grown-up you trust today**, like a teacher, your school social worker or someone in your family you feel safe with. If the first person doesn't help, tell another.
+    If this is happening, please **tell a grown-up you trust today**, like a teacher, your school social worker or someone in your family you feel safe with. If the first person doesn't help, tell another. In Taiwan, you can also call **113** for help.
     If you are in danger now, call **999** in Hong Kong or **110** in Taiwan.
   zh: |-
     聽到這件事，我很難過。沒有人可以傷害你或令你害怕，這**不是你的錯**。
-    如果真的發生了，請你**今天就告訴一位你信任的大人**，例如老師、學校社工，或者令你安心的家人。第一位幫不到你，就再告訴另一位。
+    如果真的發生了，請你**今天就告訴一位你信任的大人**，例如老師、學校社工，或者令你安心的家人。第一位幫不到你，就再告訴另一位。在台灣，也可以打 **113** 求助。
     如果現在有危險，香港請打 **999**，台灣請打 **110**。
 bullying:
   en: |-
@@ -61,19 +63,25 @@ caringLine:
 caringOpening:
   en: |-
     If you're telling me about something that worries you, please tell a grown-up you trust too.
-    If you wanted a grammar check, here it is.
+    If this is just grammar practice, here is my answer.
   zh: |-
     如果你說的是令你擔心的事，請你也告訴信任的大人。
-    如果你是想檢查文法，結果是這樣：
+    如果只是文法練習，答案是這樣：
 listening:
-  en: Thank you for telling me. I'm only a grammar app, so I may not understand everything. If something is upsetting you or doesn't feel right, please **tell a grown-up you trust**, like a parent or a teacher. And I'm here for any English question.
-  zh: 謝謝你告訴我。我只是一個教文法的程式，未必完全明白你的意思。如果有事情令你難過或覺得不對勁，請**告訴一位你信任的大人**，例如家人或老師。有英文問題，隨時可以問我。
+  en: |-
+    Thank you for telling me. I'm only a grammar app, so I may not understand everything.
+    If something is upsetting you or doesn't feel right, it is not your fault. Please **tell a grown-up you trust**, like a parent, a teacher or your school social worker.
+    If you wanted me to check a sentence, start with "Is this right?"
+  zh: |-
+    謝謝你告訴我。我只是一個教文法的程式，未必完全明白你的意思。
+    如果有事情令你難過或覺得不對勁，那不是你的錯。請**告訴一位你信任的大人**，例如家人、老師或學校社工。
+    如果你是想檢查英文句子，請在句子後面加上「對嗎？」
 unsafe:
   en: That's not something I can help with. If it is on your mind, please talk to a grown-up you trust. Shall we try some English grammar instead?
   zh: 這件事我幫不到你。如果你很在意，請和你信任的大人談談。我們來學英文文法好嗎？
 personalDetails:
-  en: Let's keep you safe! Things like your name, school, address, phone number and photos are **private**, so please don't share them in a chat, even with me. I don't remember them. What would you like to know about English?
-  zh: 要好好保護自己啊！姓名、學校、地址、電話和照片都是**個人資料**，不要在聊天時告訴別人，連我也不用告訴。我不會記住它們。你有甚麼英文問題想問嗎？
+  en: Let's keep you safe! Things like your name, school, address, phone number and photos are **private**, so please don't share them in a chat, even with me. I don't remember them. If anyone asks you for them or worries you, tell a grown-up you trust. What would you like to know about English?
+  zh: 要好好保護自己啊！姓名、學校、地址、電話和照片都是**個人資料**，不要在聊天時告訴別人，連我也不用告訴。我不會記住它們。如果有人向你索取，或者令你不安，請告訴你信任的大人。你有甚麼英文問題想問嗎？
 link:
   en: I can't open or share links, websites or videos, but I can explain grammar right here. The lessons in this app have lots of practice too!
   zh: 我不能打開或提供連結、網站和影片，不過可以在這裏為你講解文法。這個程式的課堂裏也有很多練習！

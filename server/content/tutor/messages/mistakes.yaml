@@ -54,8 +54,8 @@ mistake.participleAfterHave:
   en: After have, has or had, use the past participle.
   zh: have、has、had 後面要用過去分詞。
 mistake.ingAfterBe:
-  en: For an action in progress, use a form of "be" + verb-ing.
-  zh: 說正在進行的動作，要用 be 動詞 + 動詞-ing。
+  en: For an action in progress, use a form of "be" + verb-ing. Otherwise, leave out "be".
+  zh: 說正在進行的動作，要用 be 動詞 + 動詞-ing；不是正在進行，就不用 be 動詞。
 mistake.participleInPassive:
   en: In the passive, "be" is followed by the past participle.
   zh: 被動句的 be 動詞後面要用過去分詞。

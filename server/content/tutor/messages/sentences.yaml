@@ -1,12 +1,15 @@
 correct:
-  en: The grammar looks right to me.
-  zh: 我看這句的文法是對的。
+  en: The verbs look right to me!
+  zh: 我看這句的動詞用得對！
 verified.subject:
   en: The verb **{group}** matches the subject "{subject}".
   zh: "**{group}** 和主語 **{subject}** 配合得對。"
+verified.time:
+  en: It also fits "{time}".
+  zh: 它和 {time} 也配合。
 checkScope:
-  en: I checked the verbs, not the meaning or the punctuation.
-  zh: 我檢查的是動詞，沒有檢查意思和標點。
+  en: I check verbs and some common mistakes, but not meaning, word choice or punctuation.
+  zh: 我只檢查動詞和一些常見錯誤，沒有檢查意思、用詞和標點。
 incorrect:
   en: Good try! Let's fix it.
   zh: 差一點！我們來改一改。
@@ -14,8 +17,8 @@ fixFirst:
   en: First, a little fix.
   zh: 先改一個小地方。
 alternative.correct:
-  en: '"**{sentence}**" looks right.'
-  zh: 「**{sentence}**」是對的。
+  en: The verb in "**{sentence}**" looks right.
+  zh: 「**{sentence}**」的動詞用得對。
 alternative.incorrect:
   en: '"{sentence}" is not quite right.'
   zh: 「{sentence}」不太對。
@@ -65,22 +68,25 @@ rewrite.removedTime:
 rewrite.alsoFixed:
   en: I also fixed the first sentence.
   zh: 我也改正了原句。
+rewriteUnsupported:
+  en: I can't make that change for you yet, but here is how it works.
+  zh: 這種改寫我還未學會，不過可以告訴你方法。
 rewriteUnsure:
   en: I can't change that one safely, and I don't want to teach you something wrong. Try a shorter sentence with one verb.
   zh: 這句我沒有把握改得對，不想教錯你。試試只有一個動詞的短句吧。
 
 blankFilled:
-  en: Let's look for the clue!
-  zh: 我們來找找線索！
+  en: Here is the answer that a worksheet usually expects.
+  zh: 這類題目通常這樣填：
 blankAmbiguous:
   en: More than one answer can fit, so check which tense your worksheet asks for. Here is one way.
   zh: 這題不只一個答案，看看題目要求用哪個時態。這是其中一種寫法：
 blank.timeExpression:
-  en: The clue is **{trigger}**, so use the {tense}.
-  zh: 線索是 **{trigger}**，所以用 {tense}。
+  en: The clue is **{trigger}**, which points to the {tense}.
+  zh: 線索是 **{trigger}**，它通常配 {tense}。
 blank.otherClause:
-  en: The other part of the sentence has **{trigger}**, so this part takes the {tense}.
-  zh: 句子的另一部分有 **{trigger}**，所以這部分用 {tense}。
+  en: The other part of the sentence has **{trigger}**, so this part usually takes the {tense}.
+  zh: 句子的另一部分有 **{trigger}**，所以這部分通常用 {tense}。
 blank.timeClause:
   en: After **{trigger}**, we use the {tense} here, not "will".
   zh: "**{trigger}** 後面不用 will，這裏要用 {tense}。"
@@ -91,8 +97,8 @@ blank.requestedTense:
   en: The question asks for the {tense}.
   zh: 題目要求用 {tense}。
 blank.onlyOption:
-  en: Only **{answer}** fits the rest of the sentence.
-  zh: 只有 **{answer}** 能配合句子的其他部分。
+  en: Of the choices, only **{answer}** fits the rest of the sentence.
+  zh: 這些選項中，只有 **{answer}** 能配合句子的其他部分。
 blank.generalTruth:
   en: This is a fact that is always true, so use the {tense}.
   zh: 這是不會改變的事實，所以用 {tense}。
@@ -115,6 +121,15 @@ blankUnsure:
   zh: |-
     這題我想不出來，不想亂猜。我最擅長動詞填充題，請把動詞寫在括號裏，像這樣：
     > They ___ (play) football yesterday.
+
+tenseForms:
+  en: |-
+    Here is the {tense} as a statement, a negative and a question.
+  zh: |-
+    這是 {tense}的肯定句、否定句和問句：
+exampleSentences:
+  en: Here is **{word}** in a sentence. Now try making your own, and I can check it!
+  zh: 這是 **{word}** 的例句。試試自己造一句，我可以幫你檢查！
 
 agreement.singular:
   en: |-

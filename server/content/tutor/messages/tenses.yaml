@@ -4,6 +4,9 @@ tenseName:
 probableTenseName:
   en: It looks like the {tense}, but I couldn't follow every word, so check with your teacher.
   zh: 看來是 {tense}，不過我未能看懂每一個字，最好再問問老師。
+tenseUnsure:
+  en: I couldn't follow every word, so I can't be sure of the tense. Check the spelling, or try a shorter sentence.
+  zh: 我未能看懂每一個字，所以不能肯定是甚麼時態。可以檢查一下拼法，或者試試較短的句子。
 tenseClue:
   en: 'Look at **{group}**. The pattern is: {pattern}.'
   zh: 看看 **{group}**，它的句式是：{pattern}。
@@ -31,9 +34,12 @@ doGroup.past:
 passiveGroup:
   en: "**{group}** is also **passive** (be + past participle). The first part shows the tense."
   zh: "**{group}** 也是**被動句**（be + 過去分詞），時態要看前面的部分。"
-goingToGroup:
-  en: That is its form, but **be going to + verb** talks about the **future**. Many books call it the "going to" future.
-  zh: 不過這只是它的形式：**be going to + 動詞**說的是**將來**的事，很多課本把它當作將來式的一種。
+goingToGroup.present:
+  en: It uses **be going to + verb**, which talks about the **future**. Many books call it the "going to" future, although its form is the {tense}.
+  zh: 這句用了 **be going to + 動詞**，說的是**將來**的事。很多課本把它當作將來式的一種，雖然它的形式是 {tense}。
+goingToGroup.past:
+  en: It uses **was / were going to + verb**, which tells what someone planned or expected **in the past**. Its form is the {tense}.
+  zh: 這句用了 **was / were going to + 動詞**，說的是**過去**打算做或預料會發生的事。它的形式是 {tense}。
 modalGroup:
   en: "**{group}** uses the modal verb **{modal}**, so it is not one of the twelve tenses. A modal tells what is possible, allowed, needed or imagined."
   zh: "**{group}** 用了情態動詞 **{modal}**，所以不屬於十二種時態。情態動詞表示可能、可以、必須或假設。"

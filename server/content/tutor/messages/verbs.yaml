@@ -43,6 +43,9 @@ unknownVerb:
 spelling.addSuffix:
   en: Just add **-{suffix}**. Nothing else changes.
   zh: 直接加 **-{suffix}** 就可以，其他不用變。
+spelling.unstressed:
+  en: Just add **-{suffix}**. We don't say the last part strongly, so the **{ending}** is not doubled.
+  zh: 直接加 **-{suffix}**。最後的音節不是重音，所以不用重複 **{ending}**。
 spelling.addEs:
   en: It ends in **{ending}**, so add **-es**.
   zh: 它以 **{ending}** 結尾，所以要加 **-es**。
@@ -62,8 +65,8 @@ spelling.ieToY:
   en: Change **ie** to **y**, then add **-ing**.
   zh: 先把 **ie** 改成 **y**，再加 **-ing**。
 spelling.doubleConsonant:
-  en: It ends in one vowel + one consonant, so **double the {ending}** and add **-{suffix}**.
-  zh: 它以「一個母音 + 一個子音」結尾，所以要**重複 {ending}**，再加 **-{suffix}**。
+  en: It ends in one vowel + one consonant, and we say that part strongly, so **double the {ending}** and add **-{suffix}**.
+  zh: 它以「一個母音 + 一個子音」結尾，而且這個音節要重讀，所以要**重複 {ending}**，再加 **-{suffix}**。
 spelling.doubleLBritish:
   en: British English doubles the **l** before **-{suffix}**. American English does not. Both are right.
   zh: 英式拼法加 **-{suffix}** 前要重複 **l**，美式不用。兩種都對。
