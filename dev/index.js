@@ -5,6 +5,7 @@ import App from '../App';
 import { name as appName } from '../app.json';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { DeveloperPanel } from './preview/DeveloperPanel';
+import { createFontScaleStyleSheet } from './preview/fontScaleLimits';
 import { createPreviewSettings } from './preview/previewSettings';
 
 const MINIMUM_FRAMED_WIDTH = 820;
@@ -45,6 +46,7 @@ function applyDisplaySettings() {
   style.setProperty('--keyboard-height', `${keyboardHeight}px`);
 }
 
+document.adoptedStyleSheets.push(createFontScaleStyleSheet());
 applyDisplaySettings();
 settings.subscribe(applyDisplaySettings);
 

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'];
+const STORAGE_FAILURES = ['none', 'read', 'write'];
 
 export function DeveloperPanel({ preview }) {
   const { subscribe, getSettings, updateSettings, billing } = preview;
@@ -32,6 +33,20 @@ export function DeveloperPanel({ preview }) {
     </label>
   );
 
+  const renderSelect = (name, label, options) => (
+    <label>
+      {label}
+      <select
+        value={settings[name]}
+        onChange={({ target }) => updateSettings({ [name]: target.value })}
+      >
+        {options.map(option => (
+          <option key={option}>{option}</option>
+        ))}
+      </select>
+    </label>
+  );
+
   async function eraseDevice() {
     preview.disk.entries.clear();
     await preview.disk.saveChanges();
@@ -55,19 +70,8 @@ export function DeveloperPanel({ preview }) {
         max: 400,
         step: 100,
       })}
-      <label>
-        Purchase outcome
-        <select
-          value={settings.purchaseOutcome}
-          onChange={({ target }) =>
-            updateSettings({ purchaseOutcome: target.value })
-          }
-        >
-          {PURCHASE_OUTCOMES.map(outcome => (
-            <option key={outcome}>{outcome}</option>
-          ))}
-        </select>
-      </label>
+      {renderSelect('storageFailure', 'Storage failure', STORAGE_FAILURES)}
+      {renderSelect('purchaseOutcome', 'Purchase outcome', PURCHASE_OUTCOMES)}
       {renderCheckbox('areProductsAvailable', 'The store has prices')}
       {renderCheckbox('arePaymentsBlocked', 'Parental controls block payments')}
       <button onClick={() => billing.approvePendingPurchase()}>

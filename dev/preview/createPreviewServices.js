@@ -13,11 +13,24 @@ import { createBrowserSound } from './browserSound';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const browserStorage = {
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
-};
+function createBrowserStorage(getSettings) {
+  function throwIfFailing(operation) {
+    if (getSettings().storageFailure === operation) {
+      throw new Error(`storageFailure is "${operation}"`);
+    }
+  }
+  return {
+    async getItem(key) {
+      throwIfFailing('read');
+      return localStorage.getItem(key);
+    },
+    async setItem(key, value) {
+      throwIfFailing('write');
+      localStorage.setItem(key, value);
+    },
+    removeItem: async key => localStorage.removeItem(key),
+  };
+}
 
 async function computeSha256(bytes) {
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
@@ -70,7 +83,7 @@ export async function createPreviewServices({ getSettings, subscribe }) {
 
   return {
     services: {
-      storage: browserStorage,
+      storage: createBrowserStorage(getSettings),
       files: createFileSystem(rnfs),
       audio: createAudioPlayer(Sound),
       network: createNetworkMonitor(netInfo, apiUrl),

@@ -57,9 +57,9 @@ body > div[style*='safe-area-inset'] {
 }
 
 /* Text and TextInput, apart from icons. Unlike a phone, zoom also scales their
-   own padding and ignores maxFontSizeMultiplier. */
+   own padding. fontScaleLimits.js sets --max-text-scale. */
 [dir='auto']:not([style*='MaterialDesignIcons']) {
-  zoom: var(--text-scale);
+  zoom: min(var(--text-scale), var(--max-text-scale, 2));
 }
 
 #panel {

@@ -7,6 +7,8 @@ const DEFAULT_SETTINGS = {
   purchaseOutcome: 'purchased',
   arePaymentsBlocked: false,
   areProductsAvailable: true,
+  // 'none', 'read' or 'write'
+  storageFailure: 'none',
   usesFakeServer: false,
   textScalePercent: 100,
   keyboardHeight: 0,

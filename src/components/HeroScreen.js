@@ -1,21 +1,43 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, contentColumn, radii, spacing } from '../config/theme';
+import { colors, radii, spacing } from '../config/theme';
 import Landscape from './Landscape';
-import { Screen } from './shared';
+import { Screen, useContentColumn } from './shared';
 
-/** A screen with `hero` standing in the landscape, above `children`. The hero takes spare height. */
-export default function HeroScreen({ hero, children }) {
+/**
+ * A Screen with `hero` standing in the landscape, above `children` and a fixed `footer`. The hero
+ * takes spare height.
+ */
+export default function HeroScreen({
+  header,
+  hero,
+  footer,
+  hasColumns,
+  hasInnerTrees,
+  children,
+}) {
   const insets = useSafeAreaInsets();
+  const column = useContentColumn(hasColumns);
   return (
-    <Screen isScrollable={false} backgroundColor={colors.sky}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+    <Screen
+      isScrollable={false}
+      backgroundColor={colors.sky}
+      header={header}
+      footer={footer}
+    >
+      <ScrollView
+        bounces={false}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.hero}>
-          <Landscape />
-          <View style={styles.heroContent}>{hero}</View>
+          <Landscape hasInnerTrees={hasInnerTrees} />
+          <View style={[column, styles.heroContent]}>{hero}</View>
         </View>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.sheetContent}>{children}</View>
+        <View
+          style={[styles.sheet, !footer && { paddingBottom: insets.bottom }]}
+        >
+          <View style={[column, styles.sheetContent]}>{children}</View>
         </View>
       </ScrollView>
     </Screen>
@@ -26,7 +48,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, paddingBottom: radii.xl },
   heroContent: {
-    ...contentColumn,
     flexGrow: 1,
     justifyContent: 'space-between',
     paddingTop: spacing.xs,
@@ -38,7 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   sheetContent: {
-    ...contentColumn,
     gap: spacing.sm + 2,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,

@@ -7,12 +7,7 @@ import { AppText } from './shared';
 export default function Logo({ language, variant = 'display' }) {
   const { t } = useTranslation(undefined, { lng: language });
   return (
-    <AppText
-      role="heading"
-      variant={variant}
-      color={palettes.blue.edge}
-      maxFontSizeMultiplier={1.2}
-    >
+    <AppText role="heading" variant={variant} color={palettes.blue.edge}>
       {t('app.namePrefix')}
       <Text style={styles.suffix}>{t('app.nameSuffix')}</Text>
     </AppText>

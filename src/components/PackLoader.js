@@ -1,10 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { getTense } from '../config/tenses';
 import usePack from '../hooks/usePack';
 import { selectIsOnline } from '../state/selectors/network';
+import { selectPackDownload } from '../state/selectors/packs';
 import DownloadControl from './DownloadControl';
 import { Screen, Skeleton } from './shared';
-import StatusMessage from './StatusMessage';
+import StatusScreen from './StatusScreen';
+
+const POSES = { notDownloaded: 'wave', downloading: 'cheer', failed: 'think' };
+
+function DownloadScreen({ tenseId, header, message }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const status = useSelector(
+    state => selectPackDownload(state, tenseId).status,
+  );
+  const titleKey =
+    status === 'downloading' ? 'download.downloadingTitle' : 'download.title';
+  const statusProps = isOnline
+    ? {
+        pose: POSES[status],
+        illustration: getTense(tenseId).illustration,
+        title: t(titleKey),
+        message: message ?? t('download.message'),
+      }
+    : {
+        pose: 'offline',
+        title: t('download.offlineTitle'),
+        message: t('download.offlineMessage'),
+      };
+  return (
+    <StatusScreen
+      header={header}
+      footer={<DownloadControl tenseId={tenseId} />}
+      {...statusProps}
+    />
+  );
+}
 
 /**
  * Renders `children(pack)` once the pack is loaded. Until then it is a whole screen with
@@ -16,9 +49,7 @@ export default function PackLoader({
   downloadMessage,
   children,
 }) {
-  const { t } = useTranslation();
   const { pack, isInstalled } = usePack(tenseId);
-  const isOnline = useSelector(selectIsOnline);
 
   if (pack) {
     return children(pack);
@@ -31,12 +62,10 @@ export default function PackLoader({
     );
   }
   return (
-    <Screen header={header} footer={<DownloadControl tenseId={tenseId} />}>
-      <StatusMessage
-        pose={isOnline ? 'wave' : 'offline'}
-        title={t(isOnline ? 'download.title' : 'download.offlineTitle')}
-        message={downloadMessage ?? t('download.message')}
-      />
-    </Screen>
+    <DownloadScreen
+      tenseId={tenseId}
+      header={header}
+      message={downloadMessage}
+    />
   );
 }

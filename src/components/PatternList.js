@@ -11,11 +11,11 @@ export const FORM_ICONS = {
   question: 'help-circle',
 };
 
-/** The statement, negative and question patterns of a tense, each with its example. */
-export default function PatternList({ patterns }) {
+/** The statement, negative or question pattern of a tense, with its example. */
+export function Pattern({ form, parts, example }) {
   const { t } = useTranslation();
-  return patterns.map(({ form, parts, example }) => (
-    <View key={form} style={styles.pattern}>
+  return (
+    <View style={styles.pattern}>
       <Row gap={spacing.xs + 2}>
         <Icon name={FORM_ICONS[form]} size={18} color={colors.textSecondary} />
         <AppText variant="caption" color={colors.textSecondary}>
@@ -25,7 +25,11 @@ export default function PatternList({ patterns }) {
       <PatternParts parts={parts} />
       <SentenceWords words={example} />
     </View>
-  ));
+  );
+}
+
+export default function PatternList({ patterns }) {
+  return patterns.map(pattern => <Pattern key={pattern.form} {...pattern} />);
 }
 
 const styles = StyleSheet.create({

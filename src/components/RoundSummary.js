@@ -1,13 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { colors, palettes } from '../config/theme';
+import { StyleSheet } from 'react-native';
+import { palettes, spacing } from '../config/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useDoubleTapGuard from '../hooks/useDoubleTapGuard';
 import useSoundEffectOnMount from '../hooks/useSoundEffectOnMount';
 import { countCorrectResults } from '../utils/grading';
+import { getVerdictName, VERDICTS } from './QuestionRunner/verdicts';
 import ScoreText from './ScoreText';
-import { Button, GradientFill, Screen } from './shared';
-import StatusMessage from './StatusMessage';
+import { Button, Icon, Row } from './shared';
+import StatusScreen from './StatusScreen';
+
+function ResultMarks({ results }) {
+  return (
+    <Row canWrap gap={spacing.xs} style={styles.marks}>
+      {results.map(({ isCorrect }, index) => {
+        const { icon, palette } = VERDICTS[getVerdictName(isCorrect)];
+        return <Icon key={index} name={icon} color={palette.fill} />;
+      })}
+    </Row>
+  );
+}
 
 /** The end of a round that earns no stars: a review, a listening round or a verb test. */
 export default function RoundSummary({ results, missedMessage }) {
@@ -23,8 +36,7 @@ export default function RoundSummary({ results, missedMessage }) {
   useSoundEffectOnMount('finished');
 
   return (
-    <Screen
-      background={<GradientFill colors={[palettes.gold.tint, colors.card]} />}
+    <StatusScreen
       footer={
         <Button
           icon="check-bold"
@@ -34,14 +46,16 @@ export default function RoundSummary({ results, missedMessage }) {
           onPress={() => navigation.goBack()}
         />
       }
+      pose={isPerfect ? 'cheer' : 'wave'}
+      title={title}
+      message={isPerfect ? null : missedMessage}
     >
-      <StatusMessage
-        pose={isPerfect ? 'cheer' : 'wave'}
-        title={title}
-        message={isPerfect ? null : missedMessage}
-      >
-        <ScoreText score={score} total={results.length} />
-      </StatusMessage>
-    </Screen>
+      <ScoreText score={score} total={results.length} />
+      <ResultMarks results={results} />
+    </StatusScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  marks: { justifyContent: 'center' },
+});

@@ -14,7 +14,6 @@ export default function ScoreText({ score, total }) {
       <AppText
         variant="display"
         color={colors.textSecondary}
-        maxFontSizeMultiplier={1.3}
         style={styles.fraction}
       >
         <Text style={styles.score}>{score}</Text>/{total}

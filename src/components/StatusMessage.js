@@ -5,14 +5,9 @@ import { AppText } from './shared';
 
 const HALO_SIZE = 152;
 
-/** An empty, offline, failed or locked state: the mascot, a short text and `children` as action. */
-export default function StatusMessage({ pose, title, message, children }) {
+export function StatusText({ title, message }) {
   return (
-    <View style={styles.container}>
-      <View style={styles.portrait}>
-        <View style={styles.halo} />
-        <Mascot pose={pose} width={132} />
-      </View>
+    <>
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -21,6 +16,25 @@ export default function StatusMessage({ pose, title, message, children }) {
           {message}
         </AppText>
       )}
+    </>
+  );
+}
+
+/** An empty, offline, failed or locked state: the mascot, a short text and `children` as action. */
+export default function StatusMessage({
+  pose,
+  title,
+  message,
+  haloColor = palettes.blue.tint,
+  children,
+}) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.portrait}>
+        <View style={[styles.halo, { backgroundColor: haloColor }]} />
+        <Mascot pose={pose} width={132} />
+      </View>
+      <StatusText title={title} message={message} />
       {children}
     </View>
   );
@@ -35,7 +49,6 @@ const styles = StyleSheet.create({
     width: HALO_SIZE,
     height: HALO_SIZE,
     borderRadius: radii.pill,
-    backgroundColor: palettes.blue.tint,
   },
   text: { textAlign: 'center' },
 });

@@ -16,6 +16,9 @@ export const colors = {
   skyLight: '#E3F5FE',
   hillFar: '#BFE9C8',
   hillNear: '#93D9A3',
+  foliage: '#5FBF7A',
+  trunk: '#B98556',
+  halo: 'rgba(255, 255, 255, 0.75)',
 };
 
 /**
@@ -68,6 +71,8 @@ export const sizes = {
   edge: 4,
   border: 2,
   contentMaxWidth: 640,
+  wideLayoutMinWidth: 900,
+  wideContentMaxWidth: 1080,
 };
 
 // Each weight is its own family: Android ignores a bundled font when fontWeight is set.
@@ -79,9 +84,18 @@ export const fonts = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** The variants that are large already, or do not scroll, scale less than MAX_FONT_SCALE. */
+export const VARIANT_MAX_FONT_SCALES = {
+  display: 1.3,
+  title: 1.5,
+  screenTitle: 1.3,
+  prompt: 1.6,
+};
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 31 },
+  screenTitle: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 28 },
   heading: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 26 },
   prompt: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 34 },
   sentence: { fontFamily: fonts.regular, fontSize: 20, lineHeight: 28 },

@@ -4,9 +4,6 @@ import { palettes, radii, sizes, spacing } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { AppText, Card } from '../shared';
 
-// The equation is large already, and must stay in view with the keypad.
-const MAX_EQUATION_FONT_SCALE = 1.3;
-
 export default function Equation({ question, digits, isAfterMiss }) {
   const { t } = useTranslation();
   const palette = isAfterMiss ? palettes.incorrect : palettes.blue;
@@ -17,7 +14,6 @@ export default function Equation({ question, digits, isAfterMiss }) {
       <AppText
         role="heading"
         variant="display"
-        maxFontSizeMultiplier={MAX_EQUATION_FONT_SCALE}
         aria-label={t('gate.question', question)}
       >
         {`${question.multiplicand} × ${question.multiplier} =`}
@@ -28,12 +24,7 @@ export default function Equation({ question, digits, isAfterMiss }) {
           { backgroundColor: palette.tint, borderColor: palette.fill },
         ]}
       >
-        <AppText
-          testID="gate-answer"
-          maxFontSizeMultiplier={MAX_EQUATION_FONT_SCALE}
-          variant="display"
-          color={palette.edge}
-        >
+        <AppText testID="gate-answer" variant="display" color={palette.edge}>
           {digits || '?'}
         </AppText>
       </View>

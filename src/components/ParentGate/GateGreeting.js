@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import Mascot from '../Mascot';
 import { AppText, Row } from '../shared';
@@ -7,7 +8,8 @@ import { AppText, Row } from '../shared';
 const MIN_STACKED_HEIGHT = 760;
 
 export default function GateGreeting({ pose, message }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   if (height / fontScale < MIN_STACKED_HEIGHT) {
     return (
       <Row style={styles.row}>

@@ -29,7 +29,7 @@ export default function AnswerField({ ref, result, onChangeText, onSubmit }) {
   return (
     <TextField
       label={t('exercise.typeAnswer')}
-      variant="heading"
+      variant="label"
       palette={verdict?.palette}
       trailing={
         verdict && (

@@ -13,6 +13,7 @@ export default function ChoiceButton({
   leadingIcon,
   isSelected,
   verdictName,
+  isCompact = false,
   ...pressableProps
 }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export default function ChoiceButton({
       }
       faceColor={palette?.tint}
       edgeColor={palette?.fill}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isCompact && styles.compactFace]}
       {...pressableProps}
     >
       <View style={styles.iconSlot}>
@@ -36,7 +37,11 @@ export default function ChoiceButton({
           <Icon name={leadingIcon} size={ICON_SIZE} color={color} />
         )}
       </View>
-      <AppText variant="heading" color={color} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'label' : 'heading'}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
       <View style={styles.iconSlot}>
@@ -53,6 +58,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+  },
+  compactFace: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   iconSlot: { width: ICON_SIZE },
   label: { flex: 1, textAlign: 'center' },

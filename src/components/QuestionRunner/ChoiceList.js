@@ -5,39 +5,52 @@ import { isAnswerCorrect } from '../../utils/grading';
 import ChoiceButton from './ChoiceButton';
 import { getOptionVerdictName } from './verdicts';
 
+// More options than this do not fit above the feedback.
+const MAX_OPTIONS_WITH_FEEDBACK = 3;
+
+/** Where room is short, a `result` leaves only the options that it marks. */
 export default function ChoiceList({
   question,
   result,
   selectedOption,
+  isCompact,
   onSelect,
 }) {
   const { t } = useTranslation();
+  const choices = question.options.map(option => {
+    const isSelected = option === selectedOption;
+    const isCorrect = isAnswerCorrect(option, question.answers);
+    return {
+      label: option,
+      isSelected,
+      verdictName: result && getOptionVerdictName({ isCorrect, isSelected }),
+    };
+  });
+  const hidesUnmarked =
+    result && (isCompact || choices.length > MAX_OPTIONS_WITH_FEEDBACK);
+
   return (
     <View
       role="radiogroup"
       aria-label={t('exercise.chooseAnswer')}
-      style={styles.list}
+      style={isCompact ? styles.compactList : styles.list}
     >
-      {question.options.map(option => (
-        <ChoiceButton
-          key={option}
-          label={option}
-          isSelected={option === selectedOption}
-          verdictName={
-            result &&
-            getOptionVerdictName({
-              isCorrect: isAnswerCorrect(option, question.answers),
-              isSelected: option === selectedOption,
-            })
-          }
-          disabled={Boolean(result)}
-          onPress={() => onSelect(option)}
-        />
-      ))}
+      {choices
+        .filter(({ verdictName }) => verdictName || !hidesUnmarked)
+        .map(choice => (
+          <ChoiceButton
+            key={choice.label}
+            {...choice}
+            isCompact={isCompact}
+            disabled={Boolean(result)}
+            onPress={() => onSelect(choice.label)}
+          />
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm + 2 },
+  compactList: { gap: spacing.xs + 2 },
 });

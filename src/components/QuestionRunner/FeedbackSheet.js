@@ -66,6 +66,7 @@ export default function FeedbackSheet({
             icon="lightbulb-on"
             label={t('exercise.why')}
             disabled={isGuarding}
+            style={styles.whyButton}
             onPress={onWhy}
           />
         )}
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
   content: { ...contentColumn, gap: spacing.xs + 2, paddingTop: spacing.md },
   title: { flex: 1 },
   actions: { ...contentColumn, paddingVertical: spacing.md },
-  continueButton: { flexGrow: 1 },
+  whyButton: { flexGrow: 1 },
+  continueButton: { flexGrow: 8 },
 });

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, contentColumn, palettes, spacing } from '../../config/theme';
 import useLayoutSize from '../../hooks/useLayoutSize';
 import { normalizeAnswer } from '../../utils/grading';
@@ -9,11 +9,15 @@ import AnswerField from './AnswerField';
 import ChoiceList from './ChoiceList';
 import QuestionFeedback from './QuestionFeedback';
 import QuestionPrompt from './QuestionPrompt';
+import QuestionScrollView from './QuestionScrollView';
 import WordBank from './WordBank';
 
-// Below this height (a small phone, or an open keyboard) the mascot gives way to the sentence.
+// Below this height (a small phone, or an open keyboard) the mascot gives way to the sentence. It
+// also does if the question, as first laid out, leaves less than CONTROLS_HEIGHT.
 const COMPACT_HEIGHT = 520;
-// Below this height (a small phone with its keyboard open) Check moves beside the field.
+const CONTROLS_HEIGHT = 220;
+// Below this height (a small phone with its keyboard open) Check moves beside the field, and the
+// word bank waits until the keyboard closes.
 const INLINE_CHECK_HEIGHT = 330;
 
 /**
@@ -30,10 +34,14 @@ export default function QuestionPage({
   const [selectedOption, setSelectedOption] = useState(null);
   const [hasTypedAnswer, setHasTypedAnswer] = useState(false);
   const [height, onLayout] = useLayoutSize('height');
+  const [initialContentHeight, setInitialContentHeight] = useState(0);
   const typedText = useRef('');
   const field = useRef(null);
   const isChoice = question.type === 'choice';
   const isBelow = threshold => height !== null && height < threshold;
+  const isCompact = isBelow(
+    Math.max(COMPACT_HEIGHT, initialContentHeight + CONTROLS_HEIGHT),
+  );
   const hasInlineCheck = !isChoice && !result && isBelow(INLINE_CHECK_HEIGHT);
   const canCheck = isChoice ? selectedOption !== null : hasTypedAnswer;
 
@@ -52,33 +60,36 @@ export default function QuestionPage({
 
   return (
     <View style={styles.page} onLayout={onLayout}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
+      <QuestionScrollView
+        hasFeedback={Boolean(result)}
+        isCompact={isCompact}
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
+        onContentHeight={value =>
+          setInitialContentHeight(current => current || value)
+        }
       >
         <QuestionPrompt
           question={question}
           result={result}
           selectedOption={selectedOption}
-          isCompact={isBelow(COMPACT_HEIGHT)}
+          isCompact={isCompact}
         />
         {isChoice && (
           <ChoiceList
             question={question}
             result={result}
             selectedOption={selectedOption}
+            isCompact={isCompact}
             onSelect={setSelectedOption}
           />
         )}
-        {question.wordBank.length > 0 && !result && (
+        {question.wordBank.length > 0 && !result && !hasInlineCheck && (
           <WordBank
             words={question.wordBank}
             onSelect={word => field.current.setText(word)}
           />
         )}
-      </ScrollView>
+      </QuestionScrollView>
       {!isChoice && (
         <Row gap={spacing.sm} style={styles.field}>
           <AnswerField
@@ -127,7 +138,6 @@ export default function QuestionPage({
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   scrollView: { flexGrow: 0 },
-  content: { ...contentColumn, gap: spacing.md, paddingVertical: spacing.sm },
-  field: { ...contentColumn, paddingBottom: spacing.sm },
+  field: { ...contentColumn, paddingVertical: spacing.xs },
   spacer: { flexGrow: 1 },
 });

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { BLANK_MARKER } from '../../config/constants';
-import { colors, fonts, palettes, spacing } from '../../config/theme';
+import { colors, fonts, palettes, sizes, spacing } from '../../config/theme';
 import useAccessibilityFocus from '../../hooks/useAccessibilityFocus';
 import useContentLanguage from '../../hooks/useContentLanguage';
 import Mascot from '../Mascot';
-import { AppText, Card, RichText, Row } from '../shared';
+import { AppText, Card, RichText, Row, useIsWideLayout } from '../shared';
 
 const BLANK_LINE = '________';
+const TAIL_SIZE = 16;
+// A longer sentence is set smaller, so that its options stay in view on a phone.
+const MAX_LARGE_PROMPT_LENGTH = 44;
 
 function useInstruction({ type, tenseIds, instructionKey }) {
   const { t } = useTranslation();
@@ -37,6 +40,8 @@ export default function QuestionPrompt({
   const spokenPrompt = `${textBefore}${t('exercise.blank')}${hint}${textAfter}`;
   const filledText = result ? question.answers[0] : selectedOption;
   const palette = result ? palettes.correct : palettes.blue;
+  const isWide = useIsWideLayout();
+  const isLong = !isWide && question.prompt.length > MAX_LARGE_PROMPT_LENGTH;
   const heading = useAccessibilityFocus();
 
   return (
@@ -51,7 +56,10 @@ export default function QuestionPrompt({
       />
       <Row gap={spacing.sm}>
         {!isCompact && (
-          <Mascot pose={result?.isCorrect ? 'cheer' : 'think'} width={92} />
+          <Mascot
+            pose={result?.isCorrect ? 'cheer' : 'think'}
+            width={isWide ? 128 : 92}
+          />
         )}
         <Card
           accessible
@@ -60,7 +68,8 @@ export default function QuestionPrompt({
           testID="prompt"
           style={[styles.bubble, isCompact && styles.compactBubble]}
         >
-          <AppText variant={isCompact ? 'sentence' : 'prompt'}>
+          {!isCompact && <View style={styles.tail} />}
+          <AppText variant={isCompact || isLong ? 'sentence' : 'prompt'}>
             {textBefore}
             <Text
               style={[
@@ -81,6 +90,19 @@ export default function QuestionPrompt({
 
 const styles = StyleSheet.create({
   bubble: { flex: 1 },
+  tail: {
+    position: 'absolute',
+    top: '50%',
+    left: -TAIL_SIZE / 2 - 1,
+    width: TAIL_SIZE,
+    height: TAIL_SIZE,
+    marginTop: -TAIL_SIZE / 2,
+    borderLeftWidth: sizes.border,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    transform: [{ rotate: '45deg' }],
+  },
   compactBubble: { paddingVertical: spacing.sm },
   emptyBlank: { fontFamily: fonts.extraBold, letterSpacing: -2 },
   filledBlank: { fontFamily: fonts.extraBold, textDecorationLine: 'underline' },

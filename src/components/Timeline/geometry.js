@@ -14,7 +14,7 @@ export const TIMELINES = {
   presentSimple: { dots: [34, 76, 118, 202, 244, 286], illustrations: [76, 244] },
   pastSimple: { dots: [56], illustrations: [56] },
   futureSimple: { dots: [264], illustrations: [264] },
-  presentContinuous: { wave: [100, 220], illustrations: [208] },
+  presentContinuous: { wave: [100, 220], illustrations: [NOW_X] },
   pastContinuous: { wave: [14, 110], illustrations: [62] },
   futureContinuous: { wave: [200, 296], illustrations: [248] },
   presentPerfect: { dots: [56], arrow: [70, 134], marker: NOW_X, illustrations: [50] },

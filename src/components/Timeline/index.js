@@ -20,6 +20,7 @@ import {
 
 const ILLUSTRATION_WIDTH = 34;
 const MASCOT_WIDTH = 60;
+const BESIDE_MASCOT_X = NOW_X + 48;
 
 const toPercentage = length => `${(length / WIDTH) * 100}%`;
 
@@ -84,7 +85,13 @@ function Timeline({ tenseId, illustration, hasMascot = true }) {
             key={x}
             name={illustration ?? tense.illustration}
             size={toPercentage(ILLUSTRATION_WIDTH)}
-            style={[styles.illustration, centerAt(x, ILLUSTRATION_WIDTH)]}
+            style={[
+              styles.illustration,
+              centerAt(
+                hasMascot && x === NOW_X ? BESIDE_MASCOT_X : x,
+                ILLUSTRATION_WIDTH,
+              ),
+            ]}
           />
         ))}
         {hasMascot && (

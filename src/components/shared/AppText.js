@@ -1,5 +1,10 @@
 import { Text } from 'react-native';
-import { colors, MAX_FONT_SCALE, typography } from '../../config/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  VARIANT_MAX_FONT_SCALES,
+} from '../../config/theme';
 
 export default function AppText({
   variant = 'body',
@@ -9,7 +14,7 @@ export default function AppText({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color }, style]}
       {...textProps}
     />

@@ -26,6 +26,7 @@ export default function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  faceStyle,
   children,
   ...pressableProps
 }) {
@@ -44,6 +45,7 @@ export default function Button({
         styles.face,
         variant === 'filled' && { borderColor: face },
         isCompact && styles.compactFace,
+        faceStyle,
       ]}
       {...pressableProps}
     >

@@ -6,11 +6,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, sizes, spacing } from '../../config/theme';
+import { useContentColumn } from './wideLayout';
 
 /**
  * The root of a screen: safe areas, keyboard avoidance, a fixed `header` and `footer`, and
  * `background` drawn behind them. With `isScrollable` false, `children` fill the remaining space
- * and handle their own scrolling and bottom inset.
+ * and handle their own scrolling and bottom inset. `hasColumns` widens the content on a tablet.
  */
 export default function Screen({
   header,
@@ -18,12 +19,14 @@ export default function Screen({
   background,
   backgroundColor = colors.background,
   hasTopInset = true,
+  hasColumns = false,
   isScrollable = true,
   contentStyle,
   scrollProps,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const column = useContentColumn(hasColumns);
   return (
     <View
       style={[
@@ -46,6 +49,7 @@ export default function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
+              column,
               styles.content,
               { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) },
               contentStyle,
@@ -75,7 +79,6 @@ export function ScreenFooter({ children }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
-    ...contentColumn,
     flexGrow: 1,
     gap: spacing.md,
     paddingTop: spacing.xs,

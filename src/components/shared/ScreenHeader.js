@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, contentColumn, spacing } from '../../config/theme';
+import { colors, spacing, VARIANT_MAX_FONT_SCALES } from '../../config/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
-
-// The header does not scroll, so its text grows less than the content's.
-const MAX_HEADER_FONT_SCALE = 1.3;
+import { useContentColumn } from './wideLayout';
 
 /** `children` are placed after the title. */
 export default function ScreenHeader({
@@ -18,27 +16,23 @@ export default function ScreenHeader({
 }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const column = useContentColumn(true);
   return (
-    <Row style={styles.header}>
+    <Row style={[column, styles.header]}>
       <IconButton
         icon="arrow-left"
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="title"
-          color={color}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <AppText role="heading" variant="screenTitle" color={color}>
           {title}
         </AppText>
         {subtitle && (
           <AppText
             variant="caption"
             color={color}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES.screenTitle}
           >
             {subtitle}
           </AppText>
@@ -50,6 +44,6 @@ export default function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { ...contentColumn, paddingVertical: spacing.sm },
+  header: { paddingVertical: spacing.sm },
   titles: { flex: 1 },
 });

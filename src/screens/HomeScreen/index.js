@@ -1,22 +1,22 @@
 import HeroScreen from '../../components/HeroScreen';
-import { TwoColumnGrid } from '../../components/shared';
+import StorageWarning from '../../components/StorageWarning';
 import { FAMILY_IDS } from '../../config/tenses';
 import FamilyTile from './components/FamilyTile';
 import HomeHero from './components/HomeHero';
 import NextStepCard from './components/NextStepCard';
 import Shortcuts from './components/Shortcuts';
-import StorageWarning from '../../components/StorageWarning';
+import TileGrid from './components/TileGrid';
 
 export default function HomeScreen() {
   return (
-    <HeroScreen hero={<HomeHero />}>
+    <HeroScreen hasColumns hero={<HomeHero />}>
       <StorageWarning />
       <NextStepCard />
-      <TwoColumnGrid>
+      <TileGrid>
         {FAMILY_IDS.map(familyId => (
           <FamilyTile key={familyId} familyId={familyId} />
         ))}
-      </TwoColumnGrid>
+      </TileGrid>
       <Shortcuts />
     </HeroScreen>
   );

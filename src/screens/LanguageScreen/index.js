@@ -29,7 +29,7 @@ export default function LanguageScreen() {
   );
 
   return (
-    <HeroScreen hero={hero}>
+    <HeroScreen hasInnerTrees hero={hero}>
       <View style={styles.titles}>
         {LANGUAGE_OPTIONS.map(({ language }) => (
           <AppText key={language} variant="heading" style={styles.title}>

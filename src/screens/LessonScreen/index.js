@@ -3,8 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import PackLoader from '../../components/PackLoader';
-import PatternList from '../../components/PatternList';
-import { Button, Screen } from '../../components/shared';
+import { Button, Columns, Screen } from '../../components/shared';
 import TenseHeader from '../../components/TenseHeader';
 import { getTense } from '../../config/tenses';
 import { lessonCompleted } from '../../state/progressSlice';
@@ -14,6 +13,7 @@ import ExampleList from './components/ExampleList';
 import ExplanationCard from './components/ExplanationCard';
 import LessonCompletion from './components/LessonCompletion';
 import LessonSection from './components/LessonSection';
+import PatternSection from './components/PatternSection';
 import SignalWords from './components/SignalWords';
 import useScrollEnd from './hooks/useScrollEnd';
 
@@ -32,6 +32,7 @@ function Lesson({ pack, header }) {
 
   return (
     <Screen
+      hasColumns
       header={header}
       scrollProps={{ testID: 'lesson', ...scrollProps }}
       footer={
@@ -50,27 +51,34 @@ function Lesson({ pack, header }) {
         speed={speed}
         onSpeedChange={setSpeed}
       />
-      <LessonSection
-        icon="puzzle"
+      <PatternSection
         title={t('lesson.patterns')}
+        patterns={pack.patterns}
         palette={palette}
-      >
-        <PatternList patterns={pack.patterns} />
-      </LessonSection>
-      <LessonSection
-        icon="magnify"
-        title={t('lesson.signalWords')}
-        palette={palette}
-      >
-        <SignalWords words={pack.signalWords} palette={palette} />
-      </LessonSection>
-      <LessonSection
-        icon="alert"
-        title={t('lesson.commonMistake')}
-        palette={palette}
-      >
-        <CommonMistake mistake={pack.commonMistake} />
-      </LessonSection>
+      />
+      {pack.bePatterns.length > 0 && (
+        <PatternSection
+          title={t('lesson.bePatterns')}
+          patterns={pack.bePatterns}
+          palette={palette}
+        />
+      )}
+      <Columns>
+        <LessonSection
+          icon="magnify"
+          title={t('lesson.signalWords')}
+          palette={palette}
+        >
+          <SignalWords words={pack.signalWords} palette={palette} />
+        </LessonSection>
+        <LessonSection
+          icon="alert"
+          title={t('lesson.commonMistake')}
+          palette={palette}
+        >
+          <CommonMistake mistake={pack.commonMistake} />
+        </LessonSection>
+      </Columns>
       <LessonCompletion tenseId={tenseId} />
     </Screen>
   );

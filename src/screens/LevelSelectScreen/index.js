@@ -1,4 +1,5 @@
-import { Screen } from '../../components/shared';
+import HeroScreen from '../../components/HeroScreen';
+import { Columns } from '../../components/shared';
 import TenseHeader from '../../components/TenseHeader';
 import { LEVELS } from '../../config/constants';
 import LevelCard from './components/LevelCard';
@@ -7,11 +8,16 @@ import MasteryChecklist from './components/MasteryChecklist';
 export default function LevelSelectScreen({ route }) {
   const { tenseId } = route.params;
   return (
-    <Screen header={<TenseHeader tenseId={tenseId} />}>
-      {LEVELS.map(level => (
-        <LevelCard key={level} tenseId={tenseId} level={level} />
-      ))}
-      <MasteryChecklist tenseId={tenseId} />
-    </Screen>
+    <HeroScreen
+      hasColumns
+      header={<TenseHeader tenseId={tenseId} />}
+      hero={<MasteryChecklist tenseId={tenseId} />}
+    >
+      <Columns alignItems="stretch">
+        {LEVELS.map(level => (
+          <LevelCard key={level} tenseId={tenseId} level={level} />
+        ))}
+      </Columns>
+    </HeroScreen>
   );
 }

@@ -42,13 +42,12 @@ export default function ListeningRoundScreen() {
   if (sentences) {
     return <ListeningRound sentences={sentences} />;
   }
-  return (
-    <Screen header={<ScreenHeader title={t('listening.title')} />}>
-      {hasEnoughPacks ? (
-        <Skeleton heights={[160, 60, 60, 60]} />
-      ) : (
-        <RequiredPacks installedTenseIds={tenseIds} />
-      )}
+  const header = <ScreenHeader title={t('listening.title')} />;
+  return hasEnoughPacks ? (
+    <Screen header={header}>
+      <Skeleton heights={[160, 60, 60, 60]} />
     </Screen>
+  ) : (
+    <RequiredPacks header={header} installedTenseIds={tenseIds} />
   );
 }

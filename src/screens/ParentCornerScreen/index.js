@@ -6,6 +6,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import ParentInsights from '../../components/ParentInsights';
 import {
+  Columns,
   Screen,
   ScreenHeader,
   SegmentedControl,
@@ -21,15 +22,17 @@ const SECTION_ICONS = { progress: 'chart-bar', settings: 'cog' };
 function ProgressSection() {
   const { t } = useTranslation();
   return (
-    <>
+    <Columns>
       <ParentInsights />
-      <ListCard title={t('parentCorner.tenses')}>
-        {TENSES.map(tense => (
-          <TenseProgressRow key={tense.id} tense={tense} />
-        ))}
-      </ListCard>
-      <ResetProgress />
-    </>
+      <>
+        <ListCard title={t('parentCorner.tenses')}>
+          {TENSES.map(tense => (
+            <TenseProgressRow key={tense.id} tense={tense} />
+          ))}
+        </ListCard>
+        <ResetProgress />
+      </>
+    </Columns>
   );
 }
 
@@ -37,7 +40,7 @@ function SettingsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <>
+    <Columns>
       <SettingsRows />
       <LegalRows>
         <ListRow
@@ -46,7 +49,7 @@ function SettingsSection() {
           onPress={() => navigation.navigate('Credits')}
         />
       </LegalRows>
-    </>
+    </Columns>
   );
 }
 
@@ -60,7 +63,7 @@ export default function ParentCornerScreen() {
   }));
 
   return (
-    <Screen header={<ScreenHeader title={t('home.parentCorner')} />}>
+    <Screen hasColumns header={<ScreenHeader title={t('home.parentCorner')} />}>
       <SegmentedControl
         label={t('home.parentCorner')}
         options={options}

@@ -59,6 +59,7 @@ function PaidStatus({ summary, lockedRoute }) {
         pose={summary.pose}
         title={summary.title}
         message={summary.message}
+        haloColor={colors.halo}
       />
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import Mascot from '../../components/Mascot';
 import MasteryBanner from '../../components/MasteryBanner';
 import ScoreText from '../../components/ScoreText';
@@ -12,14 +14,23 @@ import {
   Screen,
 } from '../../components/shared';
 import StorageWarning from '../../components/StorageWarning';
-import { QUESTIONS_PER_ATTEMPT, UNLOCK_SCORE } from '../../config/constants';
+import {
+  LEVELS,
+  QUESTIONS_PER_ATTEMPT,
+  UNLOCK_SCORE,
+} from '../../config/constants';
 import { colors, palettes, spacing } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useSoundEffectOnMount from '../../hooks/useSoundEffectOnMount';
+import { selectTenseProgress } from '../../state/selectors/progress';
+import { isLevelUnlocked } from '../../utils/mastery';
 import { calculateStars } from '../../utils/stars';
 import Confetti from './components/Confetti';
 import ResultActions from './components/ResultActions';
 import ResultStars from './components/ResultStars';
+
+// Below this height the mascot gives way to the buttons.
+const MIN_MASCOT_SCREEN_HEIGHT = 640;
 
 export default function ResultsScreen({ route, navigation }) {
   const {
@@ -31,6 +42,13 @@ export default function ResultsScreen({ route, navigation }) {
     hasMastered,
   } = route.params;
   const { t } = useTranslation();
+  const { height } = useSafeAreaFrame();
+  const isNextLevelClosed = useSelector(
+    state =>
+      level < LEVELS.length &&
+      !isLevelUnlocked(selectTenseProgress(state, tenseId), level + 1),
+  );
+  const nextLevelName = t(`levels.names.${level + 1}`);
   const starCount = calculateStars(score);
   const hasPassed = score >= UNLOCK_SCORE;
   const title = t(`results.titles.${starCount}`);
@@ -49,11 +67,13 @@ export default function ResultsScreen({ route, navigation }) {
     <Screen background={background}>
       <View style={styles.summary}>
         <ResultStars starCount={starCount} />
-        <Mascot
-          pose={hasPassed ? 'cheer' : 'wave'}
-          width={hasMastered ? '30%' : '38%'}
-          style={styles.mascot}
-        />
+        {height >= MIN_MASCOT_SCREEN_HEIGHT && (
+          <Mascot
+            pose={hasPassed ? 'cheer' : 'wave'}
+            width={hasMastered ? '30%' : '38%'}
+            style={styles.mascot}
+          />
+        )}
         <AppText role="heading" variant="display" style={styles.title}>
           {title}
         </AppText>
@@ -69,10 +89,18 @@ export default function ResultsScreen({ route, navigation }) {
           {hasUnlockedNextLevel && (
             <Badge
               icon="lock-open-variant"
-              label={t('results.levelOpen', {
-                level: t(`levels.names.${level + 1}`),
-              })}
+              label={t('results.levelOpen', { level: nextLevelName })}
               palette={palettes.correct}
+            />
+          )}
+          {isNextLevelClosed && (
+            <Badge
+              icon="flag-checkered"
+              label={t('results.levelGoal', {
+                score: UNLOCK_SCORE,
+                level: nextLevelName,
+              })}
+              palette={palettes.blue}
             />
           )}
         </Row>

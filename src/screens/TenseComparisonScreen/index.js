@@ -5,9 +5,12 @@ import { FORM_ICONS } from '../../components/PatternList';
 import {
   Button,
   Card,
+  Columns,
+  GradientFill,
   Screen,
   ScreenHeader,
   SegmentedControl,
+  useIsWideLayout,
 } from '../../components/shared';
 import TenseName from '../../components/TenseName';
 import Timeline from '../../components/Timeline';
@@ -16,7 +19,7 @@ import {
   SCENE_ILLUSTRATIONS,
   SENTENCE_FORMS,
 } from '../../config/tenses';
-import { spacing } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import FamilyPicker from './components/FamilyPicker';
 import ScenePicker from './components/ScenePicker';
 import SceneSentence from './components/SceneSentence';
@@ -35,65 +38,79 @@ export default function TenseComparisonScreen({ navigation }) {
   const { sceneId, familyId, time, form } = selection;
   const tense = getFamilyTenses(familyId).find(item => item.time === time);
   const { palette } = tense;
+  const isWide = useIsWideLayout();
+  const gap = isWide ? spacing.lg : spacing.sm;
   const createSetter = key => value =>
     setSelection({ ...selection, [key]: value });
 
   return (
     <Screen
       header={<ScreenHeader title={t('comparison.title')} />}
-      contentStyle={styles.content}
+      hasColumns
+      contentStyle={isWide && styles.wideContent}
     >
-      <Card style={styles.stage}>
-        <View style={styles.tenseName}>
-          <TenseName tenseId={tense.id} variant="label" />
-        </View>
-        <Timeline
-          tenseId={tense.id}
-          illustration={SCENE_ILLUSTRATIONS[sceneId]}
-          hasMascot={false}
-        />
-        <SceneSentence
-          tenseId={tense.id}
-          sceneId={sceneId}
-          form={form}
-          isAutoPlayed={selection !== INITIAL_SELECTION}
-        />
-      </Card>
-      <TimePicker
-        value={time}
-        palette={palette}
-        onChange={createSetter('time')}
-      />
-      <FamilyPicker value={familyId} onChange={createSetter('familyId')} />
-      <SegmentedControl
-        label={t('comparison.form')}
-        options={SENTENCE_FORMS.map(value => ({
-          value,
-          label: t(`forms.${value}`),
-          icon: FORM_ICONS[value],
-        }))}
-        value={form}
-        palette={palette}
-        onChange={createSetter('form')}
-      />
-      <ScenePicker
-        value={sceneId}
-        palette={palette}
-        onChange={createSetter('sceneId')}
-      />
-      <Button
-        isCompact
-        variant="outlined"
-        icon="ear-hearing"
-        label={t('listening.title')}
-        onPress={() => navigation.navigate('ListeningRound')}
-      />
+      <Columns gap={gap} alignItems="center">
+        <Card style={[styles.stage, isWide && styles.wideStage]}>
+          <GradientFill colors={[palette.tint, colors.card]} />
+          <View>
+            <TenseName
+              style={styles.tenseName}
+              tenseId={tense.id}
+              variant={isWide ? 'title' : 'label'}
+            />
+          </View>
+          <Timeline
+            tenseId={tense.id}
+            illustration={SCENE_ILLUSTRATIONS[sceneId]}
+            hasMascot={false}
+          />
+          <SceneSentence
+            tenseId={tense.id}
+            sceneId={sceneId}
+            form={form}
+            isAutoPlayed={selection !== INITIAL_SELECTION}
+          />
+        </Card>
+        <>
+          <TimePicker
+            hasHint={selection === INITIAL_SELECTION}
+            value={time}
+            palette={palette}
+            onChange={createSetter('time')}
+          />
+          <FamilyPicker value={familyId} onChange={createSetter('familyId')} />
+          <SegmentedControl
+            label={t('comparison.form')}
+            options={SENTENCE_FORMS.map(value => ({
+              value,
+              label: t(`forms.${value}`),
+              icon: FORM_ICONS[value],
+            }))}
+            value={form}
+            palette={palette}
+            onChange={createSetter('form')}
+          />
+          <ScenePicker
+            value={sceneId}
+            palette={palette}
+            onChange={createSetter('sceneId')}
+          />
+          <Button
+            isCompact
+            variant="outlined"
+            icon="ear-hearing"
+            label={t('listening.title')}
+            onPress={() => navigation.navigate('ListeningRound')}
+          />
+        </>
+      </Columns>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
-  stage: { gap: spacing.xs, padding: spacing.sm + 2 },
-  tenseName: { alignItems: 'center' },
+  wideContent: { justifyContent: 'center' },
+  stage: { gap: 2, padding: spacing.sm + 2, overflow: 'hidden' },
+  wideStage: { gap: spacing.xl, padding: spacing.xxl },
+  tenseName: { textAlign: 'center' },
 });

@@ -4,9 +4,17 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FamilyGlyph from '../../components/FamilyGlyph';
 import FamilyGradient from '../../components/FamilyGradient';
-import { AppText, Row, Screen, ScreenHeader } from '../../components/shared';
+import {
+  AppText,
+  Columns,
+  Row,
+  Screen,
+  ScreenHeader,
+  useContentColumn,
+  useIsWideLayout,
+} from '../../components/shared';
 import { FAMILY_PALETTES, getFamilyTenses } from '../../config/tenses';
-import { colors, contentColumn, radii, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import TenseCard from './components/TenseCard';
 
 export default function TenseListScreen({ route }) {
@@ -14,6 +22,8 @@ export default function TenseListScreen({ route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isWide = useIsWideLayout();
+  const column = useContentColumn(true);
   const backgroundColor = FAMILY_PALETTES[familyId].fill;
 
   const header = (
@@ -24,25 +34,32 @@ export default function TenseListScreen({ route }) {
         title={t(`families.${familyId}.title`)}
         color={colors.textOnFill}
       />
-      <Row style={styles.summary}>
+      <Row style={[column, styles.summary]}>
         <AppText
-          variant="label"
+          variant={isWide ? 'title' : 'label'}
           color={colors.textOnFill}
           maxFontSizeMultiplier={1.2}
           style={styles.description}
         >
           {t(`families.${familyId}.description`)}
         </AppText>
-        <FamilyGlyph familyId={familyId} />
+        <FamilyGlyph familyId={familyId} width={isWide ? 180 : 100} />
       </Row>
     </View>
   );
 
   return (
-    <Screen hasTopInset={false} header={header} contentStyle={styles.content}>
-      {getFamilyTenses(familyId).map(tense => (
-        <TenseCard key={tense.id} tense={tense} />
-      ))}
+    <Screen
+      hasColumns
+      hasTopInset={false}
+      header={header}
+      contentStyle={[styles.content, isWide && styles.wideContent]}
+    >
+      <Columns>
+        {getFamilyTenses(familyId).map(tense => (
+          <TenseCard key={tense.id} tense={tense} />
+        ))}
+      </Columns>
     </Screen>
   );
 }
@@ -53,7 +70,8 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.xl,
     overflow: 'hidden',
   },
-  summary: { ...contentColumn, paddingBottom: spacing.lg },
+  summary: { paddingBottom: spacing.lg },
   description: { flex: 1 },
+  wideContent: { justifyContent: 'center' },
   content: { paddingTop: spacing.lg },
 });

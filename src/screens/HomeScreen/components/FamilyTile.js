@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import FamilyGlyph from '../../../components/FamilyGlyph';
 import FamilyGradient from '../../../components/FamilyGradient';
-import { AppText, RaisedPressable, Row } from '../../../components/shared';
+import {
+  AppText,
+  RaisedPressable,
+  Row,
+  useIsWideLayout,
+} from '../../../components/shared';
 import { FAMILY_PALETTES, getFamilyTenses } from '../../../config/tenses';
 import { colors, radii, spacing } from '../../../config/theme';
 import { selectMasteredTenseIds } from '../../../state/selectors/progress';
@@ -13,6 +18,7 @@ export default function FamilyTile({ familyId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const masteredTenseIds = useSelector(selectMasteredTenseIds);
+  const isWide = useIsWideLayout();
   const palette = FAMILY_PALETTES[familyId];
   const title = t(`families.${familyId}.title`);
   const masteryFlags = getFamilyTenses(familyId).map(tense =>
@@ -26,16 +32,16 @@ export default function FamilyTile({ familyId }) {
       faceColor={palette.fill}
       edgeColor={palette.edge}
       style={styles.tile}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isWide && styles.wideFace]}
       onPress={() => navigation.navigate('TenseList', { familyId })}
     >
       <FamilyGradient familyId={familyId} />
-      <FamilyGlyph familyId={familyId} width={92} />
+      <FamilyGlyph familyId={familyId} width={isWide ? 150 : 92} />
       <View style={styles.footer}>
         <AppText
-          variant="heading"
+          variant={isWide ? 'title' : 'heading'}
           color={colors.textOnFill}
-          style={styles.title}
+          style={!isWide && styles.title}
         >
           {title.replace(' ', '\n')}
         </AppText>
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     overflow: 'hidden',
   },
+  wideFace: { minHeight: 210, padding: spacing.xl },
   footer: { gap: spacing.xs + 2 },
   title: { lineHeight: 24 },
   segment: {

@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Illustration from '../../../components/Illustration';
 import Logo from '../../../components/Logo';
-import Mascot from '../../../components/Mascot';
+import MascotCard from '../../../components/MascotCard';
 import {
   AppText,
-  Card,
   IconButton,
   ProgressBar,
   Row,
@@ -32,45 +31,29 @@ export default function HomeHero() {
           onPress={() => navigation.navigate('ParentCorner')}
         />
       </Row>
-      <Row gap={spacing.sm} style={styles.progressRow}>
-        <Mascot
-          pose={masteredCount === TENSES.length ? 'cheer' : 'wave'}
-          width="27%"
-          style={styles.mascot}
-        />
-        <Card style={styles.card}>
-          <Row canWrap gap={0} style={styles.spreadRow}>
-            <AppText variant="label" style={styles.title}>
-              {t('home.tensesMastered')}
-            </AppText>
-            <AppText variant="heading">{`${masteredCount}/${TENSES.length}`}</AppText>
-          </Row>
-          <Row gap={spacing.sm}>
-            <ProgressBar
-              label={t('home.tensesMastered')}
-              fraction={masteredCount / TENSES.length}
-              color={colors.star}
-              style={styles.progressBar}
-            />
-            <Illustration name="trophy" size={28} />
-          </Row>
-        </Card>
-      </Row>
+      <MascotCard pose={masteredCount === TENSES.length ? 'cheer' : 'wave'}>
+        <Row canWrap gap={0} style={styles.spreadRow}>
+          <AppText variant="label" style={styles.title}>
+            {t('home.tensesMastered')}
+          </AppText>
+          <AppText variant="heading">{`${masteredCount}/${TENSES.length}`}</AppText>
+        </Row>
+        <Row gap={spacing.sm}>
+          <ProgressBar
+            label={t('home.tensesMastered')}
+            fraction={masteredCount / TENSES.length}
+            color={colors.star}
+            style={styles.progressBar}
+          />
+          <Illustration name="trophy" size={28} />
+        </Row>
+      </MascotCard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   spreadRow: { justifyContent: 'space-between' },
-  progressRow: { alignItems: 'flex-end' },
-  mascot: { maxWidth: 112 },
-  card: {
-    flex: 1,
-    gap: spacing.xs,
-    marginBottom: spacing.lg,
-    padding: spacing.md,
-    borderColor: colors.card,
-  },
   title: { flexShrink: 1 },
   progressBar: { flex: 1 },
 });

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText, Button, TwoColumnGrid } from '../../../components/shared';
+import { AppText, Button } from '../../../components/shared';
 import { colors, palettes, radii, spacing } from '../../../config/theme';
 import useToday from '../../../hooks/useToday';
 import { getRouteResource } from '../../../navigation/routeResources';
 import { selectIsLocked } from '../../../state/selectors/access';
 import { selectDueReviewItems } from '../../../state/selectors/review';
+import TileGrid from './TileGrid';
 
 function Shortcut({ routeName, icon, label, dueCount = 0 }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ function Shortcut({ routeName, icon, label, dueCount = 0 }) {
       icon={isLocked ? 'lock' : icon}
       palette={isLocked ? palettes.gold : palettes.blue}
       label={label}
+      faceStyle={styles.face}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(routeName)}
     >
@@ -50,7 +52,7 @@ export default function Shortcuts() {
     state => selectDueReviewItems(state, today).length,
   );
   return (
-    <TwoColumnGrid>
+    <TileGrid>
       <Shortcut
         routeName="TutorChat"
         icon="chat-question"
@@ -72,11 +74,13 @@ export default function Shortcuts() {
         icon="cards"
         label={t('verbs.title')}
       />
-    </TwoColumnGrid>
+    </TileGrid>
   );
 }
 
 const styles = StyleSheet.create({
+  // Narrow padding keeps two shortcuts in a row on a small phone.
+  face: { paddingHorizontal: spacing.xs },
   count: {
     minWidth: 24,
     alignItems: 'center',

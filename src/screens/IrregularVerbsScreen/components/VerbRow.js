@@ -10,8 +10,9 @@ import useSpeech from '../../../hooks/useSpeech';
 import { selectStarredVerbs } from '../../../state/selectors/verbs';
 import { verbStarToggled } from '../../../state/verbsSlice';
 import { formatVerbForms } from '../../../utils/irregularVerbs';
+import { FORM_PALETTES } from './VerbLegend';
 
-const FORM_COLORS = [colors.text, palettes.blue.edge, palettes.orange.edge];
+const FORM_COLORS = Object.values(FORM_PALETTES).map(({ edge }) => edge);
 
 function VerbRow({ verb }) {
   const { t } = useTranslation();

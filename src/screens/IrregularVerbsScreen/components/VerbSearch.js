@@ -1,10 +1,11 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText, Icon, TextField } from '../../../components/shared';
+import { Icon, TextField } from '../../../components/shared';
 import StatusMessage from '../../../components/StatusMessage';
 import { colors, contentColumn, spacing } from '../../../config/theme';
 import { searchVerbs } from '../../../utils/irregularVerbs';
+import VerbLegend from './VerbLegend';
 import VerbRow from './VerbRow';
 
 const renderVerb = ({ item }) => <VerbRow verb={item} />;
@@ -19,13 +20,7 @@ const SearchResults = memo(function SearchResults({ verbs, query }) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        query === '' && (
-          <AppText variant="detail" color={colors.textSecondary}>
-            {t('verbs.introduction')}
-          </AppText>
-        )
-      }
+      ListHeaderComponent={query === '' && <VerbLegend />}
       ListEmptyComponent={
         <StatusMessage
           pose="think"

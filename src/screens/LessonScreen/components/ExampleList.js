@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Row } from '../../../components/shared';
+import { AppText, Button, Columns, Row } from '../../../components/shared';
 import { SLOW_SPEECH_SPEED } from '../../../config/constants';
 import { palettes, spacing } from '../../../config/theme';
 import ExampleRow from './ExampleRow';
@@ -11,6 +11,7 @@ export default function ExampleList({ pack, palette, speed, onSpeedChange }) {
   const { t } = useTranslation();
   const replayLastSentence = useRef(null);
   const isSlow = speed === SLOW_SPEECH_SPEED;
+  const middleIndex = Math.ceil(pack.sentences.length / 2);
 
   function toggleSlow() {
     onSpeedChange(isSlow ? 1 : SLOW_SPEECH_SPEED);
@@ -18,6 +19,19 @@ export default function ExampleList({ pack, palette, speed, onSpeedChange }) {
       replayLastSentence.current?.(SLOW_SPEECH_SPEED);
     }
   }
+
+  const renderSentence = sentence => (
+    <ExampleRow
+      key={sentence.id}
+      sentence={sentence}
+      svg={pack.illustrations[sentence.illustration]}
+      palette={palette}
+      speed={speed}
+      onPlay={replay => {
+        replayLastSentence.current = replay;
+      }}
+    />
+  );
 
   return (
     <>
@@ -36,18 +50,10 @@ export default function ExampleList({ pack, palette, speed, onSpeedChange }) {
           onPress={toggleSlow}
         />
       </Row>
-      {pack.sentences.map(sentence => (
-        <ExampleRow
-          key={sentence.id}
-          sentence={sentence}
-          svg={pack.illustrations[sentence.illustration]}
-          palette={palette}
-          speed={speed}
-          onPlay={replay => {
-            replayLastSentence.current = replay;
-          }}
-        />
-      ))}
+      <Columns>
+        <>{pack.sentences.slice(0, middleIndex).map(renderSentence)}</>
+        <>{pack.sentences.slice(middleIndex).map(renderSentence)}</>
+      </Columns>
     </>
   );
 }

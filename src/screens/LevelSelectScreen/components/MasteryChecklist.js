@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Mascot from '../../../components/Mascot';
-import { AppText, Card, Icon, Row } from '../../../components/shared';
+import Illustration from '../../../components/Illustration';
+import MascotCard from '../../../components/MascotCard';
+import { AppText, Icon, Row } from '../../../components/shared';
 import { MASTERY_SCORE } from '../../../config/constants';
 import { colors, palettes, spacing } from '../../../config/theme';
 import { selectTenseProgress } from '../../../state/selectors/progress';
@@ -33,16 +34,19 @@ export default function MasteryChecklist({ tenseId }) {
   const progress = useSelector(state => selectTenseProgress(state, tenseId));
   const isMastered = getTenseState(progress) === 'mastered';
   return (
-    <Row gap={spacing.xs} style={styles.container}>
-      <Mascot
-        pose={isMastered ? 'cheer' : 'wave'}
-        width="30%"
-        style={styles.mascot}
-      />
-      <Card style={styles.card}>
-        <AppText role="heading" variant="label" color={palettes.gold.edge}>
-          {t(isMastered ? 'mastery.achieved' : 'mastery.goal')}
-        </AppText>
+    <View style={styles.container}>
+      <MascotCard pose={isMastered ? 'cheer' : 'wave'}>
+        <Row gap={spacing.sm}>
+          <Illustration name="trophy" size={28} />
+          <AppText
+            role="heading"
+            variant="label"
+            color={palettes.gold.edge}
+            style={styles.label}
+          >
+            {t(isMastered ? 'mastery.achieved' : 'mastery.goal')}
+          </AppText>
+        </Row>
         <ChecklistItem
           label={t('mastery.finishLesson')}
           isDone={progress.lessonCompleted}
@@ -51,19 +55,12 @@ export default function MasteryChecklist({ tenseId }) {
           label={t('mastery.reachScore', { score: MASTERY_SCORE })}
           isDone={hasMasteryScore(progress)}
         />
-      </Card>
-    </Row>
+      </MascotCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-end', marginTop: spacing.md },
-  mascot: { maxWidth: 120 },
-  card: {
-    flex: 1,
-    gap: spacing.sm,
-    backgroundColor: palettes.gold.tint,
-    borderColor: colors.spokenWord,
-  },
+  container: { flexGrow: 1, justifyContent: 'flex-end' },
   label: { flex: 1 },
 });

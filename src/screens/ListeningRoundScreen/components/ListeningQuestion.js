@@ -1,16 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Illustration from '../../../components/Illustration';
 import Mascot from '../../../components/Mascot';
 import ChoiceButton from '../../../components/QuestionRunner/ChoiceButton';
 import FeedbackSheet from '../../../components/QuestionRunner/FeedbackSheet';
+import QuestionScrollView from '../../../components/QuestionRunner/QuestionScrollView';
 import { getOptionVerdictName } from '../../../components/QuestionRunner/verdicts';
 import { AppText, Row } from '../../../components/shared';
 import SpeechRow from '../../../components/SpeechRow';
 import SpokenSentence from '../../../components/SpokenSentence';
 import { SCENE_ILLUSTRATIONS, TIME_ICONS, TIMES } from '../../../config/tenses';
-import { contentColumn, palettes, spacing } from '../../../config/theme';
+import { palettes, spacing } from '../../../config/theme';
 import useDoubleTapGuard from '../../../hooks/useDoubleTapGuard';
 import useSpeech from '../../../hooks/useSpeech';
 
@@ -38,7 +39,7 @@ export default function ListeningQuestion({
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <QuestionScrollView hasFeedback={Boolean(result)}>
         <AppText role="heading" color={palettes.neutral.edge}>
           {t('listening.instruction')}
         </AppText>
@@ -87,7 +88,7 @@ export default function ListeningQuestion({
             />
           ))}
         </View>
-      </ScrollView>
+      </QuestionScrollView>
       {result && (
         <FeedbackSheet
           isCorrect={result.isCorrect}
@@ -105,7 +106,6 @@ export default function ListeningQuestion({
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumn, gap: spacing.md, paddingVertical: spacing.sm },
   mascot: { maxWidth: 92 },
   prompt: { flex: 1 },
   options: { gap: spacing.sm + 2 },

@@ -9,7 +9,7 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../../components/shared';
-import StatusMessage from '../../../components/StatusMessage';
+import StatusScreen from '../../../components/StatusScreen';
 import { TENSES } from '../../../config/tenses';
 import { palettes, spacing } from '../../../config/theme';
 
@@ -28,7 +28,7 @@ export default function ReviewIntroduction({ round, onStart }) {
   }
   if (round.questions.length === 0) {
     return (
-      <Screen
+      <StatusScreen
         header={header}
         footer={
           <Button
@@ -37,13 +37,10 @@ export default function ReviewIntroduction({ round, onStart }) {
             onPress={() => navigation.popToTop()}
           />
         }
-      >
-        <StatusMessage
-          pose="think"
-          title={t('review.empty.title')}
-          message={t('review.empty.message')}
-        />
-      </Screen>
+        pose="think"
+        title={t('review.empty.title')}
+        message={t('review.empty.message')}
+      />
     );
   }
 
@@ -51,7 +48,7 @@ export default function ReviewIntroduction({ round, onStart }) {
     round.questions.some(question => question.tenseId === id),
   );
   return (
-    <Screen
+    <StatusScreen
       header={header}
       footer={
         <Button
@@ -61,21 +58,19 @@ export default function ReviewIntroduction({ round, onStart }) {
           onPress={onStart}
         />
       }
+      illustration={round.kind === 'due' ? 'alarm-clock' : 'open-book'}
+      pose={round.kind === 'due' ? 'wave' : 'cheer'}
+      title={t(`review.${round.kind}.title`)}
+      message={t(`review.${round.kind}.message`, {
+        count: round.questions.length,
+      })}
     >
-      <StatusMessage
-        pose={round.kind === 'due' ? 'wave' : 'cheer'}
-        title={t(`review.${round.kind}.title`)}
-        message={t(`review.${round.kind}.message`, {
-          count: round.questions.length,
-        })}
-      >
-        <Row canWrap gap={spacing.sm} style={styles.tenses}>
-          {tenses.map(({ id, palette }) => (
-            <Badge key={id} label={t(`tenses.${id}`)} palette={palette} />
-          ))}
-        </Row>
-      </StatusMessage>
-    </Screen>
+      <Row canWrap gap={spacing.sm} style={styles.tenses}>
+        {tenses.map(({ id, palette }) => (
+          <Badge key={id} label={t(`tenses.${id}`)} palette={palette} />
+        ))}
+      </Row>
+    </StatusScreen>
   );
 }
 

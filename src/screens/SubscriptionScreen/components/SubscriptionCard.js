@@ -34,7 +34,12 @@ export default function SubscriptionCard({ summary }) {
   return (
     <Card style={styles.card}>
       <GradientFill colors={[palette.tint, colors.card]} />
-      <StatusMessage pose={pose} title={title} message={message}>
+      <StatusMessage
+        pose={pose}
+        title={title}
+        message={message}
+        haloColor={colors.halo}
+      >
         {subscriptionState === 'active' && <PlanDetails />}
         <Row style={styles.badge}>
           <Badge icon={icon} label={label} palette={palette} />

@@ -2,8 +2,14 @@ import { StyleSheet } from 'react-native';
 import { RaisedPressable } from '../../../components/shared';
 import { radii, sizes, spacing } from '../../../config/theme';
 
-/** One picture in a row of mutually exclusive options. */
-export default function OptionTile({ isSelected, palette, ...pressableProps }) {
+/** One of several mutually exclusive options. */
+export default function OptionTile({
+  isSelected,
+  palette,
+  style,
+  faceStyle,
+  ...pressableProps
+}) {
   return (
     <RaisedPressable
       role="radio"
@@ -11,15 +17,14 @@ export default function OptionTile({ isSelected, palette, ...pressableProps }) {
       radius={radii.md}
       faceColor={isSelected ? palette.tint : undefined}
       edgeColor={isSelected ? palette.fill : undefined}
-      style={styles.tile}
-      faceStyle={styles.face}
+      style={style}
+      faceStyle={[styles.face, faceStyle]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
   face: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Illustration from '../../../components/Illustration';
 import { Row } from '../../../components/shared';
 import { SCENE_ILLUSTRATIONS } from '../../../config/tenses';
@@ -15,6 +16,7 @@ export default function ScenePicker({ value, palette, onChange }) {
           label={t(`comparison.scenes.${sceneId}`)}
           isSelected={sceneId === value}
           palette={palette}
+          style={styles.tile}
           onPress={() => onChange(sceneId)}
         >
           <Illustration name={illustration} size={38} />
@@ -23,3 +25,7 @@ export default function ScenePicker({ value, palette, onChange }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+});

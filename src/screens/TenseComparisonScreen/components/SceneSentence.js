@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import DownloadControl from '../../../components/DownloadControl';
-import { Button, Skeleton } from '../../../components/shared';
+import { AppText, Button, Skeleton } from '../../../components/shared';
 import SpeechRow from '../../../components/SpeechRow';
 import SpokenSentence from '../../../components/SpokenSentence';
 import { getTense } from '../../../config/tenses';
@@ -54,7 +54,14 @@ function SceneContent({ tenseId, sceneId, form, isAutoPlayed }) {
     );
   }
   if (!isInstalled) {
-    return <DownloadControl tenseId={tenseId} />;
+    return (
+      <>
+        <AppText variant="detail" style={styles.hint}>
+          {t('comparison.downloadHint')}
+        </AppText>
+        <DownloadControl tenseId={tenseId} />
+      </>
+    );
   }
   if (!pack) {
     return <Skeleton heights={[MIN_HEIGHT - spacing.sm]} />;
@@ -82,5 +89,6 @@ export default function SceneSentence(props) {
 }
 
 const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
   slot: { minHeight: MIN_HEIGHT, justifyContent: 'center', gap: spacing.sm },
 });

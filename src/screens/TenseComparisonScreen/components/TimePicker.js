@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import Mascot from '../../../components/Mascot';
-import { SegmentedControl } from '../../../components/shared';
+import { Badge, Row, SegmentedControl } from '../../../components/shared';
 import { TIME_ICONS, TIMES } from '../../../config/tenses';
+import { palettes, spacing } from '../../../config/theme';
 import useAnimatedValue from '../../../hooks/useAnimatedValue';
 import useLayoutSize from '../../../hooks/useLayoutSize';
 
 const HOP_HEIGHT = 22;
 
 /** Past, now and future, with the mascot hopping to the selected one. */
-export default function TimePicker({ value, palette, onChange }) {
+export default function TimePicker({ value, palette, hasHint, onChange }) {
   const { t } = useTranslation();
   const [width, onLayout] = useLayoutSize('width');
   const position = useAnimatedValue(TIMES.indexOf(value), { durationMs: 450 });
@@ -30,9 +31,20 @@ export default function TimePicker({ value, palette, onChange }) {
 
   return (
     <View onLayout={onLayout}>
-      <Animated.View style={[styles.mascotSlot, { transform }]}>
-        <Mascot width={58} />
-      </Animated.View>
+      <Row gap={0} style={styles.mascotRow}>
+        <Animated.View style={[styles.mascotSlot, { transform }]}>
+          <Mascot width={54} />
+        </Animated.View>
+        {hasHint && (
+          <View style={styles.hint}>
+            <Badge
+              icon="gesture-tap"
+              label={t('comparison.hint')}
+              palette={palettes.gold}
+            />
+          </View>
+        )}
+      </Row>
       <SegmentedControl
         label={t('comparison.time')}
         options={TIMES.map(time => ({
@@ -49,5 +61,8 @@ export default function TimePicker({ value, palette, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  mascotRow: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  // Stays clear of the mascot, which starts in the middle.
+  hint: { maxWidth: '40%', marginBottom: spacing.sm },
   mascotSlot: { width: `${100 / TIMES.length}%`, alignItems: 'center' },
 });

@@ -8,12 +8,14 @@ import LockBadge from '../../../components/LockBadge';
 import {
   AppText,
   Card,
-  Icon,
+  IconCircle,
   RaisedPressable,
   Row,
+  useIsWideLayout,
 } from '../../../components/shared';
 import TenseName from '../../../components/TenseName';
 import TenseStateBadge from '../../../components/TenseStateBadge';
+import Timeline from '../../../components/Timeline';
 import { LEVELS } from '../../../config/constants';
 import { colors, spacing } from '../../../config/theme';
 import { selectAccess } from '../../../state/selectors/access';
@@ -25,10 +27,11 @@ import LevelStars from './LevelStars';
 
 function TenseSummary({ tense, progress, access, isInstalled, trailingIcon }) {
   const tenseState = getTenseState(progress);
+  const isWide = useIsWideLayout();
   const hasStarted = tenseState !== 'notStarted';
   return (
     <>
-      <Row>
+      <Row style={isWide && styles.wideTitleRow}>
         <IllustrationTile name={tense.illustration} palette={tense.palette} />
         <View style={styles.titles}>
           <TenseName tenseId={tense.id} />
@@ -37,9 +40,14 @@ function TenseSummary({ tense, progress, access, isInstalled, trailingIcon }) {
           </AppText>
         </View>
         {trailingIcon && (
-          <Icon name={trailingIcon} size={34} color={tense.palette.fill} />
+          <IconCircle
+            icon={trailingIcon}
+            color={colors.textOnFill}
+            backgroundColor={tense.palette.fill}
+          />
         )}
       </Row>
+      {isWide && <Timeline tenseId={tense.id} />}
       <Row canWrap gap={spacing.sm}>
         <TenseStateBadge tenseState={tenseState} />
         {access !== 'open' && <LockBadge access={access} />}
@@ -60,12 +68,13 @@ export default function TenseCard({ tense }) {
   const isInstalled = useSelector(
     state => selectPackDownload(state, tenseId).isInstalled,
   );
+  const cardStyle = useIsWideLayout() ? styles.wideCard : styles.card;
   const isOpen = access === 'open';
   const summaryProps = { tense, progress, access, isInstalled };
 
   if (isOpen && !isInstalled) {
     return (
-      <Card style={styles.card}>
+      <Card style={cardStyle}>
         <TenseSummary {...summaryProps} />
         <DownloadControl tenseId={tenseId} />
       </Card>
@@ -87,13 +96,10 @@ export default function TenseCard({ tense }) {
     <View style={styles.container}>
       <RaisedPressable
         label={labelParts.filter(Boolean).join(', ')}
-        faceStyle={styles.card}
+        faceStyle={cardStyle}
         onPress={() => navigation.navigate('Lesson', { tenseId })}
       >
-        <TenseSummary
-          {...summaryProps}
-          trailingIcon={isOpen && 'play-circle'}
-        />
+        <TenseSummary {...summaryProps} trailingIcon={isOpen && 'play'} />
       </RaisedPressable>
       {isOpen && <DownloadControl tenseId={tenseId} />}
     </View>
@@ -102,6 +108,9 @@ export default function TenseCard({ tense }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  wideCard: { gap: spacing.xl, padding: spacing.lg },
   card: { gap: spacing.sm, padding: spacing.md },
+  // Fits a two-line name, so the timelines of neighbouring cards align.
+  wideTitleRow: { minHeight: 80 },
   titles: { flex: 1 },
 });

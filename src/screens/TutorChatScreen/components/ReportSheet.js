@@ -24,7 +24,13 @@ function Confirmation({ reason }) {
     reason === 'unsafe' ? 'tutor.report.sentUnsafe' : 'tutor.report.sent',
   );
   useAnnouncement(message);
-  return <StatusMessage title={t('tutor.report.thanks')} message={message} />;
+  return (
+    <StatusMessage
+      pose={reason === 'unsafe' ? 'think' : 'wave'}
+      title={t('tutor.report.thanks')}
+      message={message}
+    />
+  );
 }
 
 function ReasonList({ pendingReason, onSelect }) {

@@ -1,0 +1,14 @@
+import {
+  Columns,
+  TwoColumnGrid,
+  useIsWideLayout,
+} from '../../../components/shared';
+
+/** Four tiles: two rows of two, or one row in the wide layout. */
+export default function TileGrid({ children }) {
+  return useIsWideLayout() ? (
+    <Columns alignItems="stretch">{children}</Columns>
+  ) : (
+    <TwoColumnGrid>{children}</TwoColumnGrid>
+  );
+}
