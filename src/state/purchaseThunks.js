@@ -7,6 +7,8 @@ import { refreshEntitlement, saveEntitlement } from './entitlementThunks';
 import { storeSheetToggled } from './gateSlice';
 import { flushState } from './persistence';
 import {
+  selectIsResponseSuperseded,
+  selectLastCheck,
   selectNeedsConfirmation,
   selectPendingPurchases,
 } from './selectors/entitlement';
@@ -23,12 +25,17 @@ const PURCHASE_STATUSES = [
 const sendPurchase =
   purchase =>
   async (dispatch, getState, { api, billing }) => {
+    const checkBeforeRequest = selectLastCheck(getState());
     try {
       const response = await api.submitPurchase({
         store: billing.store,
         receipt: purchase.receipt,
       });
-      dispatch(saveEntitlement(response));
+      if (
+        !selectIsResponseSuperseded(getState(), response, checkBeforeRequest)
+      ) {
+        dispatch(saveEntitlement(response));
+      }
       if (response.purchaseStatus === 'pending') {
         dispatch(purchaseDequeued(purchase.id));
       } else {
@@ -37,7 +44,7 @@ const sendPurchase =
       }
       return response.purchaseStatus;
     } catch (error) {
-      if (error.status !== 400) {
+      if (error.code !== 'invalid_receipt') {
         return 'unconfirmed';
       }
       // It stays unfinished, so the store offers it again at the next launch.
@@ -71,7 +78,7 @@ const confirmStorePurchases =
     );
   };
 
-/** Brings the store, the server and the app into agreement. Shows no store interface. */
+/** Refreshes the entitlement and confirms the store's purchases. Shows no store interface. */
 export const syncSubscription = () => dispatch =>
   Promise.all([
     dispatch(refreshEntitlement()),

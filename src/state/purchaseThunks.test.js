@@ -111,6 +111,8 @@ describe('a paid purchase', () => {
     ['a captive portal', 'captivePortal'],
     ['a 500', 'serverError'],
     ['a 503', () => ({ status: 503, body: { code: 'store_unavailable' } })],
+    ['an unknown host', () => ({ status: 400, body: { code: 'bad_request' } })],
+    ["a proxy's 400", () => ({ status: 400, body: '<h1>Bad Request</h1>' })],
     ['a 429', () => ({ status: 429, body: { code: 'throttled' } })],
   ])('stays queued and unfinished after %s', async (name, fault) => {
     const app = await launchStore();
@@ -134,6 +136,33 @@ describe('a paid purchase', () => {
       return response;
     });
     await app.dispatch(refreshEntitlement());
+    expect(app.getStatus()).toBe('active');
+  });
+
+  it('is not undone by the delayed response to an ended purchase', async () => {
+    const app = await launchStore();
+    app.server.addFault('/purchases', async response => {
+      app.server.clearFaults();
+      app.clock.advance(1000);
+      await app.dispatch(purchasePlan('monthly'));
+      return respondWith({ status: 'expired', purchaseStatus: 'inactive' })(
+        response,
+      );
+    });
+    const endedPurchase = { id: 'ended', receipt: 'dev:monthly:ended' };
+    await app.dispatch(confirmPurchases([endedPurchase]));
+    expect(app.getStatus()).toBe('active');
+  });
+
+  it('supersedes an older check that arrives during its request', async () => {
+    const app = await launchStore();
+    const olderFields = { status: 'expired', serverTime: '2027-01-01T00:00Z' };
+    app.server.addFault('/entitlement', respondWith(olderFields));
+    app.server.addFault('/purchases', async response => {
+      await app.dispatch(refreshEntitlement());
+      return response;
+    });
+    await app.dispatch(purchasePlan('monthly'));
     expect(app.getStatus()).toBe('active');
   });
 });

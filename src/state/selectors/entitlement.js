@@ -6,6 +6,19 @@ const CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 export const selectLastCheck = state => state.entitlement.lastCheck;
 
+/** True if a check that is newer than `response` has replaced `checkBeforeRequest`. */
+export function selectIsResponseSuperseded(
+  state,
+  response,
+  checkBeforeRequest,
+) {
+  const lastCheck = selectLastCheck(state);
+  return (
+    lastCheck !== checkBeforeRequest &&
+    lastCheck.serverTime > Date.parse(response.serverTime)
+  );
+}
+
 const selectEntitlement = createSelector(
   [
     state => state.settings.firstLaunchAt,
