@@ -3,10 +3,10 @@
 import logging
 from uuid import UUID
 
+from celery.exceptions import OperationalError
 from django.conf import settings
 from django.db import models
 from django.utils.module_loading import import_string
-from kombu.exceptions import OperationalError
 
 from subscriptions.models import State, Store, Subscription
 from subscriptions.services import apply_snapshot, record_purchase, schedule_rechecks

@@ -70,22 +70,28 @@ class StatusReport:
         )
 
 
-def verify_receipt(receipt: str) -> Snapshot:
+def verify_receipt(receipt: str) -> Snapshot | None:
     """Prefer Apple's current status, because a receipt still verifies after a refund.
 
     If that status is unavailable or predates the purchase, an unexpired receipt is sufficient.
+    Return None for an ended transaction of a subscription that Apple does not have.
     """
     transaction = verify_transaction(receipt)
+    has_ended = not transaction.grants_access_at(timezone.now())
     try:
         report = fetch_status(
             transaction.original_transaction_id, is_sandbox=transaction.is_sandbox
         )
     except StoreUnavailableError:
+        if has_ended:
+            raise
         report = None
+    if report is None and has_ended:
+        return None
     if report and report.transaction.purchase_date >= transaction.purchase_date:
         return report.build_snapshot()
-    if not transaction.grants_access_at(timezone.now()):
-        raise StoreUnavailableError("The transaction has ended and its status is unavailable.")
+    if has_ended:
+        raise StoreUnavailableError("The transaction has ended and Apple's status predates it.")
     return StatusReport(
         AppleStatus.ACTIVE, transaction, None, transaction.signed_date
     ).build_snapshot()

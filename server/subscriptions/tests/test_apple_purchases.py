@@ -105,6 +105,15 @@ def test_purchase_newer_than_the_lookup_is_active(expired_app, app_store):
     assert expired_app.post_transaction(app_store.sign_transaction()).json()["status"] == "active"
 
 
+@pytest.mark.parametrize(("expires_in_days", "expected"), [(30, "active"), (-1, "inactive")])
+def test_transaction_unknown_to_apple_is_decided_by_its_expiry(
+    app, app_store, expires_in_days, expected
+):
+    app_store.set_response({"errorCode": 4040010}, 404)
+    response = app.post_transaction(app_store.sign_transaction(expires_in_days=expires_in_days))
+    assert response.json().get("purchaseStatus") == expected
+
+
 def test_unexpired_transaction_is_active_after_a_timeout(expired_app, app_store, store_timeout):
     assert expired_app.post_transaction(app_store.sign_transaction()).json()["status"] == "active"
 
