@@ -13,8 +13,8 @@ from packs.models import PackVersion
 from packs.pipeline import build_valid_packs
 from packs.speech.clips import ClipDirectory, create_synthesizer
 
-# Everything that a built pack depends on. The manifests hold the hashes of the audio.
-CONTENT_PATTERNS = ("lessons/*/*.yaml", "*.yaml", "illustrations/*.svg", "audio/*/manifest.json")
+# Everything that a built pack depends on. Only a build verifies the MP3 files, so they count too.
+CONTENT_PATTERNS = ("lessons/*/*.yaml", "*.yaml", "illustrations/*.svg", "audio/*/*")
 CODE_PATTERNS = ("packs/**/*.py", "packs/**/*.yaml", "grammar/**/*.py", "poetry.lock")
 
 

@@ -49,6 +49,16 @@ def test_replaces_truncated_audio(publish_pack, settings):
     assert path.read_bytes() == audio
 
 
+def test_corrupt_source_clip_does_not_replace_stored_audio(
+    publish_pack, content_directory, run_command, settings
+):
+    publish_pack()
+    next(content_directory.glob("audio/*/*.mp3")).write_bytes(b"corrupt")
+    with pytest.raises(CommandError, match="audio is missing or stale"):
+        run_command("import_packs", "presentSimple")
+    assert b"corrupt" not in {path.read_bytes() for path in settings.MEDIA_ROOT.glob("audio/*")}
+
+
 def test_one_invalid_pack_blocks_the_import(publish_pack, run_command):
     with pytest.raises(CommandError, match="presentContinuous"):
         run_command("import_packs", "presentSimple", "presentContinuous")
