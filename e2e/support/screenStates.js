@@ -37,9 +37,7 @@ function listSmallTargets(page) {
           // A FlatList can unmount a row between the query and this measurement.
           .filter(item => item.isConnected)
           .filter(
-            item =>
-              item.isConnected &&
-              Math.min(item.offsetWidth, item.offsetHeight) < minSize,
+            item => Math.min(item.offsetWidth, item.offsetHeight) < minSize,
           )
           .map(item => item.ariaLabel),
       MIN_TARGET_SIZE,
