@@ -20,7 +20,7 @@ def test_deployment_check_is_clean():
     assert result.returncode == 0, result.stderr
 
 
-@pytest.mark.parametrize("name", ["SECRET_KEY", "ALLOWED_HOSTS"])
+@pytest.mark.parametrize("name", ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL"])
 @pytest.mark.parametrize("is_set", [False, True])
 def test_missing_or_empty_required_setting_is_refused(name, is_set):
     environment = build_test_environment(**{name: ""})

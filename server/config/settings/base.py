@@ -3,10 +3,12 @@ from django.core.exceptions import ImproperlyConfigured
 from config import logs
 from config.env import env
 
+for _name in ("SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL"):
+    if not env.str(_name):
+        raise ImproperlyConfigured(f"{_name} must not be empty.")
+
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
-if not SECRET_KEY or not ALLOWED_HOSTS:
-    raise ImproperlyConfigured("SECRET_KEY and ALLOWED_HOSTS must not be empty.")
 
 DEBUG = False
 LOGGING = logs.LOGGING
@@ -38,7 +40,7 @@ DATABASES = {
         **_database,
         "OPTIONS": {
             "connect_timeout": 3,
-            # Detect a host that vanished without closing the connection within about 10 seconds.
+            # Detect an unreachable host on an open connection within about 10 seconds.
             "keepalives_idle": 5,
             "keepalives_interval": 2,
             "tcp_user_timeout": 10_000,
