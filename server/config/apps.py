@@ -6,7 +6,7 @@ from django.core import checks
 
 
 def check_audio_url_scheme(**kwargs: Any) -> list[checks.CheckMessage]:
-    """Phones refuse plain HTTP, and a published pack keeps its audio URLs for good."""
+    """Phones refuse plain HTTP, and a published pack keeps its audio URLs permanently."""
     options: dict[str, Any] = settings.STORAGES["default"].get("OPTIONS", {})
     endpoint_url = options.get("endpoint_url") or ""
     if endpoint_url.startswith("http://") and not options.get("custom_domain"):

@@ -28,7 +28,7 @@ def get_newest_version_number(*, tense_id: str) -> int:
 
 @lru_cache(maxsize=CACHED_VERSION_COUNT)
 def get_rendered_pack(*, tense_id: str, version: int) -> RenderedPack:
-    """A version never changes, so it is cached for good. DoesNotExist is not cached."""
+    """A version never changes, so it is cached indefinitely. DoesNotExist is not cached."""
     row = PackVersion.objects.get(tense_id=tense_id, version=version)
     # The ETag is weak because the plain and the gzip body share it.
     etag = f'W/"{hashlib.sha256(row.body).hexdigest()[:32]}"'

@@ -37,7 +37,7 @@ def calculate_next_check(snapshot: Snapshot, now: datetime) -> datetime | None:
 
 @transaction.atomic
 def apply_snapshot(snapshot: Snapshot) -> Subscription:
-    """Store `snapshot` unless a newer one is stored, which makes replays and disorder harmless."""
+    """Store `snapshot` unless a newer one is stored, so delivery order has no effect."""
     values = {
         "plan": snapshot.plan,
         "state": snapshot.state,

@@ -11,12 +11,12 @@ def start_server(django_db_setup, tmp_path_factory):
     """Return a function that starts gunicorn with extra variables until the module ends."""
     with ExitStack() as stack:
 
-        def start(**variables):
+        def start_gunicorn(**variables):
             log_path = tmp_path_factory.mktemp("server") / "server.log"
             environment = build_test_environment(**variables)
             return stack.enter_context(run_web_server(environment, log_path))
 
-        yield start
+        yield start_gunicorn
 
 
 @pytest.fixture(scope="module")

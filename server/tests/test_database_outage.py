@@ -81,7 +81,7 @@ def test_health_does_not_depend_on_the_database(http_client, proxy):
     assert http_client.get("/health").status_code == 204
 
 
-def test_server_recovers_and_the_failed_question_is_not_counted(http_client, proxy):
+def test_question_that_failed_in_an_outage_is_not_counted(http_client, proxy):
     http_client.post("/tutor", json=QUESTION_BODY)
     proxy.stop()
     http_client.post("/tutor", json=QUESTION_BODY)

@@ -19,7 +19,7 @@ import {
 const receiveQuota = ({ remaining, resetsAt }) =>
   quotaReceived({ remainingCount: remaining, resetsAt: Date.parse(resetsAt) });
 
-const handleRefusal = error => dispatch => {
+const handleTutorError = error => dispatch => {
   if (error.code === 'daily_limit_reached') {
     dispatch(receiveQuota(error.body));
   } else if (error.status === 403) {
@@ -39,7 +39,7 @@ export const refreshQuota =
         dispatch(receiveQuota(quota));
       }
     } catch (error) {
-      dispatch(handleRefusal(error));
+      dispatch(handleTutorError(error));
     }
   };
 
@@ -71,7 +71,7 @@ const requestReply =
       dispatch(questionAnswered({ id, reply, remainingCount: remaining }));
     } catch (error) {
       dispatch(questionFailed({ id, failure: classifyFailure(error) }));
-      dispatch(handleRefusal(error));
+      dispatch(handleTutorError(error));
     }
   };
 

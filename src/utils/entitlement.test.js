@@ -47,7 +47,7 @@ function createInstall({ skewDays = 0 } = {}) {
   return {
     shiftClock,
     checkOnline,
-    passDays(days) {
+    advanceDays(days) {
       trueTime += days * DAY_MS;
       shiftClock(days);
     },
@@ -72,19 +72,19 @@ describe('the trial', () => {
   ])('has, after %d days, %i days left', (elapsedDays, expected) => {
     const install = createInstall();
     install.checkOnline();
-    install.passDays(elapsedDays);
+    install.advanceDays(elapsedDays);
     expect(install.getDaysLeft()).toBe(expected);
   });
 
   it('ends after exactly 10 days without any check', () => {
     const install = createInstall();
-    install.passDays(10);
+    install.advanceDays(10);
     expect(install.getStatus()).toBe('expired');
   });
 
   it('counts from the first launch when the first check is later', () => {
     const install = createInstall();
-    install.passDays(4);
+    install.advanceDays(4);
     install.checkOnline();
     expect(install.getDaysLeft()).toBe(6);
   });
@@ -105,7 +105,7 @@ describe('the trial', () => {
 
   it('is not extended by a rollback before the first check', () => {
     const install = createInstall();
-    install.passDays(9);
+    install.advanceDays(9);
     install.shiftClock(-9);
     install.checkOnline();
     expect(install.getDaysLeft()).toBe(1);
@@ -125,7 +125,7 @@ describe('a subscription offline', () => {
   ])('is, %d days after the check, %s', (elapsedDays, expected) => {
     const install = createInstall();
     install.subscribe();
-    install.passDays(elapsedDays);
+    install.advanceDays(elapsedDays);
     expect(install.getStatus()).toBe(expected);
   });
 
@@ -135,7 +135,7 @@ describe('a subscription offline', () => {
   ])('past its expiry with willRenew %s is %s', (willRenew, expected) => {
     const install = createInstall();
     install.subscribe({ paidDays: 1, willRenew });
-    install.passDays(2);
+    install.advanceDays(2);
     expect(install.getStatus()).toBe(expected);
   });
 });
@@ -155,7 +155,7 @@ describe('for any history of the device clock', () => {
   /** Returns the true number of days that the steps took. */
   function runSteps(install, steps, onOnlineStep) {
     for (const { elapsedDays, shiftDays, isOnline } of steps) {
-      install.passDays(elapsedDays);
+      install.advanceDays(elapsedDays);
       install.shiftClock(shiftDays);
       if (isOnline) {
         onOnlineStep?.();

@@ -34,7 +34,7 @@ def diagnose_response(question: Question, response: str) -> Feedback:
         MistakeKind.WRONG_VERB_FORM,
         "tense_form",
         answer=question.answer,
-        **_name_tense("tense", question.tense),
+        **_build_tense_names("tense", question.tense),
     )
 
 
@@ -117,7 +117,7 @@ def _is_auxiliary_omission(
 
 
 def _describe_wrong_tense(question: Question, actual_tense: Tense) -> Feedback:
-    """Blame the context only for a tense that was on offer: another one may fit the sentence."""
+    """Cite the context only for a tense that was on offer: another one may fit the sentence."""
     instruction_tenses = list_instruction_tenses(question)
     was_offered = not instruction_tenses or actual_tense in instruction_tenses
     return create_feedback(
@@ -125,8 +125,8 @@ def _describe_wrong_tense(question: Question, actual_tense: Tense) -> Feedback:
         "tense_against_context" if was_offered else "tense_against_instruction",
         reason_en=question.reason.en,
         reason_zh=question.reason.zh,
-        **_name_tense("tense", question.tense),
-        **_name_tense("actual_tense", actual_tense),
+        **_build_tense_names("tense", question.tense),
+        **_build_tense_names("actual_tense", actual_tense),
     )
 
 
@@ -181,5 +181,5 @@ def _describe_wrong_auxiliaries(expected: ParsedResponse, actual: ParsedResponse
     )
 
 
-def _name_tense(key: str, tense: Tense) -> dict[str, str]:
+def _build_tense_names(key: str, tense: Tense) -> dict[str, str]:
     return {f"{key}_en": tense.name_en, f"{key}_zh": tense.name_zh}

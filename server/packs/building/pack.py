@@ -57,8 +57,8 @@ class PackBuilder:
 
     def build(self, content_directory: Path, contrast_lessons: Mapping[Tense, Lesson]) -> BuiltPack:
         source, lesson = self._source, self._source.lesson
-        spoken = [item.utterance for item in utterances.list_spoken_items(source)]
-        clips = {clip.sha256: clip for clip in map(self._clips.get_clip, spoken)}
+        all_utterances = [item.utterance for item in utterances.list_spoken_items(source)]
+        clips = {clip.sha256: clip for clip in map(self._clips.get_clip, all_utterances)}
         document = {
             **_build_summary(source.tense, lesson),
             "explanationAudioUrl": self._get_audio_url(

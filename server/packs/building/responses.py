@@ -1,4 +1,4 @@
-"""Splits a response to a question into the parts that feedback talks about."""
+"""Splits a response to a question into the parts that feedback refers to."""
 
 from dataclasses import dataclass
 

@@ -10,12 +10,12 @@ from packs.selectors import get_rendered_pack
 
 @pytest.fixture
 def run_command():
-    def run(*arguments):
+    def run_management_command(*arguments):
         output = StringIO()
         call_command(*arguments, stdout=output)
         return output.getvalue()
 
-    return run
+    return run_management_command
 
 
 @pytest.fixture
@@ -33,9 +33,9 @@ def content_directory(tmp_path, settings, run_command):
 
 @pytest.fixture
 def publish_pack(db, content_directory, run_command):
-    def publish():
+    def render_and_import():
         run_command("render_audio", "presentSimple")
         return run_command("import_packs", "presentSimple")
 
-    yield publish
+    yield render_and_import
     get_rendered_pack.cache_clear()

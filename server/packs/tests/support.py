@@ -42,10 +42,10 @@ def edit_yaml(path, edit):
 
 
 def replace_first_question(content_directory, level=1, tense="presentSimple", **fields):
-    def replace(questions):
+    def replace_question(questions):
         questions[0] = QUESTION_FIELDS | fields
 
-    edit_yaml(content_directory / f"lessons/{tense}/level{level}.yaml", replace)
+    edit_yaml(content_directory / f"lessons/{tense}/level{level}.yaml", replace_question)
 
 
 def edit_lesson(content_directory, edit):

@@ -21,11 +21,11 @@ PUBLIC_READ_POLICY = json.dumps({"Version": "2012-10-17", "Statement": [PUBLIC_R
 
 @pytest.fixture
 def get_audio_file(publish_pack, api_client):
-    def get():
+    def get_first_file():
         publish_pack()
         return api_client.get("/packs/presentSimple").json()["audioFiles"][0]
 
-    return get
+    return get_first_file
 
 
 @pytest.fixture
@@ -78,5 +78,11 @@ def test_moves_to_object_storage(s3_endpoint_url, get_audio_file):
     assert hashlib.sha256(response.content).hexdigest() == file["sha256"]
     assert response.headers["Content-Type"] == "audio/mpeg"
     assert "immutable" in response.headers["Cache-Control"]
-    # Versions from before the move have relative URLs, which the API serves from the bucket.
-    assert APIClient().get(f"/audio/{file['sha256']}.mp3").content == response.content
+
+
+def test_relative_url_of_an_older_version_is_served_from_the_bucket(
+    s3_endpoint_url, get_audio_file
+):
+    sha256 = get_audio_file()["sha256"]
+    response = APIClient().get(f"/audio/{sha256}.mp3")
+    assert hashlib.sha256(response.content).hexdigest() == sha256

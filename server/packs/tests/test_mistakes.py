@@ -86,7 +86,7 @@ def test_names_both_faults_of_a_distractor():
     assert feedback.message_en.endswith("not “have”. “Eat” is special: eat, ate, eaten.")
 
 
-def test_blames_the_instruction_for_a_tense_that_it_did_not_offer():
+def test_cites_the_instruction_for_a_tense_that_it_did_not_offer():
     assert get_mistakes(HAS_EATEN)["had eaten"].message_en == (
         "You used the Past Perfect. This question needs the Present Perfect."
     )
@@ -95,7 +95,7 @@ def test_blames_the_instruction_for_a_tense_that_it_did_not_offer():
 @pytest.mark.parametrize(
     "fields", [{"contrast": "pastSimple"}, {"type": "choice", "distractors": ["ate"]}]
 )
-def test_blames_the_context_for_a_tense_that_was_offered(fields):
+def test_cites_the_context_for_a_tense_that_was_offered(fields):
     assert get_mistakes(HAS_EATEN, **fields)["ate"].message_en == (
         "The Past Simple does not fit here. It happens every day."
     )

@@ -38,13 +38,16 @@ def test_update_changes_only_the_edited_audio(two_versions, api_client):
     assert len([file for file in new if file not in old]) == 1
 
 
-def test_versioned_pack_is_immutable_and_needs_no_second_query(
-    publish_pack, api_client, django_assert_num_queries
-):
+def test_versioned_pack_is_immutable(publish_pack, api_client):
+    publish_pack()
+    assert "immutable" in api_client.get(PACK_PATH, {"version": 1})["Cache-Control"]
+
+
+def test_versioned_pack_needs_no_second_query(publish_pack, api_client, django_assert_num_queries):
     publish_pack()
     api_client.get(PACK_PATH, {"version": 1})
     with django_assert_num_queries(0):
-        assert "immutable" in api_client.get(PACK_PATH, {"version": 1})["Cache-Control"]
+        assert api_client.get(PACK_PATH, {"version": 1}).status_code == 200
 
 
 def test_version_is_found_once_it_is_imported(publish_pack, api_client):

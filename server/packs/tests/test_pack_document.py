@@ -7,11 +7,11 @@ from packs.tests.support import edit_lesson, replace_first_question
 
 @pytest.fixture
 def get_pack(publish_pack, api_client):
-    def get():
+    def publish_and_fetch():
         publish_pack()
         return api_client.get("/packs/presentSimple").json()
 
-    return get
+    return publish_and_fetch
 
 
 def assert_documented_keys(field, value):

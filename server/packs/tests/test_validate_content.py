@@ -11,12 +11,12 @@ LEVEL_1 = "lessons/presentSimple/level1.yaml"
 
 @pytest.fixture
 def get_problems(content_directory, run_command):
-    def validate(*arguments):
+    def run_validation(*arguments):
         with pytest.raises(CommandError) as error:
             run_command("validate_content", "presentSimple", *arguments)
         return str(error.value)
 
-    return validate
+    return run_validation
 
 
 def test_accepts_valid_content(content_directory, run_command):

@@ -19,19 +19,21 @@ def check_illustrations(content_directory: Path, source: PackSource) -> Iterator
         if not get_illustration_path(content_directory, example.illustration).exists():
             cause = (
                 f"illustration {example.illustration!r} is missing; "
-                "run `node scripts/extractIllustrations.js`"
+                "run `npm run generate:illustrations`"
             )
             yield Problem(get_lesson_file(source.tense), f"examples > {number}", cause)
 
 
 def check_audio(source: PackSource, clips: ClipDirectory) -> Iterator[Problem]:
     items = list(list_spoken_items(source))
-    remedy = f"run `manage.py render_audio {source.tense}`"
+    instruction = f"run `manage.py render_audio {source.tense}`"
     for item in items:
         if not clips.has_intact_clip(item.utterance):
-            yield Problem(item.file, item.item, f"audio is missing or stale; {remedy}")
+            yield Problem(item.file, item.item, f"audio is missing or stale; {instruction}")
     for path in clips.list_orphans(item.utterance for item in items):
-        yield Problem(f"audio/{source.tense}", path.name, f"no sentence uses this file; {remedy}")
+        yield Problem(
+            f"audio/{source.tense}", path.name, f"no sentence uses this file; {instruction}"
+        )
 
 
 def check_pack_size(pack: BuiltPack) -> Iterator[Problem]:

@@ -26,7 +26,3 @@ class AppClient:
 
     def post_token(self, token=TOKEN):
         return self.post_receipt("google", token)
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

@@ -7,8 +7,8 @@ from rest_framework.test import APIClient
 from subscriptions.models import Subscription
 from subscriptions.stores.apple_payloads import AppleStatus
 from subscriptions.tasks import enqueue_due_rechecks
-from subscriptions.tests.app_client import get_error
 from subscriptions.tests.mock_apple import build_transaction, generate_chain, get_milliseconds
+from tests.support import get_error
 
 
 def post_notification(signed_payload):
@@ -79,7 +79,7 @@ def test_duplicate_returns_200_and_changes_nothing(subscriber, app_store):
 
 
 @pytest.mark.parametrize("order", list(permutations(range(3))), ids=str)
-def test_newest_notification_wins_in_any_order(subscriber, app_store, clock, order):
+def test_newest_notification_is_stored_in_any_order(subscriber, app_store, clock, order):
     notifications = [app_store.sign_notification("DID_RENEW", expires_in_days=90)]
     clock.shift(timedelta(days=1))
     notifications.append(sign_refund(app_store))
@@ -92,7 +92,7 @@ def test_newest_notification_wins_in_any_order(subscriber, app_store, clock, ord
     assert subscriber.get_entitlement()["expiresAt"] == "2027-04-03T00:00:00Z"
 
 
-def test_refund_that_precedes_the_receipt_is_remembered(expired_app, app_store, clock):
+def test_refund_that_precedes_the_receipt_is_stored(expired_app, app_store, clock):
     receipt = app_store.sign_transaction()
     clock.shift(60)
     post_notification(sign_refund(app_store))

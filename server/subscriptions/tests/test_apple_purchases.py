@@ -4,8 +4,9 @@ import jwt
 import pytest
 
 from subscriptions.stores.apple_payloads import AppleStatus
-from subscriptions.tests.app_client import AppClient, get_error
+from subscriptions.tests.app_client import AppClient
 from subscriptions.tests.mock_apple import get_milliseconds
+from tests.support import get_error
 
 
 def test_valid_transaction_activates_the_install(expired_app, app_store):

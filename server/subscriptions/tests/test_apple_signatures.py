@@ -3,8 +3,8 @@ from dataclasses import replace
 import jwt
 import pytest
 
-from subscriptions.tests.app_client import get_error
 from subscriptions.tests.mock_apple import build_transaction, generate_chain, get_milliseconds
+from tests.support import get_error
 
 INVALID_RECEIPT = (400, "invalid_receipt")
 

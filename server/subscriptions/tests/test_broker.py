@@ -34,30 +34,29 @@ def environment(google_play, broker_port):
 @pytest.fixture
 def run_broker(broker_port, tmp_path):
     @contextmanager
-    def run():
+    def run_redis():
         arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(broker_port)]
         with run_process([*arguments, "--save", ""], cwd=tmp_path):
             wait_until(lambda: is_listening(broker_port))
             yield
 
-    return run
+    return run_redis
 
 
 @pytest.fixture
 def buy_subscription(google_play, environment, tmp_path):
     """Return a function that posts an unacknowledged token and returns the install's status."""
 
-    def buy(token):
+    def post_token(token):
         google_play.set_purchase(token=token, is_acknowledged=False)
-        return client.post("/purchases", json={"store": "google", "receipt": token}).json()[
-            "status"
-        ]
+        response = client.post("/purchases", json={"store": "google", "receipt": token})
+        return response.json()["status"]
 
     with (
         run_web_server(environment, tmp_path / "server.log") as server,
         create_client(server) as client,
     ):
-        yield buy
+        yield post_token
 
 
 def run_worker(environment):

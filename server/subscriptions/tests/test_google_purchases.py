@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 from werkzeug import Response
 
-from subscriptions.tests.app_client import AppClient, get_error
+from subscriptions.tests.app_client import AppClient
 from subscriptions.tests.mock_google import TOKEN, build_error, build_line_item
+from tests.support import get_error
 
 STORE_UNAVAILABLE = (503, "store_unavailable")
 

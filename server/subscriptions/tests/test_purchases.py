@@ -5,9 +5,10 @@ import pytest
 from django.db import connection
 
 from subscriptions.models import Subscription
-from subscriptions.tests.app_client import AppClient, get_error
+from subscriptions.tests.app_client import AppClient
 from subscriptions.tests.mock_apple import ORIGINAL_TRANSACTION_ID
 from subscriptions.tests.mock_google import TOKEN, build_error
+from tests.support import get_error
 
 
 @pytest.mark.parametrize(

@@ -14,11 +14,11 @@ from subscriptions.tests.mock_google import TOKEN, build_error
 def run_rechecks(clock):
     """Advance the clock by the given timedelta arguments and return the recheck count."""
 
-    def run(**elapsed):
+    def enqueue_rechecks(**elapsed):
         clock.shift(timedelta(**elapsed))
         return tasks.enqueue_due_rechecks()
 
-    return run
+    return enqueue_rechecks
 
 
 @pytest.fixture
@@ -96,7 +96,9 @@ def test_receipt_accepted_during_an_outage_is_rechecked_soon(app, app_store, run
 
 
 @pytest.mark.parametrize("status_code", [401, 403, 429, 500])
-def test_google_outage_expires_nobody(google_subscriber, google_play, run_rechecks, status_code):
+def test_google_outage_keeps_the_subscription_active(
+    google_subscriber, google_play, run_rechecks, status_code
+):
     google_play.lookup_error = build_error(status_code)
 
     run_rechecks(days=45)
@@ -105,7 +107,9 @@ def test_google_outage_expires_nobody(google_subscriber, google_play, run_rechec
 
 
 @pytest.mark.parametrize("error_code", [4040002, 4290000, 5000001])
-def test_apple_outage_expires_nobody(apple_subscriber, app_store, run_rechecks, error_code):
+def test_apple_outage_keeps_the_subscription_active(
+    apple_subscriber, app_store, run_rechecks, error_code
+):
     app_store.set_response({"errorCode": error_code}, error_code // 10_000)
 
     run_rechecks(days=45)
@@ -113,7 +117,9 @@ def test_apple_outage_expires_nobody(apple_subscriber, app_store, run_rechecks, 
     assert apple_subscriber.get_status() == "active"
 
 
-def test_unverifiable_apple_status_expires_nobody(apple_subscriber, settings, run_rechecks):
+def test_unverifiable_apple_status_keeps_the_subscription_active(
+    apple_subscriber, settings, run_rechecks
+):
     settings.APPLE_ROOT_SHA256 = "0" * 64
 
     run_rechecks(days=45)
@@ -121,7 +127,9 @@ def test_unverifiable_apple_status_expires_nobody(apple_subscriber, settings, ru
     assert apple_subscriber.get_status() == "active"
 
 
-def test_store_timeout_expires_nobody(google_subscriber, store_timeout, run_rechecks):
+def test_store_timeout_keeps_the_subscription_active(
+    google_subscriber, store_timeout, run_rechecks
+):
     run_rechecks(days=45)
 
     assert google_subscriber.get_status() == "active"
@@ -218,7 +226,7 @@ def test_voided_purchase_takes_the_state_that_google_reports(
     assert (run_rechecks(minutes=5), google_subscriber.get_status()) == (1, expected_status)
 
 
-def test_voided_purchase_query_survives_a_timeout(google_subscriber, store_timeout):
+def test_voided_purchase_query_is_deferred_after_a_timeout(google_subscriber, store_timeout):
     assert tasks.schedule_voided_purchase_rechecks() == 0
 
 
