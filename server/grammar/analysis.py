@@ -1,5 +1,6 @@
 """Finds the subjects and finite verb groups of a text."""
 
+from grammar.lexicon import Slot
 from grammar.parsing.chains import AUXILIARIES
 from grammar.parsing.context import Context
 from grammar.parsing.sentences import parse_sentences
@@ -7,7 +8,7 @@ from grammar.parsing.syntax import Complement, Sentence
 from grammar.results import Rule, VerbGroup
 from grammar.rules.reliability import is_reliable
 from grammar.rules.scopes import Scope, list_scopes
-from grammar.tenses import Form
+from grammar.tenses import Form, Person
 from grammar.words.function_words import OBJECT_CASE
 
 _NON_FINITE_FAULTS = frozenset({Rule.MISSING_BE, Rule.MISSING_HAVE})
@@ -40,6 +41,10 @@ def describe_clause(scope: Scope) -> VerbGroup:
     strongest = min(scope.cues.values(), key=lambda expression: expression.cue.value, default=None)
     has_pronoun_subject = scope.subject_word in OBJECT_CASE and plan.verb not in AUXILIARIES
     is_delimited = scope.sentence.is_complete or bool(auxiliaries) or has_pronoun_subject
+    # "I read a book" is spelt the same in the present and the past.
+    has_ambiguous_form = not auxiliaries and main.has_slot(Slot.BASE) and main.has_slot(Slot.PAST)
+    is_singular = clause.subject is not None and clause.subject.person is Person.HE
+    is_time_known = not has_ambiguous_form or is_singular or bool(scope.cues or scope.others)
     return VerbGroup(
         text=scope.chain_text,
         subject=scope.subject_text,
@@ -54,5 +59,5 @@ def describe_clause(scope: Scope) -> VerbGroup:
         is_going_to=main.word == "going" and has_infinitive,
         is_imperative=clause.subject is None,
         time_expression=strongest.text if strongest else "",
-        is_certain=is_delimited and not _is_suspect(scope),
+        is_certain=is_delimited and is_time_known and not _is_suspect(scope),
     )

@@ -5,22 +5,32 @@ from collections.abc import Iterator
 from grammar.analysis import describe_clauses
 from grammar.edits import apply_edits, describe_mistake, select_disjoint
 from grammar.parsing.context import Context
-from grammar.parsing.predicates import AGREEMENT_RULES
+from grammar.parsing.faults import AGREEMENT_RULES
 from grammar.parsing.sentences import parse_sentences
 from grammar.parsing.syntax import Finding, Sentence
 from grammar.results import Check, CheckResult, Mistake, Rule, Verdict
-from grammar.rules.doubts import is_doubtful
+from grammar.rules.question_tags import check_question_tag
 from grammar.rules.reliability import is_past_subjunctive, is_reliable
 from grammar.rules.scopes import Scope
 from grammar.rules.sentence_mistakes import find_sentence_mistakes
+from grammar.rules.tense_doubts import has_doubtful_tense
 from grammar.rules.tense_mistakes import repair_tense
 from grammar.rules.verb_forms import repair_verb_form
+from grammar.rules.word_mistakes import find_word_mistakes
+from grammar.rules.wording_doubts import has_doubtful_wording
 from grammar.verb_plans import render_plan
 
 MAX_CORRECTION_COUNT = 3
 # These rules hold however the rest of the sentence is analysed.
 _CONTEXT_FREE_RULES = frozenset(
-    {Rule.IRREGULAR_FORM, Rule.SPELLING, Rule.IRREGULAR_PLURAL, Rule.ARTICLE_SOUND}
+    {
+        Rule.IRREGULAR_FORM,
+        Rule.SPELLING,
+        Rule.IRREGULAR_PLURAL,
+        Rule.ARTICLE_SOUND,
+        Rule.EXTRA_PREPOSITION,
+        Rule.DOUBLE_COMPARATIVE,
+    }
 )
 
 
@@ -66,11 +76,18 @@ def inspect_text(context: Context) -> tuple[list[Sentence], list[Finding]]:
 def _inspect_sentence(context: Context, sentence: Sentence) -> Iterator[Finding]:
     if not sentence.is_complete:
         yield Finding(sentence.start, sentence.end)
-    for finding in (*sentence.findings, *find_sentence_mistakes(context, sentence)):
+    scopes = [Scope(context, sentence, clause) for clause in sentence.clauses]
+    # Of two overlapping findings the earlier is applied, so those with more context come first.
+    for finding in (
+        *find_sentence_mistakes(context, sentence),
+        *(finding for scope in scopes for finding in find_word_mistakes(scope)),
+        *(check_question_tag(scopes[-1]) if sentence.tag and scopes else ()),
+        *sentence.findings,
+    ):
         if sentence.is_complete or finding.rule in _CONTEXT_FREE_RULES:
             yield finding
-    for clause in sentence.clauses:
-        yield from _inspect_clause(Scope(context, sentence, clause))
+    for scope in scopes:
+        yield from _inspect_clause(scope)
 
 
 def _inspect_clause(scope: Scope) -> Iterator[Finding]:
@@ -83,5 +100,5 @@ def _inspect_clause(scope: Scope) -> Iterator[Finding]:
     if repair.rule and (is_trusted or repair.rule in _CONTEXT_FREE_RULES):
         edit = render_plan(scope.context, scope.clause, repair.plan)
         yield edit._replace(rule=repair.rule, trigger=repair.trigger)
-    elif repair.rule or not is_trusted or is_doubtful(scope):
+    elif repair.rule or not is_trusted or has_doubtful_wording(scope) or has_doubtful_tense(scope):
         yield Finding(scope.clause.chain.start, scope.clause.chain.end)

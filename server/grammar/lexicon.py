@@ -124,6 +124,11 @@ def has_name_reading(word: str) -> bool:
     return word == nouns.MASCOT_NAME or (is_tagged and word not in nouns.COUNT_NOUNS)
 
 
+def is_often_passive(base: str) -> bool:
+    """Return whether the -ed form of `base` is more often a participle than a past tense."""
+    return tag_lexicon.get(inflect_verb(base).past_participle[0]) in {"VBN", "JJ"}
+
+
 def find_intended_verb(word: str) -> str | None:
     """Return the base form behind the lower-case `word`, even when its ending is misspelt."""
     readings = look_up_word(word).verbs

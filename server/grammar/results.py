@@ -55,6 +55,9 @@ class Rule(StrEnum):
     THERE_BE = "thereBe"  # There have two cats -> are
     MISSING_PREPOSITION = "missingPreposition"  # [listen] music -> to music
     MISSING_ARTICLE = "missingArticle"  # I am student -> a student
+    EXTRA_PREPOSITION = "extraPreposition"  # go to [shopping], in [last week] -> delete it
+    TURN_ON_OR_OFF = "turnOnOrOff"  # open the [light] -> turn on
+    UNCOUNTABLE_NOUN = "uncountableNoun"  # a good [advice] -> good advice
     ARTICLE_SOUND = "articleSound"  # a [apple] -> an
     PLURAL_NOUN = "pluralNoun"  # [two] cat -> cats
     SINGULAR_NOUN = "singularNoun"  # [every] days -> day
@@ -82,7 +85,8 @@ class Mistake:
 class VerbGroup:
     """`tense` is None after a modal other than will or shall, and in an imperative.
 
-    `is_certain` is False when the words may not be a verb group at all, or may be only part of one.
+    `is_certain` is False when the words may not be a verb group at all, may be only part of one,
+    or are spelt the same in another tense.
     """
 
     text: str

@@ -51,6 +51,7 @@ def _join_alternatives(words: Iterable[str]) -> str:
 _NOUN = _join_alternatives(TIME_NOUNS)
 _PART = f"(?: {_join_alternatives(DAY_PARTS)})?"
 _NUMBER = rf"(?:\d[\d:.]*(?:[ap]m)?|{_join_alternatives(NUMBERS)}(?:-\w+)?)"
+_CLOCK_TIME = f"{_NUMBER}(?: o'clock| [ap]m)?"
 _AMOUNT = (
     f"(?:(?:about|over|nearly|almost) )?(?:{_NUMBER}|half an|a few|a long|many|several|some|an?)"
 )
@@ -58,13 +59,13 @@ _PERIOD = f"(?:{_AMOUNT} (?:{_join_alternatives(TIME_UNITS | {'time', 'while', '
 _PATTERNS = {
     Cue.SINCE_DURATION: f"since {_PERIOD}(?! ago| old)",
     Cue.SINCE: (
-        rf"since (?:{_PERIOD} ago|(?:last|this) {_NOUN}|{_NUMBER}(?: o'clock)?"
+        rf"since (?:{_PERIOD} ago|(?:last|this) {_NOUN}|{_CLOCK_TIME}"
         rf"|(?!(?:i|you|he|she|it|we|they|the|my|his|her|our|their|there) )\w+)"
     ),
     Cue.DEADLINE: (
         f"by (?:the end of (?:the |this |next |last )?\\w+|(?:this time )?(?:next|last) {_NOUN}"
         f"|(?:this time )?(?:tomorrow|yesterday){_PART}|then|tonight|noon|midnight|bedtime"
-        f"|{_NUMBER}(?: o'clock)?(?! \\w+s )|{_NOUN})"
+        f"|{_CLOCK_TIME}(?! \\w+s )|{_NOUN})"
     ),
     Cue.DURATION: (
         f"for (?:{_PERIOD}|ages|long|hours|days|weeks|months|years)|how long"
@@ -94,7 +95,7 @@ _PATTERNS = {
     ),
     Cue.POINT: (
         "(?:at )?this time(?= tomorrow| yesterday| next| last)|at that (?:time|moment)"
-        f"|at {_NUMBER}(?: o'clock)?"
+        f"|at {_CLOCK_TIME}"
     ),
 }
 _EXPRESSION = re.compile(

@@ -8,6 +8,7 @@ from typing import NamedTuple
 from grammar.inflection import MODALS
 from grammar.lexicon import SECONDARY_COST, Entry, Tag, VerbReading, has_name_reading, look_up_word
 from grammar.words.function_words import UNAPOSTROPHIZED_CONTRACTIONS
+from grammar.words.nouns import PLURAL_NOUNS
 
 SENTENCE_TERMINATORS = frozenset({".", "!", "?", ";", ""})
 _CHARACTER_MAP = str.maketrans("‘’`´ʼ“”。、—–", "'''''\"\".,,,", "\u200b\u200c\u200d\ufeff")
@@ -20,6 +21,7 @@ _TOKEN = re.compile(
 _CONTRACTION = re.compile(r"(.+?)(n't|'s|'d|'m|'re|'ve|'ll)|(can)(not)")
 _UNAPOSTROPHIZED_CONTRACTION = re.compile(r"(.+?)(nt|s|m|re|ve|ll)")
 _CLITIC_WORDS = {"nt": "not", "m": "am", "re": "are", "ve": "have", "ll": "will"}
+_INFORMAL_SPELLINGS = {"ya": "you", "u": "you"}
 _NEGATIVE_HOSTS = {"ca": "can", "wo": "will", "sha": "shall"}
 
 
@@ -53,7 +55,7 @@ def tokenize_text(text: str) -> list[Token]:
         start = match.start()
         for length, word in _split_contraction(match.group()):
             previous = tokens[-1] if tokens else None
-            if word == "'" and previous and previous.end == start and previous.entry.singular:
+            if word == "'" and previous and previous.end == start and previous.word.endswith("s"):
                 word = "'s"
             written = text[start : start + length]
             is_initial = previous is None or previous.word in SENTENCE_TERMINATORS | {'"'}
@@ -70,7 +72,8 @@ def _split_contraction(written: str) -> list[tuple[int, str]]:
     match = (_UNAPOSTROPHIZED_CONTRACTION if is_unapostrophized else _CONTRACTION).fullmatch(word)
     if match is None or len(word) != len(written):
         is_abbreviation = word[0].isalpha() and (word.count(".") < 2 or word in {"a.m.", "p.m."})
-        return [(len(written), word.replace(".", "") if is_abbreviation else word)]
+        full_word = word.replace(".", "") if is_abbreviation else word
+        return [(len(written), _INFORMAL_SPELLINGS.get(written, full_word))]
     host, clitic = (group for group in match.groups() if group)
     letters = clitic.replace("'", "")
     clitic_word = "not" if letters == "not" else _CLITIC_WORDS.get(letters, "'" + letters)
@@ -93,7 +96,12 @@ def _look_up_token(written: str, word: str, *, is_initial: bool) -> Entry:
     if not is_initial and (entry.tags or is_lexical_verb) and Tag.NUMBER not in entry.tags:
         return replace(entry, tags={**entry.tags, Tag.NAME: 0.0}, verbs=())
     is_misspelt = any(reading.is_misspelt for reading in entry.verbs)
-    is_open_class = Tag.NOUN in entry.tags or (is_lexical_verb and not entry.is_mainly_verb)
+    # A regular plural such as "Flowers" is no name, but "Maria" is also a plural of "mare".
+    is_regular_plural = Tag.PLURAL in entry.tags and word.endswith("s")
+    is_noun = Tag.NOUN in entry.tags or (Tag.PLURAL in entry.tags and word not in PLURAL_NOUNS)
+    is_adjective = Tag.ADJECTIVE in entry.tags and Tag.ADVERB not in entry.tags
+    is_rare_verb = is_lexical_verb and not entry.is_mainly_verb
+    is_open_class = (is_noun or is_adjective or is_rare_verb) and not is_regular_plural
     if is_misspelt or word in {"may", "will"} or (is_open_class and has_name_reading(word)):
         return replace(entry, tags={Tag.NAME: SECONDARY_COST / 2, **entry.tags})
     return entry

@@ -6,17 +6,22 @@ from itertools import pairwise
 from grammar.conjugation import NEGATIVE_CONTRACTIONS, get_finite_forms
 from grammar.inflection import MODALS
 from grammar.lexicon import Slot, Tag, get_slot_forms
-from grammar.parsing.chains import is_passive
+from grammar.parsing.chains import AUXILIARIES, is_passive
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import Clause, Finding, Role, Sentence
 from grammar.tenses import Person, Tense, Time, get_tense
 from grammar.time_expressions import Cue, find_clause_expressions
 from grammar.words.function_words import ADVERBS_BEFORE_NEGATION, FREQUENCY_ADVERBS
+from grammar.words.time_words import DEICTIC_DAYS
+from grammar.words.verb_classes import PUNCTUAL_VERBS
 
 
 @dataclass(frozen=True)
 class VerbPlan:
-    """`modal` is any modal other than the "will" of a future tense."""
+    """`modal` is any modal other than the "will" of a future tense.
+
+    `is_elliptical` marks an auxiliary whose main verb is left out: "No, he doesn't".
+    """
 
     verb: str
     time: Time
@@ -26,6 +31,7 @@ class VerbPlan:
     modal: str = ""
     is_negative: bool = False
     is_inverted: bool = False
+    is_elliptical: bool = False
 
     @property
     def tense(self) -> Tense:
@@ -40,13 +46,14 @@ class VerbPlan:
 def read_plan(context: Context, sentence: Sentence, clause: Clause) -> VerbPlan:
     """Return what the clause's verb chain expresses as written."""
     verbs = clause.chain.verbs
-    first = verbs[0]
+    first = next((verb for verb in verbs if verb.base in MODALS), verbs[0])
     is_future = first.base in {"will", "shall"}
     time = Time.FUTURE if is_future else Time.PRESENT
     if first.has_slot(Slot.PAST) and (
         not first.has_slot(Slot.BASE) or _is_past_in_context(context, sentence, clause)
     ):
         time = Time.PAST
+    has_complement = clause.end > clause.chain.end or clause.is_wh_question
     return VerbPlan(
         verb=clause.verb,
         time=time,
@@ -59,6 +66,7 @@ def read_plan(context: Context, sentence: Sentence, clause: Clause) -> VerbPlan:
         modal=first.base if first.base in MODALS and not is_future else "",
         is_negative=clause.chain.negation is not None,
         is_inverted=clause.is_inverted,
+        is_elliptical=len(verbs) == 1 and first.base in AUXILIARIES and not has_complement,
     )
 
 
@@ -73,7 +81,7 @@ def build_verb_words(plan: VerbPlan, person: Person | None) -> list[str]:
         links.append(("be", Slot.PRESENT_PARTICIPLE))
     if plan.is_passive:
         links.append(("be", Slot.PAST_PARTICIPLE))
-    needs_operator = plan.is_negative or plan.is_inverted
+    needs_operator = (plan.is_negative or plan.is_inverted) and not plan.is_elliptical
     if needs_operator and not links and (plan.verb != "be" or person is None):
         links.append(("do", Slot.BASE))
     bases = [base for base, _ in links] + [plan.verb]
@@ -105,7 +113,7 @@ def render_plan(context: Context, clause: Clause, plan: VerbPlan) -> Finding:
     if plan.verb == "be" and context.words[end] in FREQUENCY_ADVERBS | {"still", "already", "also"}:
         adverbs.append(context.words[end])
         end += 1
-    if len(verbs) == 1 and plan.verb != "be":
+    if len(verbs) == 1 and plan.verb != "be" and not (plan.is_negative or plan.is_inverted):
         words = [*subject_words, *adverbs, *verbs]
     else:
         words = _arrange_words(context, clause, plan, subject_words, adverbs, verbs)
@@ -150,6 +158,7 @@ def _uncapitalize_subject(context: Context, clause: Clause) -> str:
     text = context.get_text(clause.subject.start, clause.subject.end)
     first = context.tokens[clause.subject.start]
     is_name = Tag.NAME in first.tags and (Tag.PLURAL not in first.tags or first.tags[Tag.NAME] == 0)
+    is_name = is_name and first.word not in DEICTIC_DAYS
     if is_name or first.word == "i" or first.text[1:] != first.text[1:].lower():
         return text
     return text[0].lower() + text[1:]
@@ -163,6 +172,10 @@ def _is_past_in_context(context: Context, sentence: Sentence, clause: Clause) ->
     if subject.person is Person.HE and not subject.is_number_neutral:
         return True
     cues = find_clause_expressions(context, sentence, clause)
+    # "I cut my finger" reports an event, unless something makes it a habit.
+    is_event = clause.verb in PUNCTUAL_VERBS and clause.tail.first_object is not None
+    if is_event and len(sentence.clauses) == 1 and not cues and subject.person is not Person.YOU:
+        return True
     return Cue.FINISHED in cues or any(
         other.chain.verbs[0].has_slot(Slot.PAST)
         and not other.chain.verbs[0].has_slot(Slot.BASE)

@@ -6,7 +6,6 @@ from grammar.rules.scopes import Scope
 from grammar.tenses import Tense, Time, get_tense
 from grammar.time_expressions import Cue, list_mentioned_times
 from grammar.words import verb_classes as verbs
-from grammar.words.nouns import POSSESSIONS
 
 
 def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense, ...]:
@@ -33,11 +32,11 @@ def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense,
         case Cue.HABIT if text == "never" and (is_before_then or scope.has_cue(Cue.UP_TO_NOW)):
             return (perfect,)
         case Cue.HABIT if text == "never" and not is_past_story:
-            return (Tense.PRESENT_SIMPLE, perfect)
+            return _list_never_tenses(scope)
         case Cue.HABIT if not is_past_story:
             return (Tense.PRESENT_SIMPLE,)
         case Cue.UP_TO_NOW if text != "ever" or scope.clause.is_inverted:
-            return (perfect, Tense.PAST_SIMPLE)
+            return (perfect,) if scope.is_visit else (perfect, Tense.PAST_SIMPLE)
         case Cue.TODAY if text == "just now":
             return (Tense.PAST_SIMPLE,)
         case Cue.TODAY if text in {"soon", "tonight", "later"} and not is_past_story:
@@ -55,6 +54,14 @@ def list_duration_tenses(scope: Scope, time: Time) -> tuple[Tense, ...]:
         return (perfect,)
     is_activity = verb in verbs.DURATIVE_VERBS - {"live", "work"}
     return (continuous, perfect) if is_activity else (perfect, continuous)
+
+
+def _list_never_tenses(scope: Scope) -> tuple[Tense, ...]:
+    if scope.is_visit:
+        return (Tense.PRESENT_PERFECT,)
+    if scope.clause.verb in verbs.EXPERIENCE_VERBS:
+        return (Tense.PRESENT_PERFECT, Tense.PRESENT_SIMPLE)
+    return (Tense.PRESENT_SIMPLE, Tense.PRESENT_PERFECT)
 
 
 def _list_deadline_tenses(scope: Scope, is_past_story: bool) -> tuple[Tense, ...]:
@@ -79,10 +86,8 @@ def _list_dated_tenses(scope: Scope, time: Time) -> tuple[Tense, ...]:
 
 def _list_current_tenses(scope: Scope) -> tuple[Tense, ...]:
     verb = scope.clause.verb
-    is_possession = verb == "have" and scope.object_noun in POSSESSIONS
-    if is_possession or verb in verbs.MOSTLY_STATIVE_VERBS | {"see", "think", "hope"}:
+    if scope.is_possession or verb in verbs.MOSTLY_STATIVE_VERBS | {"see", "think", "hope"}:
         return (Tense.PRESENT_SIMPLE,)
-    is_looking_at = verb == "look" and scope.tail_words[:1] in (["at"], ["for"])
-    if verb in verbs.STATE_OR_ACTION_VERBS - {"have"} and not is_looking_at:
+    if scope.may_be_state and verb != "have":
         return (Tense.PRESENT_SIMPLE, Tense.PRESENT_CONTINUOUS)
     return (Tense.PRESENT_CONTINUOUS,)

@@ -48,8 +48,10 @@ def _find_next_answer(worksheet: Worksheet) -> tuple[int, BlankAnswer] | None:
     """Return the first certain answer, or else the first ambiguous one."""
     guess = None
     for index in sorted(worksheet.unfilled):
-        find_answer = choose_option if worksheet.template.blanks[index].options else answer_hint
-        answer = find_answer(worksheet, index)
+        options = worksheet.template.blanks[index].options
+        answer = (
+            choose_option(worksheet, index, options) if options else answer_hint(worksheet, index)
+        )
         if worksheet.step_count > MAX_STEP_COUNT:
             return None
         if answer and answer.reason is not BlankReason.AMBIGUOUS:

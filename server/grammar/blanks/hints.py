@@ -2,9 +2,10 @@
 
 from dataclasses import replace
 
+from grammar.blanks.options import choose_option
 from grammar.blanks.templates import Blank
 from grammar.blanks.trials import Trial, Worksheet
-from grammar.conjugation import conjugate_verb
+from grammar.conjugation import NEGATIVE_CONTRACTIONS, conjugate_verb
 from grammar.inflection import MODALS
 from grammar.lexicon import Slot, Tag, get_slot_forms
 from grammar.parsing.syntax import SKIPPED
@@ -16,6 +17,11 @@ from grammar.verb_plans import VerbPlan, build_verb_words
 from grammar.words import function_words as words
 
 _NON_FINITE_SLOTS = (Slot.BASE, Slot.PRESENT_PARTICIPLE, Slot.PAST_PARTICIPLE)
+_AUXILIARY_FORMS = {
+    "be": ("am", "is", "are", "was", "were"),
+    "do": ("do", "does", "did"),
+    "have": ("have", "has", "had"),
+}
 
 
 def create_placeholder(blank: Blank) -> str:
@@ -28,8 +34,13 @@ def answer_hint(worksheet: Worksheet, index: int) -> BlankAnswer | None:
     trial = Trial(worksheet, index, create_placeholder(blank))
     scope = trial.scope
     if scope is None or scope.clause.subject is None or not _is_finite_position(trial, scope):
-        return _choose_non_finite_form(worksheet, index)
+        return _choose_non_finite_form(worksheet, index) or _choose_auxiliary(worksheet, index)
+    if scope.context.words[trial.indexes.stop] == "not":
+        return _choose_auxiliary(worksheet, index)
     inference = trial.infer_tense(scope)
+    tenses = [tense for tense in inference.tenses if _fits_gaps(blank, tense)]
+    if not tenses:
+        return None
     person, is_passive = scope.clause.subject.person, needs_passive(scope)
     if is_passive and (blank.subject or blank.adverb):
         return None
@@ -40,8 +51,7 @@ def answer_hint(worksheet: Worksheet, index: int) -> BlankAnswer | None:
         # "If I were" takes the plural form with every subject.
         person = Person.THEY
     (text, tense), *alternatives = (
-        (_conjugate_hint(blank, person, tense, is_passive=is_passive), tense)
-        for tense in inference.tenses
+        (_conjugate_hint(blank, person, tense, is_passive=is_passive), tense) for tense in tenses
     )
     return BlankAnswer(
         text,
@@ -52,6 +62,24 @@ def answer_hint(worksheet: Worksheet, index: int) -> BlankAnswer | None:
         inference.trigger,
         tuple(alternatives),
     )
+
+
+def _fits_gaps(blank: Blank, tense: Tense) -> bool:
+    """Return False for a one-word tense in the two gaps of "I ___ never ___ (see) it"."""
+    is_one_word = tense in {Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE}
+    has_do_support = bool(blank.subject or blank.is_negative)
+    return not (blank.has_auxiliary and is_one_word and not has_do_support)
+
+
+def _choose_auxiliary(worksheet: Worksheet, index: int) -> BlankAnswer | None:
+    """Answer "___ (do) he like it?", whose hint is only the auxiliary of its verb group."""
+    blank = worksheet.template.blanks[index]
+    if blank.subject or blank.adverb or blank.verb not in _AUXILIARY_FORMS:
+        return None
+    forms = _AUXILIARY_FORMS[blank.verb]
+    if blank.is_negative:
+        forms = tuple(NEGATIVE_CONTRACTIONS.get(form, f"{form} not") for form in forms)
+    return choose_option(worksheet, index, forms)
 
 
 def _is_finite_position(trial: Trial, scope: Scope) -> bool:

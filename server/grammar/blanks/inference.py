@@ -142,6 +142,11 @@ def _infer_from_neighbours(scope: Scope, neighbours: list[Scope]) -> Inference |
     for other in neighbours:
         if other.plan.modal or other.clause.subject is None:
             continue
+        today = scope.cues.get(Cue.TODAY)
+        if today and scope.clause.connector == "but" and other.has_cue(Cue.HABIT):
+            # "He usually walks, but today he ___ (take) the bus."
+            current = Tense.PRESENT_SIMPLE if scope.may_be_state else Tense.PRESENT_CONTINUOUS
+            return Inference((current, Tense.PAST_SIMPLE), BlankReason.TIME_EXPRESSION, today.text)
         is_coordinated = "and" in {scope.clause.connector, other.clause.connector}
         if is_coordinated and other.plan.tense in {Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE}:
             return Inference((other.plan.tense,), BlankReason.OTHER_CLAUSE, other.chain_text)
@@ -155,7 +160,7 @@ def _infer_without_context(scope: Scope, filled: list[Scope]) -> Inference:
     if not scope.others and scope.clause.verb in NATURAL_SUBJECTS.get(scope.subject_word, ()):
         return Inference((Tense.PRESENT_SIMPLE,), BlankReason.GENERAL_TRUTH)
     tenses = [Tense.PRESENT_SIMPLE, Tense.PAST_SIMPLE, Tense.FUTURE_SIMPLE]
-    if scope.clause.verb not in MOSTLY_STATIVE_VERBS:
+    if scope.clause.verb not in MOSTLY_STATIVE_VERBS and not scope.is_possession:
         tenses.insert(1, Tense.PRESENT_CONTINUOUS)
     nearby_tenses = {other.plan.tense for other in filled}
     tenses.sort(key=lambda tense: tense not in nearby_tenses)

@@ -1,11 +1,12 @@
 """Answers a blank that has a list of options."""
 
+from collections.abc import Sequence
+
 from grammar.blanks.trials import Trial, Worksheet
 from grammar.results import BlankAnswer, BlankReason
 
 
-def choose_option(worksheet: Worksheet, index: int) -> BlankAnswer | None:
-    options = worksheet.template.blanks[index].options
+def choose_option(worksheet: Worksheet, index: int, options: Sequence[str]) -> BlankAnswer | None:
     trials = [Trial(worksheet, index, option) for option in options]
     fitting = [trial for trial in trials if not (trial.has_mistake or trial.has_local_finding)]
     if not fitting:

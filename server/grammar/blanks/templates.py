@@ -12,12 +12,18 @@ from grammar.words.function_words import MEDIAL_ADVERBS
 MAX_BLANK_COUNT = 3
 MAX_OPTION_COUNT = 5
 _GAP = r"(?:_+|\.{3,}|-{2,}|\(\s*\)|\[\s*\])"
-_HINT = r"[(\[]([a-z' /,+]*[a-z][a-z' /,+]*)[)\]]"
+_HINT = r"[(\[]([a-z' /,+&]*[a-z][a-z' /,+&]*)[)\]]"
 _BLANK = re.compile(
     rf"{_GAP} ?{_HINT}|{_HINT} ?{_GAP}|{_HINT}|{_GAP}|\b([a-z']+(?: ?/ ?[a-z']+)+)", re.IGNORECASE
 )
 # "___ you ___ (see)" is one verb group around its subject.
-_SPLIT_QUESTION = re.compile(rf"{_GAP} ((?:[a-z']+ ){{1,3}}?){_GAP} ?\(([a-z /]+)\)", re.IGNORECASE)
+_SPLIT_GROUP = re.compile(rf"{_GAP} ((?:[a-z']+ ){{1,3}}?){_GAP} ?\(([a-z /]+)\)", re.IGNORECASE)
+# So is "___ you (see) it?". A hint that ends the text is detached instead: "Who ___ it? (see)".
+_SPLIT_QUESTION = re.compile(
+    rf"{_GAP} ((?:[a-z']+ ){{1,3}})\(([a-z /]+)\)(?=[^_.?]*\?)", re.IGNORECASE
+)
+# Marks a hint whose verb group has two gaps, and therefore an auxiliary.
+_SPLIT_MARKER = "&"
 _DETACHED_HINT = re.compile(rf"({_GAP})([^_()]*[a-z.?!][^_()]*)(\([a-z' /,]+\))\W*$", re.IGNORECASE)
 
 
@@ -31,6 +37,7 @@ class Blank:
     adverb: str = ""
     particle: str = ""
     is_negative: bool = False
+    has_auxiliary: bool = False
 
 
 @dataclass(frozen=True)
@@ -54,7 +61,8 @@ class Template:
 def read_template(text: str, options: Sequence[str]) -> Template | None:
     """Return None unless `text` has 1 to MAX_BLANK_COUNT blanks, each with a verb or options."""
     text = normalize_text(text)
-    text = _SPLIT_QUESTION.sub(lambda match: f"___ ({match[1]}/ {match[2]})", text)
+    for pattern in (_SPLIT_GROUP, _SPLIT_QUESTION):
+        text = pattern.sub(rf"___ (\1{_SPLIT_MARKER} \2)", text)
     if text.count("(") == 1:
         text = _DETACHED_HINT.sub(r"\1 \3\2", text).strip()
     matches = list(_BLANK.finditer(text))
@@ -78,8 +86,9 @@ def _read_options(options: Sequence[str]) -> Blank | None:
 
 
 def _read_hint(hint: str) -> Blank | None:
-    parts = [part.strip() for part in re.split("[/,+]", hint) if part.strip()]
-    if len(parts) > 1 and _is_option_list(parts):
+    parts = [part.strip() for part in re.split("[/,+&]", hint) if part.strip()]
+    is_split = _SPLIT_MARKER in hint
+    if len(parts) > 1 and not is_split and _is_option_list(parts):
         return _read_options(parts)
     words = [word for word in " ".join(parts).split() if word.lower() != "to"]
     is_negative = "not" in words
@@ -90,7 +99,7 @@ def _read_hint(hint: str) -> Blank | None:
     verb = word if is_known_verb(word) else find_intended_verb(word)
     if verb is None or verb in MODALS:
         return None
-    return Blank(verb, (), " ".join(words[:-1]), adverb, particle, is_negative)
+    return Blank(verb, (), " ".join(words[:-1]), adverb, particle, is_negative, is_split)
 
 
 def _is_option_list(parts: list[str]) -> bool:

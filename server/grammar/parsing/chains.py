@@ -16,6 +16,7 @@ from grammar.words.verb_classes import DITRANSITIVE_VERBS, INTRANSITIVE_VERBS
 
 AUXILIARIES = MODALS | {"be", "have", "do"}
 FINITE_SLOTS = frozenset({Slot.BASE, Slot.THIRD_PERSON, Slot.PAST, Slot.FINITE})
+FINITE_BE_FORMS = frozenset({"am", "is", "are", "was", "were"})
 MAX_CHAIN_LENGTH = 5
 MAX_ADVERB_COUNT = 2
 
@@ -55,8 +56,7 @@ def extend_chain(context: Context, chain: Chain) -> Iterator[Chain]:
     has_to = last.base in MODALS and context.words[index] == "to"
     index += has_to
     for verb in list_chain_verbs(context, index):
-        is_new_clause = last.base == "do" and verb.word in {"is", "was"} and chain.negation is None
-        if verb.has_slot(Slot.FINITE) or verb.word.startswith("'") or is_new_clause:
+        if not _can_continue_chain(context, chain, verb):
             continue
         longer = chain._replace(
             end=index + 1,
@@ -68,11 +68,28 @@ def extend_chain(context: Context, chain: Chain) -> Iterator[Chain]:
         yield from extend_chain(context, longer)
 
 
+def _can_continue_chain(context: Context, chain: Chain, verb: ChainVerb) -> bool:
+    """Admit a second finite verb only as a learner adds one: "Do you can swim?", "Does he is"."""
+    first = chain.verbs[0]
+    if verb.base in MODALS:
+        has_main_verb = any(
+            Slot.BASE in item.slots for item in context.tokens[verb.position + 1].verbs
+        )
+        is_present_operator = first.base in {"do", "be"} and not first.has_slot(Slot.PAST)
+        return len(chain.verbs) == 1 and is_present_operator and has_main_verb and verb.word != "'d"
+    if verb.word in FINITE_BE_FORMS and chain.verbs[-1].base == "do":
+        # Without a subject or "not" between them, "do" ends a clause: "What we do is play".
+        return chain.end > first.position + 1
+    return not (verb.has_slot(Slot.FINITE) or verb.word.startswith("'"))
+
+
 def find_link_fault(chain: Chain, complement: Complement) -> Rule | None:
     """Return the rule broken by the first verb whose form does not suit the auxiliary before it."""
     if chain.has_stray_to:
         return Rule.BASE_AFTER_MODAL
     for auxiliary, verb in pairwise(chain.verbs):
+        if verb.base in MODALS or (auxiliary.base == "do" and verb.word in FINITE_BE_FORMS):
+            return Rule.EXTRA_BE if auxiliary.base == "be" else Rule.WRONG_AUXILIARY
         if auxiliary.base == "be":
             has_object = verb is chain.verbs[-1] and complement is Complement.OBJECT
             if fault := _find_fault_after_be(verb, has_object=has_object):

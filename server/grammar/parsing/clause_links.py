@@ -8,7 +8,6 @@ from grammar.parsing.clauses import (
     parse_inversions,
     parse_relative_clauses,
     parse_statements,
-    parse_wh_clauses,
 )
 from grammar.parsing.context import Context
 from grammar.parsing.predicates import parse_predicates
@@ -22,6 +21,7 @@ from grammar.parsing.syntax import (
     NounPhrase,
     Role,
 )
+from grammar.parsing.wh_clauses import parse_wh_clauses
 from grammar.tenses import Person
 from grammar.words.function_words import SINGULAR_PRONOUNS, SUBORDINATORS
 from grammar.words.nouns import COLLECTIVE_NOUNS, INVARIANT_NOUNS
@@ -75,8 +75,8 @@ def _parse_independent_clauses(
         *parse_wh_clauses(context, start, is_embedded=False),
         *parse_imperatives(context, start),
     ):
-        is_question_tag = has_main_clause and connector == "," and clause.is_inverted
-        if is_run_on or is_question_tag or (continues_statement and clause.subject is None):
+        is_spliced_question = has_main_clause and connector == "," and clause.is_inverted
+        if is_run_on or is_spliced_question or (continues_statement and clause.subject is None):
             cost = clause.cost + IMPLAUSIBLE_COST + (0 if clause.subject else DOUBT_COST)
             findings = (*clause.findings, Finding(start, clause.end))
             yield clause._replace(cost=cost, findings=findings, connector=SKIPPED)

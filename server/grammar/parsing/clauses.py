@@ -11,9 +11,9 @@ from grammar.parsing.chains import (
     parse_chains,
 )
 from grammar.parsing.context import Context, keep_cheapest, memoize
-from grammar.parsing.modifiers import parse_prepositional_phrases
-from grammar.parsing.noun_phrases import parse_nominals, parse_noun_phrases
-from grammar.parsing.noun_rules import check_subject
+from grammar.parsing.modifiers import parse_adverbials, parse_prepositional_phrases
+from grammar.parsing.noun_phrases import parse_noun_phrases
+from grammar.parsing.noun_rules import add_finding, check_subject
 from grammar.parsing.predicates import EXISTENTIAL_SUBJECTS, build_clauses, parse_predicates
 from grammar.parsing.syntax import (
     DOUBT_COST,
@@ -23,6 +23,7 @@ from grammar.parsing.syntax import (
     Clause,
     Finding,
     NounPhrase,
+    Phrase,
     Role,
 )
 from grammar.parsing.tails import parse_tails
@@ -34,11 +35,12 @@ from grammar.words.function_words import (
     PREPOSITIONS,
     RELATIVE_PRONOUNS,
     SUBJECT_CASE,
-    WH_WORDS,
 )
 from grammar.words.nouns import MASS_NOUNS
 from grammar.words.time_words import DEICTIC_DAYS
-from grammar.words.verb_classes import TRANSFER_VERBS
+from grammar.words.verb_classes import STATIVE_VERBS, TRANSFER_VERBS
+
+MAX_PARENTHETICAL_LENGTH = 10
 
 
 def keep_cheapest_clauses(clauses: Iterator[Clause]) -> list[Clause]:
@@ -91,30 +93,10 @@ def _is_unlikely_imperative(context: Context, clause: Clause) -> bool:
     tags = context.tokens[first.position].tags
     is_noun = Tag.NAME in tags or first.word in MASS_NOUNS or clause.end == clause.chain.end
     is_question = context.find_terminator(clause.start) == "?" and "," not in context.words
-    return is_question or tags.get(Tag.NAME) == 0 or (first.reading.cost > 0 and is_noun)
-
-
-def parse_wh_clauses(context: Context, start: int, *, is_embedded: bool) -> Iterator[Clause]:
-    """Parse a direct question or, when `is_embedded`, a clause such as "where he lives"."""
-    for phrase in _parse_wh_phrases(context, start):
-        clauses = []
-        if context.words[start] not in {"where", "when", "why"}:
-            for clause in parse_predicates(context, phrase.end, phrase):
-                clauses.append(clause._replace(cost=clause.cost + PREFERENCE_COST))
-        has_gap = context.words[start] not in {"when", "why"}
-        for clause in parse_inversions(context, phrase.end, has_gap=has_gap):
-            doubts = (Finding(start, clause.end),) if is_embedded else ()
-            clauses.append(_prepend_phrase(phrase, clause, doubts))
-        for clause in parse_statements(context, phrase.end, has_gap=has_gap):
-            if not is_embedded:
-                has_operator = len(clause.chain.verbs) > 1 or clause.verb == "be"
-                fault = Rule.QUESTION_ORDER if has_operator else Rule.MISSING_DO
-                cost = clause.cost + DOUBT_COST + (0 if clause.fault else 2 * SECONDARY_COST)
-                is_missing_be = clause.fault is Rule.MISSING_BE
-                clause = clause._replace(fault=clause.fault if is_missing_be else fault, cost=cost)
-            clauses.append(_prepend_phrase(phrase, clause, ()))
-        for clause in clauses:
-            yield clause._replace(start=start, is_wh_question=not is_embedded)
+    is_state = first.base in STATIVE_VERBS - {"believe"}
+    return (
+        is_question or is_state or tags.get(Tag.NAME) == 0 or (first.reading.cost > 0 and is_noun)
+    )
 
 
 def parse_relative_clauses(context: Context, antecedent: NounPhrase) -> Iterator[Clause]:
@@ -142,11 +124,16 @@ def parse_subjects(context: Context, start: int) -> list[NounPhrase]:
     subjects = list(_parse_gerund_subjects(context, start))
     for unchecked in parse_noun_phrases(context, start):
         phrase = check_subject(context, unchecked)
-        subjects.append(phrase)
-        subjects += _parse_coordinated_subjects(context, phrase)
-        is_pronoun = context.words[phrase.head] in {*PERSONAL_PRONOUNS, *SUBJECT_CASE}
-        if not is_pronoun and context.words[phrase.head] not in DEICTIC_DAYS:
+        head_word = context.words[phrase.head]
+        is_pronoun = head_word in PERSONAL_PRONOUNS or head_word in SUBJECT_CASE
+        is_modifiable = not is_pronoun and head_word not in DEICTIC_DAYS
+        extended = _attach_prepositional_phrases(context, phrase) if is_modifiable else []
+        for first in (phrase, *extended):
+            subjects += (first, *_parse_coordinated_subjects(context, first))
+        if is_modifiable:
             subjects += _parse_modified_subjects(context, phrase)
+        if context.words[phrase.end] == ",":
+            subjects += _parse_parentheticals(context, phrase)
     return keep_cheapest(subjects, lambda subject: (subject.end, subject.person))
 
 
@@ -178,45 +165,67 @@ def _parse_coordinated_subjects(context: Context, first: NounPhrase) -> Iterator
         is_dish = first.head == first.start and head.word in MASS_NOUNS
         if head.word == "i":
             findings += (Finding(first.start, rest.end),)
-        has_speaker = "i" in (head.word, rest_words[-1])
+        # In "the price of apples and pears", the conjunction may be inside the modifier.
+        is_modified = not PREPOSITIONS.isdisjoint(context.words[first.head : first.end])
+        is_singular_choice = conjunction == "or" and first.person is rest.person is Person.HE
+        is_number_neutral = (
+            (conjunction == "or" and not is_singular_choice)
+            or is_dish
+            or is_modified
+            or Tag.NUMBER in head.tags
+        )
+        plural = Person.WE if "i" in (head.word, rest_words[-1]) else Person.THEY
         yield first._replace(
             end=rest.end,
-            person=Person.WE if has_speaker else Person.THEY,
+            person=Person.HE if is_singular_choice else plural,
             cost=first.cost + rest.cost + PREFERENCE_COST + SECONDARY_COST * (conjunction == ","),
             findings=findings,
-            is_number_neutral=conjunction == "or" or is_dish or Tag.NUMBER in head.tags,
+            is_number_neutral=is_number_neutral,
             clauses=rest.clauses,
         )
 
 
-def _parse_modified_subjects(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
-    pending = [phrase]
-    for current in pending:
+def _attach_prepositional_phrases(context: Context, phrase: NounPhrase) -> list[NounPhrase]:
+    if context.words[phrase.end] == "of":
+        # parse_noun_phrases attaches "of", because it can decide the number: "a lot of cats".
+        return []
+    extended = [phrase]
+    for current in extended:
         for modifier in parse_prepositional_phrases(context, current.end):
             cost = current.cost + modifier.cost + 2 * PREFERENCE_COST
             findings = current.findings + modifier.findings
-            pending.append(current._replace(end=modifier.end, cost=cost, findings=findings))
-    yield from pending[1:]
+            extended.append(current._replace(end=modifier.end, cost=cost, findings=findings))
+    return extended[1:]
+
+
+def _parse_modified_subjects(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
     for end in range(phrase.end + 1, phrase.end + 4):
         if tuple(context.words[phrase.end : end]) in NOUN_POSTMODIFIERS:
             yield phrase._replace(end=end, cost=phrase.cost + SECONDARY_COST)
-    if context.words[phrase.end] == ",":
-        yield from _parse_appositives(context, phrase)
     for clause in parse_relative_clauses(context, phrase):
         cost, findings = phrase.cost + clause.cost, phrase.findings + clause.findings
         yield phrase._replace(end=clause.end, cost=cost, findings=findings, clauses=(clause,))
-    if context.tokens[phrase.end].word.endswith("ing"):
-        for gerund in _parse_gerund_subjects(context, phrase.end):
-            cost, findings = phrase.cost + gerund.cost + 1, phrase.findings + gerund.findings
-            yield phrase._replace(end=gerund.end, cost=cost, findings=findings)
+    for gerund in _parse_gerund_subjects(context, phrase.end):
+        cost = phrase.cost + gerund.cost + SECONDARY_COST
+        yield phrase._replace(end=gerund.end, cost=cost, findings=phrase.findings + gerund.findings)
+    if any(Slot.PAST_PARTICIPLE in verb.slots for verb in context.tokens[phrase.end].verbs):
+        # "The toys made in Japan" is right, but "The boy played in the park" lacks "who".
+        for modifier in parse_prepositional_phrases(context, phrase.end + 1):
+            doubted = add_finding(phrase, Finding(phrase.end, modifier.end), IMPLAUSIBLE_COST)
+            yield doubted._replace(end=modifier.end, cost=doubted.cost + modifier.cost)
 
 
-def _parse_appositives(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
-    """Parse "Ben, my cousin," and "Ben, who lives nearby,"."""
+def _parse_parentheticals(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
+    """Parse "Ben, my cousin," and "Ben, who lives nearby,", and doubt any other insertion."""
     start = phrase.end + 1
-    modifiers: list[NounPhrase | Clause] = [*parse_noun_phrases(context, start)]
+    modifiers: list[NounPhrase | Phrase | Clause] = [*parse_adverbials(context, start)]
+    if context.words[phrase.head] not in PERSONAL_PRONOUNS:
+        modifiers += parse_noun_phrases(context, start)
     if context.words[start] in RELATIVE_PRONOUNS:
         modifiers += parse_relative_clauses(context, phrase._replace(end=start))
+    if "," in context.words[start : start + MAX_PARENTHETICAL_LENGTH]:
+        end = context.words.index(",", start)
+        modifiers.append(Phrase(end, IMPLAUSIBLE_COST, (Finding(start, end),)))
     for modifier in modifiers:
         if context.words[modifier.end] == ",":
             yield phrase._replace(
@@ -225,34 +234,3 @@ def _parse_appositives(context: Context, phrase: NounPhrase) -> Iterator[NounPhr
                 findings=phrase.findings + modifier.findings,
                 clauses=(modifier,) if isinstance(modifier, Clause) else (),
             )
-
-
-def _parse_wh_phrases(context: Context, start: int) -> Iterator[NounPhrase]:
-    if context.words[start] in PREPOSITIONS and context.words[start + 1] in WH_WORDS - {"when"}:
-        start += 1
-    word, following = context.words[start], context.tokens[start + 1]
-    if word not in WH_WORDS:
-        return
-    is_followed_by_be = any(reading.base in {"be", "have"} for reading in following.verbs)
-    end = start + 1 + (following.word == "else")
-    yield NounPhrase(start, end, start, Person.HE, is_number_neutral=is_followed_by_be)
-    is_quantity = word == "how" and following.word in {"many", "much"}
-    if word == "how" and (is_quantity or following.word == "often" or following.tags):
-        is_degree = not following.tags or following.tags.keys() & {Tag.ADJECTIVE, Tag.ADVERB}
-        if is_degree:
-            yield NounPhrase(start, start + 2, start, Person.THEY, is_number_neutral=True)
-    if is_quantity or word in {"what", "which", "whose"}:
-        for phrase in parse_nominals(context, start, start + 1 + is_quantity):
-            if context.tokens[phrase.head].tags.get(Tag.NAME) == 0:
-                continue
-            yield phrase
-            for modifier in parse_prepositional_phrases(context, phrase.end):
-                if context.words[phrase.end] == "of":
-                    yield phrase._replace(end=modifier.end)
-
-
-def _prepend_phrase(phrase: NounPhrase, clause: Clause, doubts: tuple[Finding, ...]) -> Clause:
-    return clause._replace(
-        cost=clause.cost + phrase.cost + DOUBT_COST * len(doubts),
-        findings=phrase.findings + clause.findings + doubts,
-    )

@@ -41,6 +41,7 @@ def _parse_missing_be(context: Context, subject: NounPhrase) -> Iterator[Phrase]
     if (
         not (is_pronoun or is_definite)
         or subject.findings
+        or subject.clauses
         or context.tokens[start].entry.is_mainly_verb
     ):
         return

@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from grammar.lexicon import SECONDARY_COST, Slot, Tag
 from grammar.parsing.context import Context, keep_cheapest, memoize
 from grammar.parsing.noun_phrases import parse_noun_phrases
-from grammar.parsing.noun_rules import check_object
+from grammar.parsing.noun_rules import add_finding, check_object
 from grammar.parsing.syntax import (
     DOUBT_COST,
     MISTAKE_COST,
@@ -15,11 +15,12 @@ from grammar.parsing.syntax import (
     NounPhrase,
     Phrase,
 )
-from grammar.results import Rule
 from grammar.words import function_words as words
 from grammar.words import nouns
 from grammar.words.time_words import DAY_PARTS, DEICTIC_DAYS, MONTHS, TIME_NOUNS, WEEKDAYS
+from grammar.words.verb_classes import LINKING_VERBS
 
+MAX_SHORT_ADJECTIVE_LENGTH = 5
 _YEAR = re.compile(r"(?:19|20)\d\d")
 _TIME_DETERMINERS = frozenset({"last", "next", "this", "that", "every", "each", "all", "one"})
 _COMPOUND_PREPOSITIONS = frozenset(
@@ -37,6 +38,7 @@ _MISMATCHED_OBJECTS = {
     "in": WEEKDAYS | DEICTIC_DAYS | {"night", "home", "last", "next"},
     "at": WEEKDAYS | MONTHS | DEICTIC_DAYS | (DAY_PARTS - {"night"}),
     "on": DEICTIC_DAYS | DAY_PARTS | {"last", "next"},
+    "for": WEEKDAYS | MONTHS,
     "to": frozenset({"home", "shopping", "swimming", "hiking", "fishing", "camping"}),
 }
 
@@ -60,8 +62,8 @@ def parse_adjective_phrases(context: Context, start: int) -> Iterator[Phrase]:
         token = context.tokens[index]
         if Tag.ADJECTIVE in token.tags or token.word == "fun":
             cost = token.tags.get(Tag.ADJECTIVE, 0.0)
-            findings = tuple(_check_comparative(context, start, index))
-            yield Phrase(index + 1, cost + MISTAKE_COST * len(findings), findings)
+            doubts = (Finding(start, index + 1),) * _is_misgraded(context, start, index)
+            yield Phrase(index + 1, cost + DOUBT_COST * len(doubts), doubts)
         elif any(
             Slot.PAST_PARTICIPLE in verb.slots and not verb.is_misspelt and verb.base != "be"
             for verb in token.verbs
@@ -106,64 +108,57 @@ def parse_prepositional_phrases(context: Context, start: int) -> Iterator[Phrase
         if is_idiom or first_word in {"last", "next"}:
             phrase = phrase._replace(is_bare_singular=False)
         phrase = check_object(context, phrase, preposition)
-        findings = phrase.findings
-        is_single_word = phrase.end == object_start + 1 or (
-            first_word in {"last", "next"} and phrase.end == object_start + 2
-        )
-        is_point_in_time = (
-            first_word in WEEKDAYS or first_word in MONTHS or _YEAR.fullmatch(first_word)
-        )
-        is_misused = is_point_in_time and preposition in (
-            {"for", "at", "on"} if first_word.isdigit() else {"for"}
-        )
-        if is_single_word and (
-            is_misused or first_word in _MISMATCHED_OBJECTS.get(preposition, ())
-        ):
-            findings += (Finding(start, phrase.end),)
-        doubt_cost = SECONDARY_COST * (len(findings) - len(phrase.findings))
-        yield Phrase(phrase.end, cost + phrase.cost + doubt_cost, findings)
+        if _is_mismatched(context, preposition, phrase):
+            phrase = add_finding(phrase, Finding(start, phrase.end), SECONDARY_COST)
+        yield Phrase(phrase.end, cost + phrase.cost, phrase.findings)
+
+
+def _is_mismatched(context: Context, preposition: str, phrase: NounPhrase) -> bool:
+    """Recognise "in Monday", "on 2015", "on six o'clock" and "to shopping"."""
+    first, *rest = context.words[phrase.start : phrase.end]
+    if rest[-1:] in (["o'clock"], ["am"], ["pm"]):
+        return preposition in {"in", "on"}
+    if len(rest) > (first in {"last", "next"}):
+        return False
+    if _YEAR.fullmatch(first):
+        return preposition in {"for", "at", "on"}
+    return first in _MISMATCHED_OBJECTS.get(preposition, ())
 
 
 def _is_verb_like(context: Context, index: int) -> bool:
     """Return whether the "like" at `index` must be the verb: "like swimming", "am like cats"."""
-    following = context.tokens[index + 1]
+    previous, following = context.tokens[index - 1], context.tokens[index + 1]
+    if any(verb.base in LINKING_VERBS - {"be"} for verb in previous.verbs):
+        return False
     subject_words = {"i", "you", "he", "she"}.intersection(context.words[:index][-3:])
     is_gerund = following.word.endswith("ing") and bool(following.verbs)
-    return is_gerund or (Tag.PLURAL in following.tags and bool(subject_words))
+    is_generic = Tag.PLURAL in following.tags or following.word in nouns.SUBSTANCE_NOUNS
+    return is_gerund or (is_generic and bool(subject_words))
 
 
 def _skip_degree_adverbs(context: Context, start: int) -> int:
     index = start
     if context.words[index] == "a" and context.words[index + 1] in {"bit", "little", "lot"}:
+        index += 3 if context.words[index + 1 : index + 3] == ["little", "bit"] else 2
+    elif tuple(context.words[index : index + 2]) in {("kind", "of"), ("sort", "of")}:
         index += 2
     while index < start + 3 and context.words[index] in words.DEGREE_ADVERBS:
         index += 1
     return index
 
 
-def _check_comparative(context: Context, start: int, head: int) -> Iterator[Finding]:
+def _is_misgraded(context: Context, start: int, head: int) -> bool:
+    """Recognise "more tall", where a short adjective should take -er or -est."""
     word = context.words[head]
-    if (
-        head > start
-        and context.words[head - 1] == "more"
-        and context.tokens[head].entry.is_comparative
-    ):
-        yield Finding(head - 1, head + 1, Rule.DOUBLE_COMPARATIVE, word)
-    elif context.words[head + 1] == "than" and context.words[head - 1] not in {"more", "less"}:
-        if not word.endswith("er") and word not in {"worse", "different"}:
-            yield Finding(head, head + 2)
-    elif (
-        context.words[head - 1] in {"more", "most"}
-        and head > start
-        and len(word) <= 5
-        and word != "fun"
-    ):
-        yield Finding(head - 1, head + 1)
+    has_more = head > start and context.words[head - 1] in {"more", "most"}
+    return has_more and len(word) <= MAX_SHORT_ADJECTIVE_LENGTH and word != "fun"
 
 
 def _parse_adverbs(context: Context, start: int) -> Iterator[Phrase]:
     for length in (2, 3, 4):
-        if tuple(context.words[start : start + length]) in words.ADVERBIAL_PHRASES:
+        is_listed = tuple(context.words[start : start + length]) in words.ADVERBIAL_PHRASES
+        # In "a lot of cats", the phrase is a quantifier.
+        if is_listed and context.words[start + length] != "of":
             yield Phrase(start + length, PREFERENCE_COST)
     for index in range(start, _skip_degree_adverbs(context, start) + 1):
         token = context.tokens[index]

@@ -22,6 +22,7 @@ from grammar.words.function_words import PARTICLES, WH_WORDS
 from grammar.words.nouns import DESTINATIONS
 
 _GERUND_TO_TRIGGERS = frozenset({"forward", "addition", "way", "close"})
+_INFINITIVE_TRIGGERS = frozenset({"going", "time", "happy", "glad", "easy", "hard", "difficult"})
 
 
 def parse_non_finite_verbs(context: Context, tail: Tail) -> Iterator[Tail]:
@@ -68,6 +69,9 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
         yield _require_slot(context, tail, chain, Slot.PRESENT_PARTICIPLE, f"{previous.word} to")
         return
     is_possible_noun = first.has_slot(Slot.PRESENT_PARTICIPLE) or first.word in DESTINATIONS
+    expects_infinitive = tail.verb in verbs.TO_INFINITIVE_VERBS or (
+        previous.word in _INFINITIVE_TRIGGERS and first.word not in DESTINATIONS
+    )
     is_plain_to = context.words[tail.end] == "to"
     is_active = tail.slot is not Slot.PAST_PARTICIPLE or tail.verb in {"enjoy", "finish"}
     if is_adjacent and is_plain_to and is_active and tail.verb in verbs.GERUND_ONLY_VERBS:
@@ -81,7 +85,7 @@ def _parse_to_infinitive(context: Context, tail: Tail, chain: Chain) -> Iterator
             tail.end, first.position + 1, Rule.BASE_AFTER_TO, first.base, tail.verb, first.base
         )
         yield _append_chain(tail, chain, Slot.BASE, MISTAKE_COST, finding)
-    elif is_possible_noun and tail.verb not in verbs.TO_INFINITIVE_VERBS:
+    elif is_possible_noun and not expects_infinitive:
         yield _append_chain(tail, chain, Slot.BASE, DOUBT_COST, Finding(tail.end, chain.end))
     else:
         yield _require_slot(context, tail, chain, Slot.BASE, "to")
@@ -102,6 +106,8 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
     takes_infinitive = is_going or verb in verbs.TO_INFINITIVE_VERBS - {"have", "use"}
     if context.words[tail.end - 1] in {"gonna", "wanna"}:
         yield _append_chain(tail, chain, Slot.BASE, 0.0, Finding(tail.end - 1, tail.end))
+    elif has_object and _is_causative(context, tail):
+        yield _require_slot(context, tail, chain, Slot.BASE, verb)
     elif first.has_slot(Slot.PRESENT_PARTICIPLE):
         licensed = verbs.OBJECT_PARTICIPLE_VERBS if has_object else verbs.GERUND_VERBS
         is_licensed = (verb in licensed and (has_object or is_adjacent)) or (
@@ -121,6 +127,8 @@ def _parse_bare_verb(context: Context, tail: Tail, chain: Chain) -> Iterator[Tai
         is_name = first.word in {"called", "named", "made"} and tail.object_count > 0
         if is_name:
             yield _append_chain(tail, chain, Slot.PAST_PARTICIPLE, 2 * SECONDARY_COST)
+        elif is_adjacent and verb in {"want", "like"} and first.base in verbs.COMMON_VERBS:
+            yield _add_missing_to(context, tail, chain)
     elif (has_object and verb in verbs.PERCEPTION_VERBS) or (
         is_adjacent and verb in {"help", "let"}
     ):
@@ -159,8 +167,10 @@ def _append_mistake(
     first = chain.verbs[0]
     tags = context.tokens[first.position].tags
     is_other_class = 0 in (tags.get(Tag.NOUN), tags.get(Tag.ADJECTIVE))
-    is_possible_modifier = finding.rule is Rule.ING_AFTER_WORD and Tag.ADJECTIVE in tags
-    if first.base not in verbs.COMMON_VERBS and (is_other_class or is_possible_modifier):
+    is_possible_object = finding.rule is Rule.ING_AFTER_WORD and (
+        Tag.ADJECTIVE in tags or (Tag.NOUN in tags and finding.trigger == "of")
+    )
+    if first.base not in verbs.COMMON_VERBS and (is_other_class or is_possible_object):
         doubt = Finding(finding.start, finding.end)
         return _append_chain(tail, chain, slot, IMPLAUSIBLE_COST + SECONDARY_COST, doubt)
     return _append_chain(tail, chain, slot, MISTAKE_COST, finding)

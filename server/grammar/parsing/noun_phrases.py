@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 
+from grammar.inflection import MODALS
 from grammar.lexicon import SECONDARY_COST, Slot, Tag
 from grammar.parsing.context import Context, keep_cheapest, memoize
 from grammar.parsing.noun_rules import check_determiner, check_object, is_mass_noun
@@ -27,6 +28,7 @@ _HEAD_TAGS = (Tag.NOUN, Tag.PLURAL, Tag.NAME, Tag.UNKNOWN)
 _ATTRIBUTIVE_DEGREE_ADVERBS = words.DEGREE_ADVERBS - {"as", "pretty", "far"}
 _NON_MODIFIERS = DEICTIC_DAYS | {"will", "may"}
 _ARTICLES_AND_POSSESSIVES = words.POSSESSIVE_DETERMINERS | {"the", "a"}
+_UNGRADED_IN_EST = frozenset({"honest", "modest", "earnest"})
 _PARTICIPLES = frozenset({Slot.PAST_PARTICIPLE, Slot.PRESENT_PARTICIPLE})
 
 
@@ -79,10 +81,19 @@ def _parse_pronouns(context: Context, start: int) -> Iterator[NounPhrase]:
         is_modified = following == "else" or Tag.ADJECTIVE in context.tokens[end].tags
         if word in words.INDEFINITE_PRONOUNS and is_modified:
             yield NounPhrase(start, end + 1, start, Person.HE, SECONDARY_COST)
+    elif _is_determiner_of_plural(context, start):
+        return
     elif word in words.PLURAL_PRONOUNS:
         yield NounPhrase(start, end, start, Person.THEY, SECONDARY_COST)
     elif word in words.NUMBER_NEUTRAL_PRONOUNS:
         yield NounPhrase(start, end, start, Person.HE, SECONDARY_COST, is_number_neutral=True)
+
+
+def _is_determiner_of_plural(context: Context, index: int) -> bool:
+    """Recognise "all plans", which is not the pronoun "all" with the verb "plans"."""
+    following = context.tokens[index + 1]
+    is_plural = Tag.PLURAL in following.tags and not following.entry.is_mainly_verb
+    return is_plural and context.words[index] in words.DETERMINERS
 
 
 def _parse_determiners(context: Context, start: int) -> Iterator[int]:
@@ -124,7 +135,10 @@ def _parse_heads(
             start, end, head - 1, Person.HE, PREFERENCE_COST, (), previous.word != "one"
         )
     if head > start and token.word in {"one", "can"}:
-        yield NounPhrase(start, head + 1, head, Person.HE, SECONDARY_COST)
+        # "I like red one" lacks a determiner.
+        yield NounPhrase(
+            start, head + 1, head, Person.HE, SECONDARY_COST, (), False, not has_determiner
+        )
     if head > start and context.words[start] in _ARTICLES_AND_POSSESSIVES:
         is_superlative = token.word.endswith("st") or previous.word == "most"
         if Tag.ADJECTIVE in token.tags and (
@@ -162,6 +176,7 @@ def _build_phrases(
         or (is_capitalized_plural and not is_family_name)
         or token.word in nouns.INVARIANT_NOUNS
         or token.word in nouns.COLLECTIVE_NOUNS
+        or (token.word == "number" and context.words[head + 1] == "of")
         or (token.entry.singular in nouns.MEASURE_NOUNS and context.words[start] != "the")
     )
     if token.word in nouns.INVARIANT_NOUNS and modifier_start > start:
@@ -192,6 +207,9 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
         return Phrase(index + 1, SECONDARY_COST) if is_list else None
     if token.word == "very" and previous.word in {"this", "that", "the"}:
         return Phrase(index + 1, SECONDARY_COST)
+    is_graded = following.entry.is_comparative or following.word.endswith("est")
+    if token.word in {"more", "most"} and is_graded and following.word not in _UNGRADED_IN_EST:
+        return Phrase(index + 1, DOUBT_COST, (Finding(index, index + 2),))
     if token.word in _ATTRIBUTIVE_DEGREE_ADVERBS:
         return Phrase(index + 1, PREFERENCE_COST) if is_before_adjective else None
     if token.word in _NON_MODIFIERS or (token.word in {"last", "next"} and not is_first):
@@ -215,7 +233,10 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
         costs.append(token.tags[Tag.NOUN] + SECONDARY_COST / 2)
     if token.word in nouns.PLURAL_MODIFIERS:
         costs.append(PREFERENCE_COST)
-    if not is_after_noun and _has_slot(token, _PARTICIPLES) and token.verbs[0].base != "be":
+    # In "forgotten Ben" and "visiting Japan", the name is an object.
+    has_object = index == start and following.tags.get(Tag.NAME) == 0
+    is_participle = _has_slot(token, _PARTICIPLES) and token.verbs[0].base != "be"
+    if is_participle and not (is_after_noun or has_object):
         costs.append(SECONDARY_COST + (index == start))
     if token.word.endswith("ly") and Tag.ADVERB in token.tags and index > start:
         costs.append(2 * SECONDARY_COST)
@@ -235,7 +256,11 @@ def _parse_possessed(context: Context, owner: NounPhrase) -> Iterator[NounPhrase
             cost=owner.cost + phrase.cost + PREFERENCE_COST,
             findings=owner.findings + phrase.findings,
         )
-    yield owner._replace(end=start, cost=owner.cost + DOUBT_COST, is_number_neutral=True)
+    # The owner can stand alone, as in "It is Ben's", but not before a noun or a main verb.
+    following = context.tokens[start]
+    is_main_verb = any(verb.base not in {"be", "have", *MODALS} for verb in following.verbs)
+    if following.tags.get(Tag.NOUN) != 0 and not is_main_verb:
+        yield owner._replace(end=start, cost=owner.cost + DOUBT_COST, is_number_neutral=True)
 
 
 def _parse_of_phrases(context: Context, phrase: NounPhrase) -> Iterator[NounPhrase]:
@@ -246,6 +271,10 @@ def _parse_of_phrases(context: Context, phrase: NounPhrase) -> Iterator[NounPhra
         findings = phrase.findings + inner.findings
         is_selection = head_word in {"one", "each", "both", "many"}
         if is_selection and inner.person is Person.HE and not inner.is_number_neutral:
+            findings += (Finding(inner.start, inner.end),)
+        # "most of students" lacks "the".
+        has_determiner = inner.head > inner.start or not context.tokens[inner.head].entry.singular
+        if head_word in words.DETERMINERS and not has_determiner:
             findings += (Finding(inner.start, inner.end),)
         combined = phrase._replace(end=inner.end, cost=phrase.cost + inner.cost, findings=findings)
         if head_word in nouns.PARTITIVES:

@@ -15,15 +15,19 @@ from grammar.parsing.syntax import (
 from grammar.results import Rule
 from grammar.words import nouns
 from grammar.words.function_words import (
+    NUMBERS,
     OBJECT_CASE,
+    PARTICLES,
     PLURAL_QUANTIFIERS,
     SINGULAR_DETERMINERS,
     SUBJECT_CASE,
 )
+from grammar.words.time_words import DEICTIC_DAYS
 from grammar.words.verb_classes import COMMON_VERBS
 
 # "ring", "swing" and "city" only look as if they had an abstract suffix.
 MAX_UNSUFFIXED_LENGTH = 5
+_SMALL_NUMBERS = NUMBERS - {"hundred", "thousand", "million", "dozen"}
 
 
 def is_mass_noun(word: str) -> bool:
@@ -31,6 +35,13 @@ def is_mass_noun(word: str) -> bool:
     return is_listed or (
         len(word) > MAX_UNSUFFIXED_LENGTH and word.endswith(nouns.ABSTRACT_SUFFIXES)
     )
+
+
+def is_person(context: Context, phrase: NounPhrase) -> bool:
+    """Return whether `phrase` certainly refers to people. "They" and names may not."""
+    head = context.tokens[phrase.head]
+    is_pronoun = head.word in {"i", "you", "he", "she", "we"}
+    return is_pronoun or (head.entry.singular or head.word) in nouns.PERSON_NOUNS
 
 
 def check_determiner(
@@ -42,11 +53,30 @@ def check_determiner(
         yield Finding(head, head + 1, Rule.IRREGULAR_PLURAL, nouns.MISFORMED_PLURALS[word])
     if modifier_start == start:
         return
+    if context.words[start] in {"a", "an"} and _is_uncountable_head(context, head):
+        words_after_article = context.get_text(start + 1, head + 1)
+        yield Finding(start, head + 1, Rule.UNCOUNTABLE_NOUN, words_after_article, word)
+        return
     yield from _check_article_sound(context, modifier_start - 1)
+    if (
+        context.words[start] == "a"
+        and context.words[start + 1] in _SMALL_NUMBERS
+        and head == start + 2
+    ):
+        # "a ten dollars", unlike "a ten dollar coin"
+        yield Finding(start, head + 1)
     if tag is Tag.PLURAL:
         yield from _check_plural_head(context, start, modifier_start, head)
     elif tag is Tag.NOUN and word not in nouns.INVARIANT_NOUNS:
         yield from _check_singular_head(context, start, modifier_start, head)
+
+
+def _is_uncountable_head(context: Context, head: int) -> bool:
+    """Return False for "a little money" and for the modifier in "a music room"."""
+    following_tags = context.tokens[head + 1].tags.keys()
+    is_modifier = context.words[head + 1] not in DEICTIC_DAYS | {"last"} and bool(following_tags)
+    is_quantified = context.words[head - 1] in {"little", "lot", "bit", "more"}
+    return context.words[head] in nouns.STRICT_MASS_NOUNS and not (is_modifier or is_quantified)
 
 
 def _check_article_sound(context: Context, index: int) -> Iterator[Finding]:
@@ -82,8 +112,12 @@ def _check_singular_head(
     determiner, word = context.tokens[modifier_start - 1], context.words[head]
     doubt = Finding(start, head + 1)
     if _needs_singular(context, modifier_start - 1):
-        if determiner.word in {"a", "an"} and word in nouns.STRICT_MASS_NOUNS | {"good", "bad"}:
+        is_substance = word in nouns.SUBSTANCE_NOUNS and head == modifier_start
+        is_adjective = word in {"good", "bad"}
+        if determiner.word in {"a", "an"} and (is_substance or is_adjective):
             yield doubt
+    elif determiner.word in {"all", "most"} and word in nouns.COUNT_NOUNS:
+        yield Finding(head, head + 1, Rule.PLURAL_NOUN, pluralize_noun(word)[0], determiner.text)
     elif Tag.NUMBER in determiner.tags or determiner.word in PLURAL_QUANTIFIERS:
         plurals = pluralize_noun(word)
         if plurals and _is_counted(context, start, modifier_start, head):
@@ -126,7 +160,8 @@ def check_object(context: Context, phrase: NounPhrase, governor: str) -> NounPhr
     """Check `phrase` as the object of the verb or preposition `governor`."""
     word, head_word = context.words[phrase.start], context.words[phrase.head]
     if phrase.end == phrase.start + 1 and word in OBJECT_CASE:
-        if governor in {"be", "than", "as", "and", "or", ","}:
+        may_be_subject = bool(context.tokens[phrase.end].verbs) and governor in PARTICLES
+        if may_be_subject or governor in {"be", "than", "as", "and", "or", ","}:
             return add_finding(phrase, Finding(phrase.start, phrase.end), IMPLAUSIBLE_COST)
         trigger = context.tokens[phrase.start - 1].text
         finding = Finding(phrase.start, phrase.end, Rule.OBJECT_PRONOUN, OBJECT_CASE[word], trigger)

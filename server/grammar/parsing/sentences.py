@@ -6,6 +6,7 @@ from itertools import count
 from typing import NamedTuple
 
 from grammar.lexicon import SECONDARY_COST, Tag
+from grammar.parsing.chains import AUXILIARIES
 from grammar.parsing.clause_links import parse_next_clauses
 from grammar.parsing.context import Context, StepLimitError
 from grammar.parsing.malformed import parse_malformed_clauses
@@ -13,19 +14,24 @@ from grammar.parsing.modifiers import parse_adverbials
 from grammar.parsing.predicates import EXISTENTIAL_SUBJECTS
 from grammar.parsing.syntax import (
     DOUBT_COST,
+    IMPLAUSIBLE_COST,
     PREFERENCE_COST,
     SKIPPED,
     Clause,
+    Complement,
     Finding,
     Phrase,
     Role,
     Sentence,
 )
+from grammar.parsing.tails import parse_tails
 from grammar.tokens import SENTENCE_TERMINATORS
 from grammar.words import function_words as words
 from grammar.words.nouns import TITLES
 
 MAX_TOKEN_COUNT = 90
+# A subject, a verb and a comma precede a question tag.
+MIN_TAGGED_LENGTH = 3
 FIRST_SKIP_COST = 7.0
 NEXT_SKIP_COST = 1.5
 NO_MAIN_CLAUSE_COST = 12.0
@@ -64,6 +70,8 @@ def _parse_sentence(context: Context, start: int, end: int) -> Sentence:
         for token in context.tokens[start:end]
     ):
         return Sentence(start, end, is_complete=True)
+    if tag := _find_question_tag(context, start, end):
+        return _parse_sentence(context, start, tag.start - 1)._replace(tag=tag)
     order = count()
     queue = [(0.0, next(order), _State(start))]
     visited: set[Hashable] = set()
@@ -79,9 +87,23 @@ def _parse_sentence(context: Context, start: int, end: int) -> Sentence:
         visited.add(key)
         context.count_steps(4)
         for successor in _list_successors(context, state):
+            if successor.position > end:
+                continue
             if successor.position == end:
                 successor = _finish_state(successor)
             heapq.heappush(queue, (successor.cost, next(order), successor))
+
+
+def _find_question_tag(context: Context, start: int, end: int) -> range:
+    """Return the indexes of a final auxiliary, "not" and pronoun that follow a clause's comma."""
+    tag = range(end - 2 - (context.words[end - 2] == "not"), end)
+    if tag.start < start + MIN_TAGGED_LENGTH or context.words[tag.start - 1] != ",":
+        return range(0)
+    has_operator = any(verb.base in AUXILIARIES for verb in context.tokens[tag.start].verbs)
+    has_pronoun = context.words[end - 1] in {*words.PERSONAL_PRONOUNS, "there"}
+    has_clause = any(token.verbs for token in context.tokens[start : tag.start])
+    is_asked = context.words[end] in {"?", ""} or len(tag) == 3
+    return tag if has_operator and has_pronoun and has_clause and is_asked else range(0)
 
 
 def _finish_state(state: _State) -> _State:
@@ -131,12 +153,18 @@ def _consume_addresses(context: Context, state: _State) -> Iterator[_State]:
     start, word = state.position, context.words[state.position]
     end = start + 1 + (word in TITLES and Tag.NAME in context.tokens[start + 1].tags)
     is_name = Tag.NAME in context.tokens[start].tags
-    is_set_off = "," in (context.words[start - 1], context.words[end])
-    if word in words.INTERJECTIONS or (is_name and is_set_off):
+    following = context.words[end]
+    is_final = following in SENTENCE_TERMINATORS
+    is_set_off = following == "," or (is_final and context.words[start - 1] == ",")
+    is_before_question = not state.clauses and following in words.WH_WORDS - words.RELATIVE_PRONOUNS
+    if word in words.INTERJECTIONS or (is_name and (is_set_off or is_before_question)):
         cost = SECONDARY_COST * (2 if state.connector is None else 1)
         yield _advance_state(state, Phrase(end, cost), state.connector)
-    elif is_name and state.connector is None and context.words[end] in SENTENCE_TERMINATORS:
+    elif is_name and state.connector is None and is_final:
         yield _advance_state(state, Phrase(end, DOUBT_COST, (Finding(start, end),)), None)
+    elif is_name and not state.clauses:
+        doubted = Phrase(end, IMPLAUSIBLE_COST + SECONDARY_COST, (Finding(start, end),))
+        yield _advance_state(state, doubted, state.connector)
 
 
 def _consume_adverbials(context: Context, state: _State) -> Iterator[_State]:
@@ -145,11 +173,21 @@ def _consume_adverbials(context: Context, state: _State) -> Iterator[_State]:
     is_after_main = state.connector is None and state.has_main_clause
     if is_after_main and state.clauses and state.clauses[-1].role is Role.MAIN:
         return
-    if context.words[start] in EXISTENTIAL_SUBJECTS and context.tokens[start + 1].verbs:
-        return
-    for phrase in parse_adverbials(context, start):
+    for phrase in (*parse_adverbials(context, start), *_parse_fronted_gerunds(context, start)):
+        # Directly before a verb, "there" is its subject and "before" is its preposition.
+        is_governor = context.words[phrase.end - 1] in EXISTENTIAL_SUBJECTS | {"before"}
+        if is_governor and phrase.end == start + 1 and context.tokens[phrase.end].verbs:
+            continue
         fronted = Phrase(phrase.end, phrase.cost + PREFERENCE_COST, phrase.findings)
         yield _advance_state(state, fronted, state.connector)
+
+
+def _parse_fronted_gerunds(context: Context, start: int) -> Iterator[Phrase]:
+    """Parse "After eating dinner,", whatever the form of its verb."""
+    if context.words[start] in {"after", "before", "without"} and context.tokens[start + 1].verbs:
+        for tail in parse_tails(context, start, "", None):
+            if tail.complement is Complement.VERB:
+                yield Phrase(tail.end, tail.cost + SECONDARY_COST, tail.findings)
 
 
 def _skip_token(context: Context, state: _State) -> _State:

@@ -146,10 +146,14 @@ class Clause(NamedTuple):
 
 
 class Sentence(NamedTuple):
-    """`is_complete` is False when the parser skipped tokens or found no main clause."""
+    """`is_complete` is False when the parser skipped tokens or found no main clause.
+
+    `tag` holds the indexes of a question tag, such as "isn't it", which lies after `end`.
+    """
 
     start: int
     end: int
     clauses: tuple[Clause, ...] = ()
     findings: tuple[Finding, ...] = ()
     is_complete: bool = False
+    tag: range = range(0)

@@ -21,7 +21,7 @@ from grammar.parsing.syntax import (
 )
 from grammar.results import Rule
 from grammar.words import verb_classes as verbs
-from grammar.words.function_words import DEGREE_ADVERBS, OBJECT_CASE, PARTICLES, PREPOSITIONS
+from grammar.words.function_words import DEGREE_ADVERBS, PARTICLES, PREPOSITIONS
 from grammar.words.nouns import DESTINATIONS, MASS_NOUNS
 
 MAX_TAIL_COST = 12.0
@@ -97,7 +97,7 @@ def _parse_objects(context: Context, tail: Tail) -> Iterator[Tail]:
 
 def _get_verb_lookalike_cost(context: Context, tail: Tail, phrase: NounPhrase) -> float:
     """Cost an object whose first word may be a main verb in the wrong form."""
-    first, earlier_words = context.tokens[phrase.start], context.words[: phrase.start][-4:]
+    first, earlier_words = context.tokens[phrase.start], set(context.words[: phrase.start][-4:])
     if tail.verb in verbs.INFINITIVE_ONLY_VERBS and first.verbs and first.word.endswith("ing"):
         return DOUBT_COST
     if tail.verb not in {"be", "have"} or not first.verbs or "there" in earlier_words:
@@ -106,17 +106,21 @@ def _get_verb_lookalike_cost(context: Context, tail: Tail, phrase: NounPhrase) -
     is_participle = not reading.slots & {Slot.BASE, Slot.THIRD_PERSON}
     if first.tags.get(Tag.ADJECTIVE) == 0 and not is_participle:
         return 0.0
-    is_weather = reading.base in verbs.WEATHER_VERBS and "it" in earlier_words
-    if is_weather or reading.base in verbs.COMMON_VERBS or first.entry.is_mainly_verb:
+    if reading.base in verbs.WEATHER_VERBS and earlier_words & {"it", "today"}:
+        return IMPLAUSIBLE_COST
+    likely_verbs = verbs.ACTION_VERBS if tail.verb == "be" else verbs.COMMON_VERBS
+    if reading.base not in likely_verbs and not first.entry.is_mainly_verb:
+        is_singular_noun = Tag.NOUN in first.tags and phrase.head == phrase.start
+        return SECONDARY_COST if tail.verb == "be" and tail.slot and is_singular_noun else 0.0
+    if tail.verb == "have":
+        is_nominal = is_participle or first.word in MASS_NOUNS or Tag.PLURAL in first.tags
+    else:
+        # "They are painted eggs" and "This is paint" can be right; "I am played games" cannot.
         is_modifier = phrase.head > phrase.start and not first.word.endswith("ing")
-        is_attributive = is_participle and (tail.verb == "have" or is_modifier)
-        is_noun = tail.verb == "have" and (first.word in MASS_NOUNS or Tag.PLURAL in first.tags)
-        is_personal = tail.verb == "be" and bool(OBJECT_CASE.keys() & set(earlier_words) - {"they"})
-        return (
-            SECONDARY_COST if (is_attributive and not is_personal) or is_noun else IMPLAUSIBLE_COST
-        )
-    is_singular_noun = Tag.NOUN in first.tags and phrase.head == phrase.start
-    return SECONDARY_COST if tail.verb == "be" and tail.slot and is_singular_noun else 0.0
+        is_substance = first.word in MASS_NOUNS and bool(earlier_words & {"it", "this", "that"})
+        is_personal = bool(earlier_words & {"i", "he", "she", "we"})
+        is_nominal = ((is_participle and is_modifier) or is_substance) and not is_personal
+    return SECONDARY_COST if is_nominal else IMPLAUSIBLE_COST
 
 
 def _check_missing_preposition(context: Context, verb: str, phrase: NounPhrase) -> NounPhrase:
@@ -143,7 +147,11 @@ def _parse_adjectives(context: Context, tail: Tail) -> Iterator[Tail]:
 def _parse_adverbials(context: Context, tail: Tail) -> Iterator[Tail]:
     start, word = tail.end, context.words[tail.end]
     is_adjacent = tail.object_count == 0
-    if word in PARTICLES:
+    # After another particle or before a clock time, "on" and "in" are prepositions.
+    is_preposition = word in {"on", "in"} and (
+        context.words[start - 1] in PARTICLES or context.words[start + 2] == "o'clock"
+    )
+    if word in PARTICLES and not is_preposition:
         particle = Phrase(start + 1, 2 * PREFERENCE_COST)
         yield _append_phrase(tail, particle, tail.object_count, Complement.NONE)
     elif (

@@ -1,10 +1,11 @@
 """Decides whether a clause was analysed well enough for its mistakes to be reported."""
 
-from grammar.parsing.predicates import AGREEMENT_RULES
-from grammar.parsing.syntax import SKIPPED
+from grammar.parsing.faults import AGREEMENT_RULES
+from grammar.parsing.syntax import SKIPPED, Role
 from grammar.results import Rule
 from grammar.rules.scopes import Scope
-from grammar.words.function_words import OBJECT_CASE, PERSONAL_PRONOUNS, PREPOSITIONS
+from grammar.tenses import Person
+from grammar.words.function_words import DETERMINERS, OBJECT_CASE, PERSONAL_PRONOUNS, PREPOSITIONS
 from grammar.words.verb_classes import PREPOSITIONAL_VERBS, SUBJUNCTIVE_TRIGGERS
 
 
@@ -40,17 +41,43 @@ def _has_other_reading(scope: Scope) -> bool:
     )
     is_question = context.find_terminator(clause.start) == "?"
     is_modal_as_name = is_question and scope.subject_word in {"will", "may"}
-    return is_subjunctive or is_modal_as_name or _may_be_modifier(scope) or _may_be_noun(scope)
+    # "All I do is sleep"
+    is_cleft = context.words[clause.chain.start - 1] in {"do", "does", "did"} and not (
+        clause.is_inverted
+    )
+    return (
+        is_subjunctive
+        or is_modal_as_name
+        or is_cleft
+        or _may_be_name(scope)
+        or _may_be_modifier(scope)
+        or _may_be_noun(scope)
+    )
+
+
+def _may_be_name(scope: Scope) -> bool:
+    """Recognise "Boots is my cat", whose subject only looks plural."""
+    is_one_word = scope.subject_text.istitle() and " " not in scope.subject_text
+    is_noun = scope.subject_word.endswith("s") and scope.subject_word not in DETERMINERS
+    predicate = scope.clause.tail.first_object
+    has_singular_predicate = predicate is not None and predicate.person is Person.HE
+    return is_one_word and is_noun and scope.clause.verb == "be" and has_singular_predicate
 
 
 def _may_be_modifier(scope: Scope) -> bool:
     """Recognise "He sat there, reading" and the prepositional passive "I was laughed at"."""
     clause = scope.clause
     if clause.fault in {Rule.MISSING_BE, Rule.MISSING_HAVE}:
-        return clause.shares_subject
-    has_preposition = not PREPOSITIONS.isdisjoint(scope.tail_words[:1])
+        follows_main_clause = any(
+            other.clause.role is Role.MAIN and other.clause.start < clause.start
+            for other in scope.others
+        )
+        return clause.shares_subject or (follows_main_clause and clause.connector == ",")
+    preposition, following = scope.context.tokens[clause.chain.end : clause.chain.end + 2]
+    has_object = following.word in DETERMINERS or following.text.istitle()
+    is_stranded = preposition.word in PREPOSITIONS and not has_object
     is_passive = clause.fault is Rule.EXTRA_BE and scope.plan.is_passive
-    return is_passive and has_preposition and clause.verb in PREPOSITIONAL_VERBS
+    return is_passive and is_stranded and clause.verb in PREPOSITIONAL_VERBS
 
 
 def _may_be_noun(scope: Scope) -> bool:
@@ -60,8 +87,12 @@ def _may_be_noun(scope: Scope) -> bool:
     is_rare_verb = first.reading.cost > 0 and scope.subject_word not in PERSONAL_PRONOUNS
     if clause.fault is Rule.NEGATION:
         return is_rare_verb or (clause.subject is None and has_other_tag)
+    # A plural or a person is rarely the first half of a compound noun.
+    subject = clause.subject
+    is_agent = subject is not None and (subject.person is Person.THEY or scope.has_person_subject)
+    may_be_compound = is_rare_verb and not is_agent
     is_last_word = clause.end == first.position + 1
-    return has_other_tag and is_last_word and (clause.shares_subject or is_rare_verb)
+    return has_other_tag and is_last_word and (clause.shares_subject or may_be_compound)
 
 
 def _is_direct_question(scope: Scope) -> bool:

@@ -5,10 +5,13 @@ from functools import cached_property
 from typing import NamedTuple
 
 from grammar.parsing.context import Context
-from grammar.parsing.syntax import Clause, Role, Sentence
+from grammar.parsing.noun_rules import is_person
+from grammar.parsing.syntax import Clause, Complement, Role, Sentence
 from grammar.results import Rule
 from grammar.time_expressions import Cue, TimeExpression, find_clause_expressions
 from grammar.verb_plans import VerbPlan, read_plan
+from grammar.words.nouns import HAVE_ACTIVITIES, POSSESSIONS
+from grammar.words.verb_classes import STATE_OR_ACTION_VERBS
 
 
 class Repair(NamedTuple):
@@ -64,6 +67,29 @@ class Scope:
         phrase = self.clause.tail.first_object
         head = self.context.tokens[phrase.head] if phrase else None
         return (head.entry.singular or head.word) if head else ""
+
+    @property
+    def has_person_subject(self) -> bool:
+        return self.clause.subject is not None and is_person(self.context, self.clause.subject)
+
+    @property
+    def is_possession(self) -> bool:
+        return self.clause.verb == "have" and self.object_noun in POSSESSIONS
+
+    @property
+    def is_visit(self) -> bool:
+        """Whether the verb is that of "have been to Japan", whose other tenses use "go"."""
+        has_destination = (
+            self.tail_words[:1] == ["to"] and self.clause.tail.complement is not Complement.VERB
+        )
+        return self.clause.verb == "be" and has_destination
+
+    @property
+    def may_be_state(self) -> bool:
+        """Whether the Present Simple of the verb can describe the moment of speaking."""
+        is_looking = self.clause.verb == "look" and self.tail_words[:1] in (["at"], ["for"])
+        is_activity = self.clause.verb == "have" and self.object_noun in HAVE_ACTIVITIES
+        return self.clause.verb in STATE_OR_ACTION_VERBS and not (is_looking or is_activity)
 
     def has_cue(self, *cues: Cue) -> bool:
         return not self.cues.keys().isdisjoint(cues)

@@ -40,16 +40,18 @@ def _repair_unmarked_past(scope: Scope, plan: VerbPlan) -> Repair | None:
         rule, trigger = Rule.PAST_TIME, scope.subject_text
     elif plan.time is Time.PRESENT and (anchor := _find_past_anchor(scope, plan)):
         rule, trigger = Rule.PAST_SEQUENCE, anchor.chain_text
+        # "When we arrived, the bus has left" describes something earlier than the arrival.
+        is_earlier = plan.is_perfect or scope.has_cue(Cue.UP_TO_NOW)
+        if is_earlier and anchor.plan.verb != "be" and not plan.modal:
+            return Repair(replace(plan, time=Time.PAST, is_perfect=True), rule, trigger)
     else:
         return None
     if plan.modal:
         return Repair(replace(plan, modal="could"), rule, trigger)
-    if plan.is_perfect and plan.time is Time.PRESENT:
+    if plan.is_perfect and plan.time is Time.PRESENT and rule is Rule.PAST_TIME:
         rule = Rule.FINISHED_TIME
-    # The past of "have been to Japan" is "went to Japan".
-    is_visit = plan.is_perfect and plan.verb == "be" and scope.tail_words[:1] == ["to"]
     past = replace(plan, time=Time.PAST, is_perfect=False, is_continuous=is_continuous)
-    return Repair(replace(past, verb="go") if is_visit else past, rule, trigger)
+    return Repair(replace(past, verb="go") if scope.is_visit else past, rule, trigger)
 
 
 def _repair_future(scope: Scope, plan: VerbPlan) -> Repair | None:
@@ -64,7 +66,9 @@ def _repair_future(scope: Scope, plan: VerbPlan) -> Repair | None:
     has_future_result = any(
         other.clause.role is Role.MAIN and other.plan.time is Time.FUTURE for other in scope.others
     )
-    if plan.time is Time.FUTURE and is_condition and has_future_result and not is_request:
+    is_fronted = scope.context.words[clause.end] == "," and clause is scope.sentence.clauses[0]
+    is_barred = is_condition and not is_request and (has_future_result or is_fronted)
+    if plan.time is Time.FUTURE and is_barred:
         present = replace(plan, time=Time.PRESENT)
         return Repair(present, Rule.PRESENT_IN_TIME_CLAUSE, clause.connector)
     return None
@@ -72,18 +76,28 @@ def _repair_future(scope: Scope, plan: VerbPlan) -> Repair | None:
 
 def _repair_aspect(scope: Scope, plan: VerbPlan) -> Repair | None:
     is_present = plan.time is Time.PRESENT and not plan.is_perfect
-    if is_present and (since := _find_starting_time(scope)):
+    # "I lived here since 2020" has no other past event to look back from.
+    is_lone_past = plan.tense is Tense.PAST_SIMPLE and not (
+        scope.others or scope.has_cue(Cue.FINISHED)
+    )
+    since = _find_starting_time(scope) if is_present or is_lone_past else ""
+    if since := since or (_find_lasting_period(scope) if is_present else ""):
         is_continuous = plan.is_continuous and plan.verb not in verbs.MOSTLY_STATIVE_VERBS
-        perfect = replace(plan, is_perfect=True, is_continuous=is_continuous)
+        perfect = replace(plan, time=Time.PRESENT, is_perfect=True, is_continuous=is_continuous)
         return Repair(perfect, Rule.PERFECT_WITH_SINCE, since)
-    is_action = plan.verb not in verbs.STATE_OR_ACTION_VERBS and not plan.is_passive
+    is_action = not (scope.may_be_state or plan.is_passive or plan.is_elliptical)
+    is_action = is_action and plan.verb not in {"be", "have"}
     is_happening = scope.has_cue(Cue.THIS_MOMENT) and not scope.has_cue(Cue.HABIT)
     is_presentation = scope.subject_word in {"here", "there"}
     if plan.tense is Tense.PRESENT_SIMPLE and is_action and is_happening and not is_presentation:
         trigger = scope.cues[Cue.THIS_MOMENT].text
         return Repair(replace(plan, is_continuous=True), Rule.HAPPENING_NOW, trigger)
     is_lasting_wish = plan.is_perfect and plan.verb in {"want", "need"}
-    if plan.is_continuous and plan.verb in verbs.STATIVE_VERBS and not is_lasting_wish:
+    # "I am having my hair cut" goes on after the object.
+    direct_object = scope.clause.tail.first_object
+    is_owning = scope.is_possession and direct_object and direct_object.end == scope.clause.end
+    is_state = plan.verb in verbs.STATIVE_VERBS or is_owning
+    if plan.is_continuous and is_state and not is_lasting_wish:
         return Repair(replace(plan, is_continuous=False), Rule.STATIVE_VERB)
     return None
 
@@ -114,7 +128,9 @@ def _is_dated(scope: Scope, cue: Cue) -> bool:
 
 def _find_starting_time(scope: Scope) -> str:
     """Return the "since" phrase that gives a starting time, as opposed to a reason."""
-    is_superlative = any(word.endswith("est") for word in scope.tail_words)
+    is_superlative = any(
+        word.endswith("est") or word in {"first", "most", "worst"} for word in scope.tail_words
+    )
     if is_superlative or (scope.subject_word == "it" and scope.clause.verb == "be"):
         return ""
     for other in scope.others:
@@ -131,10 +147,21 @@ def _find_starting_time(scope: Scope) -> str:
     return expression.text if expression and scope.clause.connector != "since" else ""
 
 
+def _find_lasting_period(scope: Scope) -> str:
+    """Return the "for five years" of "I know him for five years", which lasts until now."""
+    expression = scope.cues.get(Cue.DURATION)
+    is_personal = scope.subject_word in {"i", "he", "she", "we"}
+    if expression is None or len(scope.cues) > 1 or scope.others or not is_personal:
+        return ""
+    is_long = expression.text.endswith(("years", "a long time"))
+    return expression.text if is_long and scope.clause.verb in verbs.LASTING_VERBS else ""
+
+
 def _find_past_anchor(scope: Scope, plan: VerbPlan) -> Scope | None:
     """Return a past clause that describes the same occasion as this present one."""
     clause = scope.clause
-    if scope.has_cue(Cue.NOW, Cue.THIS_MOMENT, Cue.TODAY, Cue.HABIT, Cue.FUTURE):
+    is_today = scope.has_cue(Cue.TODAY) and scope.cues[Cue.TODAY].text.lower() != "this morning"
+    if is_today or scope.has_cue(Cue.NOW, Cue.THIS_MOMENT, Cue.HABIT, Cue.FUTURE):
         return None
     # In "I had a cake and drink", the last word may be a noun.
     if (
@@ -143,19 +170,33 @@ def _find_past_anchor(scope: Scope, plan: VerbPlan) -> Scope | None:
         and Tag.NOUN in scope.context.tokens[clause.start].tags
     ):
         return None
-    is_action = not plan.modal and plan.verb not in verbs.STATE_OR_ACTION_VERBS
+    is_brief = clause.shares_subject and plan.verb in verbs.PUNCTUAL_VERBS - {"say", "see"}
+    is_action = not plan.modal and (is_brief or plan.verb not in verbs.STATE_OR_ACTION_VERBS)
     is_event = is_action and plan.tense is Tense.PRESENT_SIMPLE
     for other in scope.others:
         is_dated = _is_dated(other, Cue.FINISHED)
         if other.plan.modal or not (other.plan.time is Time.PAST or is_dated):
             continue
         connector = scope.get_time_connector(other) if len(scope.others) == 1 else ""
-        if connector in {"when", "while"} and plan.verb not in verbs.RETROSPECTIVE_VERBS:
+        if (
+            connector in {"when", "while", "by the time"}
+            and plan.verb not in verbs.RETROSPECTIVE_VERBS
+        ):
             return other
         if is_event and connector in {"before", "after", "once", "until"}:
+            return other
+        if is_event and _is_earlier_step(scope, other):
             return other
         is_earlier = other.clause.role is Role.MAIN and other.clause.end < clause.start
         is_sequel = is_earlier and clause.connector == "and" and (clause.shares_subject or is_dated)
         if is_sequel and (is_event or (is_dated and plan.verb in {"see", "have", "say"})):
             return other
     return None
+
+
+def _is_earlier_step(scope: Scope, past: Scope) -> bool:
+    """Recognise the first verb of "I brush my teeth and went to bed"."""
+    is_next = past.clause.shares_subject and past.clause.start == scope.clause.end + 1
+    is_narrated = is_next and past.clause.connector == "and"
+    # "I play the piano and won a prize" states a habit and then an event.
+    return is_narrated and scope.clause.verb in verbs.NARRATIVE_VERBS

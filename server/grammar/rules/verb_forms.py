@@ -2,16 +2,17 @@
 
 from dataclasses import replace
 
-from grammar.inflection import SpellingRule, inflect_verb
-from grammar.lexicon import Slot
+from grammar.inflection import MODALS, SpellingRule, inflect_verb
+from grammar.lexicon import Slot, is_often_passive
 from grammar.parsing.syntax import Clause, Complement
 from grammar.results import Rule
 from grammar.rules.scopes import Repair, Scope
 from grammar.tenses import Time
 from grammar.time_expressions import Cue, find_time_expressions
 from grammar.words import verb_classes as verbs
-from grammar.words.function_words import OBJECT_CASE
-from grammar.words.nouns import VEHICLES
+from grammar.words.function_words import EMOTION_PARTICIPLES, OBJECT_CASE
+from grammar.words.nouns import ENTERTAINMENT_NOUNS, VEHICLES
+from grammar.words.time_words import DEICTIC_DAYS
 
 _GOVERNING_AUXILIARIES = {
     Rule.BASE_AFTER_DO: "do",
@@ -20,6 +21,15 @@ _GOVERNING_AUXILIARIES = {
     Rule.EXTRA_BE: "be",
     Rule.PARTICIPLE_IN_PASSIVE: "be",
 }
+_OFTEN_INTRANSITIVE_VERBS = frozenset().union(
+    verbs.ACTION_VERBS,
+    verbs.ERGATIVE_VERBS,
+    verbs.INTRANSITIVE_VERBS,
+    verbs.LINKING_VERBS,
+    verbs.MOSTLY_STATIVE_VERBS,
+    verbs.TIMETABLE_VERBS,
+    verbs.PUNCTUAL_VERBS,
+)
 
 
 def repair_verb_form(scope: Scope) -> Repair:
@@ -39,6 +49,17 @@ def repair_verb_form(scope: Scope) -> Repair:
             is_ing and not plan.is_continuous and scope.has_cue(Cue.POINT)
         ):
             return Repair(replace(plan, is_continuous=True), Rule.MISSING_BE, trigger)
+        case Rule.BASE_AFTER_MODAL if main.has_slot(Slot.PAST_PARTICIPLE) and scope.has_cue(
+            Cue.DEADLINE
+        ):
+            return Repair(replace(plan, is_perfect=True), Rule.MISSING_HAVE)
+        case Rule.BASE_AFTER_DO if main.has_slot(Slot.PAST_PARTICIPLE) and _needs_perfect(scope):
+            perfect = replace(plan, time=Time.PRESENT, is_perfect=True)
+            return Repair(perfect, Rule.WRONG_AUXILIARY, trigger)
+        case Rule.BASE_AFTER_DO if is_ing and _is_in_progress(scope):
+            return Repair(replace(plan, is_continuous=True), Rule.WRONG_AUXILIARY, trigger)
+        case Rule.NEGATION if "yet" in scope.tail_words and not plan.modal:
+            plan = replace(plan, is_perfect=True)
         case Rule.ING_AFTER_BE:
             return _repair_be_with_base_form(scope, trigger)
         case Rule.EXTRA_BE:
@@ -46,7 +67,8 @@ def repair_verb_form(scope: Scope) -> Repair:
         case Rule.PARTICIPLE_IN_PASSIVE:
             plan = replace(plan, is_passive=True)
         case Rule.THERE_BE | Rule.WRONG_AUXILIARY:
-            plan, trigger = replace(plan, verb="be"), main.word
+            trigger = clause.chain.verbs[0].full_word
+            plan = replace(plan, verb="be") if len(clause.chain.verbs) == 1 else plan
         case Rule.QUESTION_ORDER | Rule.MISSING_DO:
             plan = replace(plan, is_inverted=True)
     return Repair(plan, clause.fault, trigger)
@@ -61,10 +83,38 @@ def needs_passive(scope: Scope) -> bool:
         starts = [expression.start for expression in find_time_expressions(scope.context)]
         if not is_means and clause.chain.end not in starts:
             return True
-    has_object = clause.tail.complement in {Complement.OBJECT, Complement.VERB}
+    has_complement = clause.tail.complement in {Complement.OBJECT, Complement.VERB}
+    has_object = has_complement and scope.object_noun not in DEICTIC_DAYS
     is_personal = clause.subject is None or scope.subject_word in OBJECT_CASE
     is_active = has_object or is_personal or clause.is_wh_question
     return clause.verb in verbs.PASSIVE_PRONE_VERBS and not is_active
+
+
+def _needs_perfect(scope: Scope) -> bool:
+    """Recognise "Are you finish?" and "Did you ever been there?", which ask for a result."""
+    if scope.has_cue(Cue.NOW, Cue.HABIT, Cue.FINISHED):
+        return False
+    is_finished = scope.plan.verb == "finish" and scope.plan.time is Time.PRESENT
+    has_adverb = not {"already", "yet", "ever"}.isdisjoint(scope.context.words)
+    return is_finished or has_adverb or scope.is_visit
+
+
+def _is_in_progress(scope: Scope) -> bool:
+    is_present = scope.plan.time is Time.PRESENT and scope.clause.subject is not None
+    return is_present and not (scope.may_be_state or scope.has_cue(Cue.HABIT, Cue.FINISHED))
+
+
+def _may_be_passive(scope: Scope) -> bool:
+    """Guess that "will be cancel" lacks -ed rather than -ing, from how the verb is mostly used."""
+    clause = scope.clause
+    has_complement = clause.tail.complement in {Complement.OBJECT, Complement.ADJECTIVE}
+    if inflect_verb(clause.verb).past_participle[0] in EMOTION_PARTICIPLES:
+        # "I am scare" means "scared", but "The film is excite" means "exciting".
+        return not has_complement and scope.subject_word not in ENTERTAINMENT_NOUNS
+    is_often_active = clause.verb in _OFTEN_INTRANSITIVE_VERBS or scope.has_person_subject
+    return is_often_passive(clause.verb) and not (
+        is_often_active or has_complement or clause.is_wh_question
+    )
 
 
 def _repair_missing_auxiliary(scope: Scope) -> Repair:
@@ -85,6 +135,8 @@ def _repair_missing_auxiliary(scope: Scope) -> Repair:
 def _repair_extra_be(scope: Scope, trigger: str) -> Repair:
     chain = scope.clause.chain
     plan = replace(scope.plan, is_passive=False)
+    if chain.verbs[1].base in MODALS:
+        return Repair(plan, Rule.EXTRA_BE, trigger)
     if chain.verbs[1].has_slot(Slot.PAST) and len(chain.verbs) == 2:
         plan = replace(plan, time=Time.PAST)
     elif chain.verbs[0].base == "be" and chain.verbs[1].has_slot(Slot.PAST_PARTICIPLE):
@@ -96,15 +148,13 @@ def _repair_extra_be(scope: Scope, trigger: str) -> Repair:
 def _repair_be_with_base_form(scope: Scope, trigger: str) -> Repair:
     """Choose between "is playing", "plays", "has played" and "is played" for "is play"."""
     plan = replace(scope.plan, is_passive=False)
-    if needs_passive(scope):
+    if needs_passive(scope) or _may_be_passive(scope):
         return Repair(replace(plan, is_passive=True), Rule.PARTICIPLE_IN_PASSIVE, trigger)
     is_finite_be = len(scope.clause.chain.verbs) == 2
-    if is_finite_be and {"already", "yet", "ever"} & set(scope.context.words):
+    if is_finite_be and _needs_perfect(scope):
         return Repair(replace(plan, is_perfect=True), Rule.WRONG_AUXILIARY, trigger)
     is_state = plan.verb in verbs.MOSTLY_STATIVE_VERBS or (
-        is_finite_be
-        and plan.verb in verbs.STATE_OR_ACTION_VERBS
-        and not scope.has_cue(Cue.NOW, Cue.THIS_MOMENT)
+        is_finite_be and scope.may_be_state and not scope.has_cue(Cue.NOW, Cue.THIS_MOMENT)
     )
     is_completed = scope.has_cue(Cue.FINISHED) and not scope.has_cue(Cue.POINT)
     if is_state or (is_finite_be and (is_completed or scope.has_cue(Cue.HABIT))):

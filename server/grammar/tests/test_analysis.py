@@ -70,3 +70,22 @@ def test_time_expression_is_reported_as_written():
 @pytest.mark.parametrize("text", ["", "a big red apple", "時態", "?!"])
 def test_text_without_a_verb_has_no_group(text):
     assert find_verb_groups(text) == ()
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("Our ferry, always a slow boat, will leave at six.", Tense.FUTURE_SIMPLE),
+        ("Lanterns made of paper have been hung up.", Tense.PRESENT_PERFECT),
+        ("Sandy's riding a pony.", Tense.PRESENT_CONTINUOUS),
+        ("We sure did.", Tense.PAST_SIMPLE),
+        ("They were singing, weren't they?", Tense.PAST_CONTINUOUS),
+        ("I hurt my toe.", Tense.PAST_SIMPLE),
+    ],
+)
+def test_tense_survives_an_unusual_subject_or_ending(sentence, expected):
+    assert find_verb_groups(sentence)[0].tense is expected
+
+
+def test_form_that_is_both_present_and_past_is_uncertain():
+    assert not find_verb_groups("We read comics.")[0].is_certain

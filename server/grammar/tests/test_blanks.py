@@ -85,3 +85,41 @@ def test_two_grammatical_options_are_ambiguous():
 )
 def test_blank_without_a_justified_answer_is_refused(text):
     assert fill_blanks(text) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("___ (do) Mia eat beef?", "Does Mia eat beef?"),
+        ("___ (be) they late yesterday?", "Were they late yesterday?"),
+        ("Ben ___ (be) skating now.", "Ben is skating now."),
+        ("She ___ (do) not sing.", "She does not sing."),
+    ],
+)
+def test_hint_can_be_only_the_auxiliary(text, expected):
+    assert fill_blanks(text).sentence == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("___ they (like) durian?", "Do they like durian?"),
+        ("Where ___ Ben (swim) last week?", "Where did Ben swim last week?"),
+    ],
+)
+def test_gap_before_the_subject_takes_the_auxiliary(text, expected):
+    assert fill_blanks(text).sentence == expected
+
+
+def test_two_gaps_rule_out_a_one_word_tense():
+    answer = fill_blanks("We ___ never ___ (ride) a camel.").answers[0]
+    assert (answer.text, answer.alternatives) == ("have never ridden", ())
+
+
+def test_never_with_an_experience_is_perfect():
+    assert fill_blanks("She ___ (never / meet) him.").answers[0].text == "has never met"
+
+
+def test_exception_to_a_habit_is_continuous():
+    result = fill_blanks("Mia usually walks, but today she ___ (ride) a bike.")
+    assert (result.answers[0].text, result.is_certain) == ("is riding", True)

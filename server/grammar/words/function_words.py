@@ -78,7 +78,8 @@ FREQUENCY_ADVERBS = split_words("always usually often sometimes never seldom rar
 NEGATIVE_WORDS = split_words("never nobody nothing none no hardly seldom rarely nowhere")
 # Adverbs that can stand before the main verb, besides those in -ly.
 MEDIAL_ADVERBS = FREQUENCY_ADVERBS | split_words(
-    "already just ever still also even all both now then soon once almost first therefore"
+    "already just ever still also even all both now then soon once almost first therefore sure"
+    " nevertheless"
 )
 ADVERBS_BEFORE_NEGATION = split_words("still probably certainly definitely sometimes also")
 DEGREE_ADVERBS = split_words(
@@ -95,9 +96,10 @@ PLAIN_ADVERBS = split_words(
 )
 ADVERBIAL_PHRASES = split_phrases(
     """a lot; a little; a bit; at all; at last; at least; at first; at once; of course; so far;
-    as well; next door; each other; no longer; any more; in fact; by the way; the most; the best;
+    as well; next door; no longer; any more; in fact; by the way; the most; the best;
     all over; as usual; for sure; for free; on time; in time; as soon as possible; all the way;
-    all the time"""
+    all the time; this way; that way; kind of; sort of; how come; a little bit; now and then;
+    every now and then; once more; by far; for example; after all"""
 )
 # Phrases that can stand between an auxiliary and the next verb.
 MEDIAL_PHRASES = split_phrases(
@@ -107,7 +109,8 @@ MEDIAL_PHRASES = split_phrases(
 )
 INTERJECTIONS = split_words(
     """oh ah yes yeah yep no well okay ok hey hi hello wow ouch oops sorry please look listen shh
-    sh hush hurry quick alright thanks um uh hmm hooray dear careful huh"""
+    sh hush hurry quick alright thanks um uh hmm hooray dear careful huh nope uhhuh gosh ha yay bye
+    goodness oh-oh uh-oh"""
 )
 # Adjectives in -ing: "is boring" is not a continuous tense.
 PARTICIPIAL_ADJECTIVES = split_words(
@@ -118,7 +121,8 @@ PARTICIPIAL_ADJECTIVES = split_words(
 # Adjectives in -ed that describe a state.
 STATE_PARTICIPLES = split_words(
     """tired bored excited interested scared frightened worried surprised pleased married closed
-    broken lost gone done finished crowded used supposed born hurt stuck dressed"""
+    broken lost gone done finished crowded used supposed born hurt stuck dressed founded wounded
+    grounded"""
 )
 UNAPOSTROPHIZED_CONTRACTIONS = split_words(
     """dont doesnt didnt isnt arent wasnt werent hasnt havent hadnt wont cant couldnt shouldnt
@@ -148,3 +152,9 @@ NON_ASSERTIVE_WORDS = {
 FUTURE_BARRING_CONNECTORS = (
     (TIME_SUBORDINATORS - {"as"}) | CONDITION_SUBORDINATORS | {"by the time"}
 )
+EMOTION_PARTICIPLES = split_words(
+    "bored excited interested scared frightened surprised tired worried"
+)
+# Words that license "than" without ending in -er.
+COMPARATIVES = split_words("more less worse different else")
+PERFECT_ADVERBS = split_words("already just never ever yet")

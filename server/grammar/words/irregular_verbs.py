@@ -86,6 +86,7 @@ ADDITIONAL_VERBS = split_words(
     text email blog vlog message tweet skateboard snowboard rollerblade barbecue download upload
     livestream microwave photocopy unfriend recycle unplug sunbathe snorkel kayak practise colour
     tidy bully video hoover vacuum queue revise memorise apologise realise recognise organise
+    meow miaow oink trampoline rollerskate roller-skate ice-skate reshape reintroduce
     """
 )
 

@@ -39,7 +39,7 @@ INVARIANT_NOUNS = split_words(
 # British English allows a singular or a plural verb.
 COLLECTIVE_NOUNS = split_words(
     """family team class group band club staff crowd audience government company choir couple crew
-    public committee army rest number majority pair philippines netherlands maldives"""
+    public committee army rest majority pair philippines netherlands maldives"""
 )
 # The noun after "of" decides the number: "a lot of water is", "a lot of cats are".
 PARTITIVES = split_words("lot lots plenty some most all half any rest percent")
@@ -82,7 +82,9 @@ MASS_NOUNS = split_words(
     control interest support use access change credit damage respect courage comfort culture
     language software internet wifi cardboard string tape wheat seaweed nectar pollen daylight
     moonlight sound shade shelter laundry waste playtime lunchtime bedtime dinnertime midday
-    opera term size"""
+    opera term size oatmeal syrup vinegar ketchup shrimp info fabric variety poverty education
+    relaxation cooperation communication conversation construction pronunciation punishment
+    entertainment equipment baggage scenery safety beauty anger sadness stress youth"""
 )
 ABSTRACT_SUFFIXES = ("ing", "ness", "ity", "ence", "ance", "ism", "ology", "ship", "ware")
 # Nouns that need no determiner after a preposition.
@@ -108,7 +110,8 @@ DESTINATIONS = split_words(
 ADDITIONAL_NOUNS = split_words(
     """congee hotpot mooncake wonton minibus mtr schoolbag dodgeball taekwondo mahjong putonghua fu
     chi tv pe app ipad tablet smartphone selfie wifi lego playtime ice-cream t-shirt emoji email
-    internet website laptop classmate sushi durian lychee origami storybook worksheet fishball"""
+    internet website laptop classmate sushi durian lychee origami storybook worksheet fishball
+    top popsicle whiteboard lolly hoodie"""
 )
 SILENT_H_PREFIXES = ("hour", "honest", "honour", "honor", "heir")
 CONSONANT_SOUND_PREFIXES = tuple(
@@ -140,3 +143,15 @@ NATURAL_SUBJECTS = {
     "earth": ("go", "move", "orbit", "travel", "revolve", "spin"),
     "moon": ("go", "move", "orbit", "travel", "revolve"),
 }
+PERSON_NOUNS = split_words(
+    """student pupil teacher doctor nurse driver farmer singer dancer pilot policeman fireman boy
+    girl friend classmate brother sister cousin father mother mum dad grandma grandpa
+    grandmother grandfather uncle aunt man woman child baby lady person"""
+)
+# Things that can be boring or exciting, but not bored or excited.
+ENTERTAINMENT_NOUNS = split_words("film movie book story game lesson show match party trip cartoon")
+# Objects with which "have" is an action, and so can be continuous.
+HAVE_ACTIVITIES = split_words(
+    """breakfast lunch dinner supper tea meal snack picnic barbecue party lesson class test exam
+    meeting shower bath rest nap break fun time holiday race"""
+)

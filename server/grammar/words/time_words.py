@@ -1,6 +1,6 @@
 """Words that time expressions are built from."""
 
-from grammar.words import split_words
+from grammar.words import split_phrases, split_words
 
 WEEKDAYS = split_words("monday tuesday wednesday thursday friday saturday sunday")
 MONTHS = split_words(
@@ -21,3 +21,5 @@ TIME_NOUNS = (
 DEICTIC_DAYS = split_words("yesterday today tomorrow tonight")
 # A year up to this one is in the past.
 LATEST_PAST_YEAR = 2025
+# Phrases that suggest a past time when they open a sentence.
+PAST_OPENINGS = split_phrases("that day; that night; that morning; last time; in the past")

@@ -23,7 +23,7 @@ TRANSITIVE_VERBS = split_words(
 DITRANSITIVE_VERBS = split_words(
     """give send tell show teach buy bring make get lend pass ask offer pay write read sing cook
     bake call name owe cost take wish promise hand throw leave find feed save draw build sell award
-    allow serve elect consider paint knit"""
+    allow serve elect consider paint knit issue grant deny charge assign fine post email"""
 )
 # Verbs that usually have two objects.
 TRANSFER_VERBS = split_words("give send lend show tell")
@@ -83,14 +83,16 @@ DURATIVE_VERBS = split_words(
 COMMON_VERBS = split_words(
     """play go eat drink run swim sing dance read write draw cook sleep walk talk watch wash jump
     study ride fly look listen wait cry laugh climb visit clean make take do come sit stand help
-    finish call ask brush buy drive move stop start open love like live stay smile shout kick"""
+    finish call ask brush buy drive move stop start open love like live stay smile shout kick
+    work learn"""
 )
 # Words whose other dictionary uses ("a like", "I am broke") would hide a learner's mistake.
 VERB_ONLY_WORDS = split_words(
-    "like likes broke go goes eat eats see sees know knows come comes live"
+    """like likes broke go goes eat eats see sees know knows come comes live studied learned
+    collect pretend scare"""
 )
 # Spellings of rare words that are far more often a misspelt -ing form.
-MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining ringed")
+MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining ringed haves dos")
 # Their Past Simple can arrange a future event: "We cancelled the picnic tomorrow".
 PLANNING_VERBS = split_words("cancel book plan arrange move invite prepare reserve order organise")
 WEATHER_VERBS = split_words("rain snow")
@@ -98,11 +100,12 @@ WEATHER_VERBS = split_words("rain snow")
 RARE_VERBS = split_words(
     """saw fell found felt smelt ground bound singe putt plane stope site wine rune seed bit rose
     stole drove spoke shot wound swinge tope hot blue yellow green black white grass glass
-    minute dog people station shell pretty well bed school house room table chair page"""
+    minute dog people station shell pretty well bed school house room table chair page
+    better best right okay home ready fee wee"""
 )
 # Correct in a sense or a dialect that the inflection table leaves out.
 RARE_VERB_FORMS = split_words(
-    "hanged costed quitted betted winded focussed focussing benefitted broadcasted"
+    "hanged quitted betted winded focussed focussing benefitted broadcasted"
 )
 GO_ACTIVITIES = split_words("swim shop hike fish camp ski skate cycle jog run dance")
 # Without an object, these usually describe what happens to the subject.
@@ -116,3 +119,17 @@ PUNCTUAL_VERBS = split_words(
 )
 # "By" after one of these gives a place, not an agent: "walk by the river".
 MOTION_VERBS = split_words("walk run stand play pass stop jog cycle be")
+# A person is almost never the subject of their passive: "I was played with my friends".
+ACTIVITY_VERBS = split_words("play dance sing cook jump study climb work learn win")
+# After "never", these usually report an experience rather than a habit.
+EXPERIENCE_VERBS = split_words("see meet hear try visit")
+# After "be", a bare form of one of these is more often a verb without its -ing than a noun.
+ACTION_VERBS = COMMON_VERBS | split_words(
+    "bark shine chase wake feed paint grow skate skip hide chat sneeze cough hop fight"
+)
+# Their subject can undergo the action without a passive: "The water is boiling".
+ERGATIVE_VERBS = split_words("boil burn melt freeze change bake dry shake roll sink spin bounce")
+# Before "and" with a past verb, these are an earlier step of the same story.
+NARRATIVE_VERBS = (PUNCTUAL_VERBS - {"come"}) | split_words("eat take brush wash walk sit pick")
+# With "for ... years", these describe something that began in the past.
+LASTING_VERBS = split_words("know live learn study work play teach")

@@ -1,91 +1,20 @@
-"""Finds clauses that are unusual enough not to be approved, but are not certainly wrong."""
+"""Finds a tense that is unusual in its context, but is not certainly wrong."""
 
-from grammar.lexicon import Tag
-from grammar.parsing.syntax import Complement, Role
+from grammar.parsing.syntax import Role
 from grammar.rules.scopes import Scope
-from grammar.tenses import Person, Tense, Time
+from grammar.tenses import Tense, Time
 from grammar.time_expressions import Cue, find_time_expressions, list_mentioned_times
 from grammar.words import function_words as words
 from grammar.words import verb_classes as verbs
-from grammar.words.nouns import MASS_NOUNS, POSSESSIONS
+from grammar.words.time_words import PAST_OPENINGS
 
 
-def is_doubtful(scope: Scope) -> bool:
-    if _has_doubtful_polarity(scope) or _has_doubtful_wording(scope) or _may_hide_verb(scope):
-        return True
+def has_doubtful_tense(scope: Scope) -> bool:
     if scope.plan.modal not in {"", "can"} or scope.clause.subject is None:
         return False
     if _has_doubtful_time(scope) or any(_has_mixed_times(scope, other) for other in scope.others):
         return True
     return not scope.plan.modal and _has_doubtful_aspect(scope)
-
-
-def _has_doubtful_polarity(scope: Scope) -> bool:
-    clause = scope.clause
-    adverbs = {scope.context.words[index] for index in clause.chain.adverbs}
-    negations = (adverbs | set(scope.tail_words) | {scope.subject_word}) & words.NEGATIVE_WORDS
-    is_assertion = clause.role is Role.MAIN and not (clause.is_inverted or clause.is_wh_question)
-    needs_negation = is_assertion and ("ever" in adverbs or scope.tail_words[-1:] == ["yet"])
-    negation_count = len(negations) + scope.plan.is_negative
-    return negation_count > 1 or (needs_negation and negation_count == 0)
-
-
-def _has_doubtful_wording(scope: Scope) -> bool:
-    clause, chain = scope.clause, scope.clause.chain
-    first, second = [*scope.tail_words, "", ""][:2]
-    if clause.shares_subject and len(chain.verbs) == 1 and scope.plan.time is Time.PRESENT:
-        # "can sing and dances", "am playing and sing"
-        earlier = [other.plan for other in scope.others if other.clause.end < clause.start]
-        if (
-            earlier
-            and (earlier[-1].modal or earlier[-1].is_continuous)
-            and clause.connector == "and"
-        ):
-            return True
-    if clause.verb != "be":
-        return first in words.FREQUENCY_ADVERBS - {"often", "sometimes", "normally"}
-    is_adjectival = clause.tail.complement is Complement.ADJECTIVE
-    return any(
-        (
-            # "I am like apples"
-            first == "like" and second not in words.DETERMINERS | {""},
-            # "He always is late"
-            len(chain.verbs) == 1 and chain.start < chain.verbs[0].position and bool(first),
-            # "I am boring"
-            scope.subject_word in {"i", "we"}
-            and is_adjectival
-            and not words.PARTICIPIAL_ADJECTIVES.isdisjoint(scope.tail_words),
-        )
-    )
-
-
-def _may_hide_verb(scope: Scope) -> bool:
-    """Return whether a noun by "be" may be a main verb: "Is the dog bark?", "is need water"."""
-    clause, tokens = scope.clause, scope.context.tokens
-    subject, direct_object = clause.subject, clause.tail.first_object
-    if clause.verb != "be" or subject is None or scope.subject_word in {"there", "here"}:
-        return False
-    if clause.is_inverted:
-        phrase = direct_object if scope.subject_word in {"this", "that"} else subject
-        is_compound = (
-            phrase is not None
-            and phrase.head > phrase.start
-            and Tag.NOUN in tokens[phrase.head - 1].tags
-        )
-        if phrase and is_compound and tokens[phrase.head].verbs and phrase.end < clause.end:
-            return True
-    first = tokens[direct_object.start] if direct_object else None
-    if (
-        direct_object is None
-        or first is None
-        or not first.verbs
-        or first.tags.get(Tag.ADJECTIVE) == 0
-    ):
-        return False
-    is_single_word = direct_object.end == direct_object.start + 1
-    is_plural_match = Tag.PLURAL in first.tags and subject.person is not Person.HE
-    is_substance = first.word in MASS_NOUNS and len(clause.chain.verbs) == 1
-    return not (is_plural_match or (is_single_word and is_substance))
 
 
 def _has_doubtful_time(scope: Scope) -> bool:
@@ -97,6 +26,9 @@ def _has_doubtful_time(scope: Scope) -> bool:
         is_reported = not is_main and any(other.plan.time is Time.PAST for other in scope.others)
         is_future = Time.FUTURE in times and not (is_reported or is_intention)
         return is_future or scope.has_cue(Cue.NOW, Cue.THIS_MOMENT)
+    opening = scope.context.words[scope.sentence.start : clause.start]
+    if tuple(word for word in opening if word != ",") in PAST_OPENINGS:
+        return not plan.is_perfect
     if scope.has_cue(Cue.FINISHED) or (
         Time.PAST in times and plan.verb not in verbs.MOSTLY_STATIVE_VERBS
     ):
@@ -118,8 +50,9 @@ def _has_doubtful_aspect(scope: Scope) -> bool:
     )
     if is_up_to_now and (not plan.is_perfect or plan.time is Time.FUTURE):
         return True
-    is_possession = plan.verb == "have" and scope.object_noun in POSSESSIONS
-    if plan.is_continuous and (is_possession or plan.verb in verbs.MOSTLY_STATIVE_VERBS - {"be"}):
+    is_perception = plan.verb == "see" and not scope.has_cue(Cue.FUTURE, Cue.TODAY)
+    is_state = scope.is_possession or is_perception or plan.verb in verbs.MOSTLY_STATIVE_VERBS
+    if plan.is_continuous and is_state and plan.verb != "be":
         return True
     duration = scope.cues.get(Cue.DURATION)
     is_measured = (
@@ -137,6 +70,7 @@ def _has_doubtful_aspect(scope: Scope) -> bool:
     is_unscheduled = plan.verb not in verbs.TIMETABLE_VERBS
     return (
         is_measured
+        or any(cue.text.lower() == "just now" for cue in scope.cues.values())
         or (_follows_past_sentence(scope) and plan.verb not in verbs.MOSTLY_STATIVE_VERBS)
         or (is_unscheduled and scope.has_cue(Cue.FUTURE))
         or (is_action and is_unscheduled and scope.has_cue(Cue.TODAY))
@@ -174,7 +108,10 @@ def _has_mixed_times(scope: Scope, other: Scope) -> bool:
         and not plan.is_continuous
         and not plan.modal
     )
+    is_result = clause.connector == "that" and "so" in other.tail_words
     is_general_truth = (
-        clause.role in dependent_roles and plan.tense is Tense.PRESENT_SIMPLE and plan.verb != "be"
+        clause.role in dependent_roles
+        and plan.tense is Tense.PRESENT_SIMPLE
+        and not (is_result or plan.verb == "be")
     )
     return not (is_background or is_cause or is_outcome or is_general_truth)
