@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
+import useContentColumn from '../hooks/useContentColumn';
 import Landscape from './Landscape';
-import { Screen, useContentColumn } from './shared';
+import { Screen } from './shared';
 
 /**
  * A Screen with `hero` standing in the landscape, above `children` and a fixed `footer`. The hero

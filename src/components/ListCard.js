@@ -2,15 +2,20 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../config/theme';
 import { AppText, Card } from './shared';
+import TitleRow from './TitleRow';
 
-/** A card of rows with dividers between them, under an optional `title`. */
-export default function ListCard({ title, children }) {
+/** A card of rows with dividers between them, under an optional `title` and its `note`. */
+export default function ListCard({ title, note, children }) {
   return (
     <Card style={styles.card}>
       {title && (
-        <AppText role="heading" variant="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <TitleRow note={note}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          </TitleRow>
+        </View>
       )}
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} style={(title || index > 0) && styles.dividedRow}>

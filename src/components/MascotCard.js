@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors, contentColumn, spacing } from '../config/theme';
+import useIsWideLayout from '../hooks/useIsWideLayout';
 import Mascot from './Mascot';
-import { Card, Row, useIsWideLayout } from './shared';
+import { Card, Row } from './shared';
 
 /** The mascot beside a card of `children`, for the hero of a HeroScreen. */
 export default function MascotCard({ pose, children }) {

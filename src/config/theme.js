@@ -89,6 +89,7 @@ export const VARIANT_MAX_FONT_SCALES = {
   display: 1.3,
   title: 1.5,
   screenTitle: 1.3,
+  screenSubtitle: 1.2,
   prompt: 1.6,
 };
 
@@ -96,6 +97,7 @@ export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 31 },
   screenTitle: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 28 },
+  screenSubtitle: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 23 },
   heading: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 26 },
   prompt: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 34 },
   sentence: { fontFamily: fonts.regular, fontSize: 20, lineHeight: 28 },

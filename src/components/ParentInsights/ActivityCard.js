@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, palettes, radii, spacing } from '../../config/theme';
 import { AppText, Card } from '../shared';
-import TitleRow from './TitleRow';
+import TitleRow from '../TitleRow';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 72;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BLANK_MARKER } from '../../config/constants';
 import { colors, palettes, sizes, spacing } from '../../config/theme';
 import { AppText, Badge, Button, Card, Notice, Row } from '../shared';
-import TitleRow from './TitleRow';
+import TitleRow from '../TitleRow';
 
 function Mistake({ kind, count, example }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { getTense } from '../../config/tenses';
 import { spacing } from '../../config/theme';
 import { AppText, Card, ProgressBar } from '../shared';
 import TenseName from '../TenseName';
-import TitleRow from './TitleRow';
+import TitleRow from '../TitleRow';
 
 function WeakTense({ tenseId, answerCount, correctCount, accuracy }) {
   const { t } = useTranslation();

@@ -13,9 +13,9 @@ import QuestionScrollView from './QuestionScrollView';
 import WordBank from './WordBank';
 
 // Below this height (a small phone, or an open keyboard) the mascot gives way to the sentence. It
-// also does if the question, as first laid out, leaves less than CONTROLS_HEIGHT.
+// also does if the question, as first laid out, leaves less than CONTROL_HEIGHTS below it.
 const COMPACT_HEIGHT = 520;
-const CONTROLS_HEIGHT = 220;
+const CONTROL_HEIGHTS = { choice: 140, blank: 220 };
 // Below this height (a small phone with its keyboard open) Check moves beside the field, and the
 // word bank waits until the keyboard closes.
 const INLINE_CHECK_HEIGHT = 330;
@@ -40,7 +40,10 @@ export default function QuestionPage({
   const isChoice = question.type === 'choice';
   const isBelow = threshold => height !== null && height < threshold;
   const isCompact = isBelow(
-    Math.max(COMPACT_HEIGHT, initialContentHeight + CONTROLS_HEIGHT),
+    Math.max(
+      COMPACT_HEIGHT,
+      initialContentHeight + CONTROL_HEIGHTS[question.type],
+    ),
   );
   const hasInlineCheck = !isChoice && !result && isBelow(INLINE_CHECK_HEIGHT);
   const canCheck = isChoice ? selectedOption !== null : hasTypedAnswer;
@@ -59,7 +62,7 @@ export default function QuestionPage({
   }
 
   return (
-    <View style={styles.page} onLayout={onLayout}>
+    <View testID="question-page" style={styles.page} onLayout={onLayout}>
       <QuestionScrollView
         hasFeedback={Boolean(result)}
         isCompact={isCompact}

@@ -4,8 +4,9 @@ import { BLANK_MARKER } from '../../config/constants';
 import { colors, fonts, palettes, sizes, spacing } from '../../config/theme';
 import useAccessibilityFocus from '../../hooks/useAccessibilityFocus';
 import useContentLanguage from '../../hooks/useContentLanguage';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import Mascot from '../Mascot';
-import { AppText, Card, RichText, Row, useIsWideLayout } from '../shared';
+import { AppText, Card, RichText, Row } from '../shared';
 
 const BLANK_LINE = '________';
 const TAIL_SIZE = 16;

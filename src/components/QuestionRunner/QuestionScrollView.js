@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { contentColumn, spacing } from '../../config/theme';
-import { useIsWideLayout } from '../shared';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 
 /** A question and its options. With `hasFeedback` it keeps its end, the marked options, in view. */
 export default function QuestionScrollView({

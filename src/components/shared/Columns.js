@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { useIsWideLayout } from './wideLayout';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 
 /** Stacks its children, or in the wide layout gives each an equal column. A fragment is one child. */
 export default function Columns({

@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, sizes, spacing } from '../../config/theme';
-import { useContentColumn } from './wideLayout';
+import useContentColumn from '../../hooks/useContentColumn';
 
 /**
  * The root of a screen: safe areas, keyboard avoidance, a fixed `header` and `footer`, and

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, VARIANT_MAX_FONT_SCALES } from '../../config/theme';
+import useContentColumn from '../../hooks/useContentColumn';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
-import { useContentColumn } from './wideLayout';
 
 /** `children` are placed after the title. */
 export default function ScreenHeader({

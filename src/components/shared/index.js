@@ -19,4 +19,3 @@ export { default as Skeleton } from './Skeleton';
 export { default as SlideUpView } from './SlideUpView';
 export { default as TextField } from './TextField';
 export { default as TwoColumnGrid } from './TwoColumnGrid';
-export { useContentColumn, useIsWideLayout } from './wideLayout';

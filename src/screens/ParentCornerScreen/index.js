@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import LegalRows from '../../components/LegalRows';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
@@ -13,6 +14,7 @@ import {
 } from '../../components/shared';
 import StorageWarning from '../../components/StorageWarning';
 import { TENSES } from '../../config/tenses';
+import { selectMasteredTenseIds } from '../../state/selectors/progress';
 import ResetProgress from './components/ResetProgress';
 import SettingsRows from './components/SettingsRows';
 import TenseProgressRow from './components/TenseProgressRow';
@@ -21,11 +23,15 @@ const SECTION_ICONS = { progress: 'chart-bar', settings: 'cog' };
 
 function ProgressSection() {
   const { t } = useTranslation();
+  const masteredCount = useSelector(selectMasteredTenseIds).length;
   return (
     <Columns>
       <ParentInsights />
       <>
-        <ListCard title={t('parentCorner.tenses')}>
+        <ListCard
+          title={t('parentCorner.tenses')}
+          note={t('parentCorner.masteredCount', { masteredCount })}
+        >
           {TENSES.map(tense => (
             <TenseProgressRow key={tense.id} tense={tense} />
           ))}

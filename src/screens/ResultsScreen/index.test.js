@@ -19,6 +19,12 @@ it('says that the next level is open after a score of 7', async () => {
   expect(screen.getByText('Medium is open')).toBeOnTheScreen();
 });
 
+it('names the score that opens the next level', async () => {
+  await answerRound(6);
+
+  expect(screen.getByText('7/10 opens Medium')).toBeOnTheScreen();
+});
+
 it('shows no new best for an equal score', async () => {
   await answerRound(8);
   await pressButton('Try again');

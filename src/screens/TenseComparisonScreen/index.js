@@ -10,7 +10,6 @@ import {
   Screen,
   ScreenHeader,
   SegmentedControl,
-  useIsWideLayout,
 } from '../../components/shared';
 import TenseName from '../../components/TenseName';
 import Timeline from '../../components/Timeline';
@@ -20,6 +19,7 @@ import {
   SENTENCE_FORMS,
 } from '../../config/tenses';
 import { colors, spacing } from '../../config/theme';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import FamilyPicker from './components/FamilyPicker';
 import ScenePicker from './components/ScenePicker';
 import SceneSentence from './components/SceneSentence';

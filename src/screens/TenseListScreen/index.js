@@ -10,11 +10,11 @@ import {
   Row,
   Screen,
   ScreenHeader,
-  useContentColumn,
-  useIsWideLayout,
 } from '../../components/shared';
 import { FAMILY_PALETTES, getFamilyTenses } from '../../config/tenses';
 import { colors, radii, spacing } from '../../config/theme';
+import useContentColumn from '../../hooks/useContentColumn';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import TenseCard from './components/TenseCard';
 
 export default function TenseListScreen({ route }) {
@@ -36,9 +36,8 @@ export default function TenseListScreen({ route }) {
       />
       <Row style={[column, styles.summary]}>
         <AppText
-          variant={isWide ? 'title' : 'label'}
+          variant={isWide ? 'screenTitle' : 'screenSubtitle'}
           color={colors.textOnFill}
-          maxFontSizeMultiplier={1.2}
           style={styles.description}
         >
           {t(`families.${familyId}.description`)}

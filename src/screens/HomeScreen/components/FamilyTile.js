@@ -4,14 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import FamilyGlyph from '../../../components/FamilyGlyph';
 import FamilyGradient from '../../../components/FamilyGradient';
-import {
-  AppText,
-  RaisedPressable,
-  Row,
-  useIsWideLayout,
-} from '../../../components/shared';
+import { AppText, RaisedPressable, Row } from '../../../components/shared';
 import { FAMILY_PALETTES, getFamilyTenses } from '../../../config/tenses';
 import { colors, radii, spacing } from '../../../config/theme';
+import useIsWideLayout from '../../../hooks/useIsWideLayout';
 import { selectMasteredTenseIds } from '../../../state/selectors/progress';
 
 export default function FamilyTile({ familyId }) {

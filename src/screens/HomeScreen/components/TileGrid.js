@@ -1,8 +1,5 @@
-import {
-  Columns,
-  TwoColumnGrid,
-  useIsWideLayout,
-} from '../../../components/shared';
+import { Columns, TwoColumnGrid } from '../../../components/shared';
+import useIsWideLayout from '../../../hooks/useIsWideLayout';
 
 /** Four tiles: two rows of two, or one row in the wide layout. */
 export default function TileGrid({ children }) {

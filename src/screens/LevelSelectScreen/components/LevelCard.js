@@ -10,12 +10,12 @@ import {
   IconCircle,
   RaisedPressable,
   Row,
-  useIsWideLayout,
 } from '../../../components/shared';
 import StarRow from '../../../components/StarRow';
 import { LEVELS, UNLOCK_SCORE } from '../../../config/constants';
 import { getTense } from '../../../config/tenses';
 import { colors, palettes, spacing } from '../../../config/theme';
+import useIsWideLayout from '../../../hooks/useIsWideLayout';
 import { selectAccess } from '../../../state/selectors/access';
 import { selectTenseProgress } from '../../../state/selectors/progress';
 import { getBestScore, isLevelUnlocked } from '../../../utils/mastery';

@@ -11,13 +11,13 @@ import {
   IconCircle,
   RaisedPressable,
   Row,
-  useIsWideLayout,
 } from '../../../components/shared';
 import TenseName from '../../../components/TenseName';
 import TenseStateBadge from '../../../components/TenseStateBadge';
 import Timeline from '../../../components/Timeline';
 import { LEVELS } from '../../../config/constants';
 import { colors, spacing } from '../../../config/theme';
+import useIsWideLayout from '../../../hooks/useIsWideLayout';
 import { selectAccess } from '../../../state/selectors/access';
 import { selectPackDownload } from '../../../state/selectors/packs';
 import { selectTenseProgress } from '../../../state/selectors/progress';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../config/theme';
-import { AppText, Row } from '../shared';
+import { colors, spacing } from '../config/theme';
+import { AppText, Row } from './shared';
 
 /** `children` on the left and `note` on the right, or below when both do not fit. */
 export default function TitleRow({ note, children }) {
