@@ -83,7 +83,7 @@ export async function createSimulation() {
     },
     downloadPack: tenseId => store.dispatch(downloadPack(tenseId)),
     removePack: tenseId => store.dispatch(removePack(tenseId)),
-    passTime: milliseconds => serverClock.advance(milliseconds),
+    advanceClock: milliseconds => serverClock.advance(milliseconds),
     shiftDeviceClock(milliseconds) {
       clockOffsetMs += milliseconds;
     },

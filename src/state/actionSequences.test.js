@@ -52,7 +52,7 @@ const sequenceArbitrary = fc.array(
     createAction('resetProgress'),
     createAction('downloadPack', tenseIdArbitrary, 3),
     createAction('removePack', tenseIdArbitrary),
-    createAction('passTime', createDuration(1, 9), 3),
+    createAction('advanceClock', createDuration(1, 9), 3),
     createAction('shiftDeviceClock', createDuration(-30, 10), 3),
     createAction('purchasePlan', undefined, 2),
     createAction('refundPurchase'),

@@ -187,7 +187,7 @@ export const stopAudio =
     audio.stop();
 
 /**
- * Makes the state agree with the disk. They differ after a kill between a file
+ * Updates the state from the disk. They differ after a kill between a file
  * operation and its state write, and after a restore from a device backup.
  */
 const reconcilePacks =

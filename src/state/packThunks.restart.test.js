@@ -104,7 +104,7 @@ describe('at launch', () => {
     expect(readFile).not.toHaveBeenCalled();
   });
 
-  it('forgets a pack that a device backup did not restore', async () => {
+  it('uninstalls a pack that a device backup did not restore', async () => {
     const { services } = await launchAppWithPack();
 
     const app = await launchApp(

@@ -44,8 +44,8 @@ const packsSlice = createSlice({
     },
     downloadQueued(state, { payload: tenseId }) {
       state.progress[tenseId] = 0;
-      // `errors` is persisted and `progress` is not, so a download that the
-      // app does not survive is already failed at the next launch.
+      // `errors` is persisted and `progress` is not, so a download that a
+      // kill interrupts is already failed at the next launch.
       state.errors[tenseId] = 'network';
     },
     downloadProgressed(state, { payload: { tenseId, progress } }) {

@@ -1,6 +1,6 @@
+import { LEVELS } from '../config/constants';
 import { DownloadError } from '../services/download';
 
-const LEVELS = [1, 2, 3];
 // iOS cannot play a path with spaces or non-ASCII characters.
 const AUDIO_FILE_NAME_PATTERN = /^[\w-]+\.\w+$/;
 

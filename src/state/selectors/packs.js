@@ -16,7 +16,7 @@ export const selectMissingAudio = state => state.packs.missingAudio;
 export const selectIsAudioMissing = (state, audioUrl) =>
   audioUrl in state.packs.missingAudio;
 
-function getStatus({ installed, error, progress }) {
+function getDownloadStatus({ installed, error, progress }) {
   if (progress !== undefined) {
     return 'downloading';
   }
@@ -35,7 +35,7 @@ export const selectPackDownload = createSelector(
     (state, tenseId) => state.packs.progress[tenseId],
   ],
   (installed, newest, error, progress) => {
-    const status = getStatus({ installed, error, progress });
+    const status = getDownloadStatus({ installed, error, progress });
     return {
       status,
       version: (installed ?? newest)?.version ?? null,

@@ -3,7 +3,7 @@ import { TENSE_IDS } from '../../config/tenses';
 import { getTenseState } from '../../utils/mastery';
 import { getNextStep } from '../../utils/nextStep';
 
-export const selectProgressByTense = state => state.progress.tenses;
+const selectProgressByTense = state => state.progress.tenses;
 
 export const selectTenseProgress = (state, tenseId) =>
   state.progress.tenses[tenseId];
