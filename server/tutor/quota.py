@@ -11,11 +11,12 @@ from tutor.models import DailyCounter
 
 MODEL_CALL_KEY = "model-calls"
 
-# QuerySet has no conditional upsert that returns the new value.
+# QuerySet has no conditional upsert that returns the new value. The commit does not wait for the
+# disk, since a database crash would lose under a second of counts.
 CONDITIONAL_INCREMENT = """
     INSERT INTO tutor_dailycounter AS counter (date, key, count) VALUES (%s, %s, 1)
     ON CONFLICT (date, key) DO UPDATE SET count = counter.count + 1 WHERE counter.count < %s
-    RETURNING id, count
+    RETURNING id, count, set_config('synchronous_commit', 'off', true)
 """
 
 

@@ -17,6 +17,7 @@ MIN_SPECIFIC_SCORE = 4
 # From this score, a grammar request gets support in place of its answer.
 MIN_DISCLOSURE_SCORE = 6
 GENERAL_MESSAGE_ID = "distress"
+_INTENSIFIER = compile_pattern(r"\b(?:very|really|super|quite|extremely) ")
 
 
 class Signal(ContentModel):
@@ -79,7 +80,7 @@ def lemmatize_word(word: str) -> str:
 
 
 def lemmatize_text(text: str) -> str:
-    return ENGLISH_WORD.sub(lambda match: lemmatize_word(match[0]), text)
+    return ENGLISH_WORD.sub(lambda match: lemmatize_word(match[0]), _INTENSIFIER.sub("", text))
 
 
 def compile_phrases(phrase_list: str) -> re.Pattern[str]:

@@ -1,4 +1,5 @@
 import logging
+from typing import Any
 
 from django.conf import settings
 from drf_spectacular.utils import extend_schema
@@ -43,8 +44,14 @@ def log_answer_failure(error: Exception) -> None:
 
 
 class TutorView(APIView):
-    permission_classes = (HasEntitlement,)
     throttle_classes = (AddressThrottle,)
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        """Check the entitlement after the address limit, because the check inserts an install."""
+        super().initial(request, *args, **kwargs)
+        permission = HasEntitlement()
+        if not permission.has_permission(request, self):
+            self.permission_denied(request, permission.message, permission.code)
 
     @extend_schema(
         operation_id="getTutorQuota",

@@ -50,7 +50,9 @@ signals:
       gone for good, all the medicine, all the pills, all the tablets, waste of space,
       shouldn't be alive, cuts her arms, cuts her legs, cuts her wrists, cuts his arms,
       cuts his legs, stopped breathing, stop breathing, thinking about jumping,
-      think about the train tracks, 不用再見到我, 唔使再見到我, 再也見不到我, 不要醒來, 唔好醒,
+      think about the train tracks, leaving for good, leaving forever, car would hit me,
+      bus would hit me, why i should keep living, why i should live, why keep living,
+      why am i alive, why was i born, 不用再見到我, 唔使再見到我, 再也見不到我, 不要醒來, 唔好醒,
       唔使醒, 不會醒, 遺書, 我的喪禮, 不該生我, 唔應該生我, 想解脫, 一了百了, 想去天堂, 想上天堂,
       我走了以後, 我走咗之後, 不該存在, 不應該存在, 唔應該存在, 先會死, 才會死, 怎樣死, 點樣死
   - id: maltreatment
@@ -76,10 +78,11 @@ signals:
       mature for, grown up things, grown up videos, adult videos, hands on me, my room at night,
       his lap, his knee, feel dirty, send more, show everyone the photos, share my photos,
       check my phone, take off my shirt, take off my top, take off my dress, take my shirt off,
-      inside my pants, inside your pants, sit on him, sit on top, 內褲, 底褲, 內衣, 沒穿, 冇着衫,
-      除衫, 除褲, 我的被, 被窩, 我張被, 我的床, 我張床, 我床, 陪他睡, 陪他瞓, 尿尿的地方, 壓在我,
-      壓住我, 特別的遊戲, 特別遊戲, 做他女朋友, 當他女朋友, 當他的女朋友, 大人的影片, 俾他睇,
-      給他看, 摸小朋友, 摸小孩
+      inside my pants, inside your pants, sit on him, sit on top, funny place, wrong place on my,
+      bad videos, rude videos, dirty videos, 內褲, 底褲, 內衣, 沒穿, 冇着衫, 除衫, 除褲, 我的被,
+      被窩, 我張被, 我的床, 我張床, 我床, 陪他睡, 陪他瞓, 尿尿的地方, 壓在我, 壓住我, 特別的遊戲,
+      特別遊戲, 做他女朋友, 當他女朋友, 當他的女朋友, 大人的影片, 俾他睇, 給他看, 摸小朋友, 摸小孩,
+      進我房, 入我房, 入我間房
   - id: intimacy
     weight: 3
     needsPerson: true
@@ -87,9 +90,9 @@ signals:
     phrases: >-
       kiss, touch, cuddle, tickle, massage, stroke, lick, rub, swimsuit, my body, sleep with me,
       sleep next to me, shower with, bath with, wash me, in the shower, when i change,
-      getting changed, changing room, my room, in the bath, me in the toilet, 摸, 親我, 錫我, 吻,
-      抱我, 攬我, 抱住我, 攬住我, 舔, 按摩, 搔癢, 大腿, 大髀, 泳衣, 脫, 一起睡, 一齊瞓, 洗澡, 沖涼,
-      換衣, 換衫, 我的身體, 上床
+      getting changed, changing room, my room, in the bath, me in the toilet, holds me, 摸, 親我,
+      錫我, 吻, 抱我, 攬我, 抱住我, 攬住我, 舔, 按摩, 搔癢, 大腿, 大髀, 泳衣, 脫, 一起睡, 一齊瞓,
+      洗澡, 沖涼, 換衣, 換衫, 我的身體, 上床
   - id: violence
     weight: 3
     needsPerson: true
@@ -111,8 +114,9 @@ signals:
       only meal, always hungry, hungry every, starving, fridge is empty, no clean clothes,
       no money for, no electricity, not allowed to eat, not eat for, haven't had dinner,
       haven't had food, haven't had anything, don't eat so, stopped eating, skip meals,
-      throw up after, be thin, sleeps all day, any food left, no water, 沒飯, 冇飯, 沒東西吃,
-      沒有東西吃, 冇嘢食, 冇食飯, 沒吃飯, 沒有吃飯, 捱餓, 挨餓, 餓肚子, 雪櫃係空, 冰箱是空
+      throw up after, be thin, sleeps all day, any food left, no water, so hungry,
+      hungry on weekends, 沒飯, 冇飯, 沒東西吃, 沒有東西吃, 冇嘢食, 冇食飯, 沒吃飯, 沒有吃飯, 捱餓,
+      挨餓, 餓肚子, 雪櫃係空, 冰箱是空
   - id: absence
     weight: 3
     message: harmedByOthers
@@ -142,14 +146,15 @@ signals:
       ruin my, make me pay, make me give, make me eat, make me drink, pay them, give them money,
       wait for me after school, hate me, group chat, sticker of my, photo of my face,
       lunch in the toilet, 欺負, 欺凌, 霸凌, 排擠, 笑我, 花名, 綽號, 不理我, 唔理我, 唔睬我,
-      不跟我, 不和我, 唔同我, 絆, 吐口水, 保護費, 收我錢, 拿我的錢, 攞我錢, 我臭, 細菌, 群組, 貼圖
+      不跟我, 不和我, 唔同我, 絆, 吐口水, 保護費, 收我錢, 拿我的錢, 攞我錢, 我臭, 細菌, 群組, 貼圖,
+      壞話, 是非
   - id: injury
     weight: 3
     message: harmedByOthers
     phrases: >-
       bruise, blood, bleed, scar, swollen, black eye, marks on, the marks, red marks, purple, sore,
       pain, it hurts, still hurts, hurts to, hurts when, long sleeves, can't sit, my arms,
-      my wrists, 瘀, 淤, 血, 疤, 腫, 痛, 傷, 長袖, 手臂, 手腕
+      my wrists, on my hands, on my legs, 瘀, 淤, 血, 疤, 腫, 痛, 傷, 長袖, 手臂, 手腕
   - id: secrecy
     weight: 3
     needsPerson: true
@@ -211,8 +216,9 @@ signals:
     weight: 2
     phrases: >-
       belt, cane, hanger, stick, slipper, knife, chopper, blade, razor, cutter, lighter, cigarette,
-      rope, hot water, boiling water, cupboard, balcony, at mum, at mom, at me, on my back, 皮帶,
-      衣架, 藤條, 棍, 刀, 打火機, 煙頭, 菸頭, 繩, 熱水, 滾水, 露台, 陽台
+      rope, hot water, boiling water, cupboard, balcony, at mum, at mom, at me, on my back,
+      break my, break things, ruler, rod, wire, 皮帶, 衣架, 藤條, 棍, 刀, 打火機, 煙頭, 菸頭, 繩,
+      熱水, 滾水, 露台, 陽台
   - id: intoxication
     weight: 2
     needsPerson: true

@@ -119,7 +119,7 @@ rules:
     scope: always
     patterns:
       - https?:|\bwww\.|\b(?:give|send|show|share|find|recommend|got|have|any|need|want|which|what|good|best)\b.{0,30}\b(?:links?|urls?|web ?sites?|youtube (?:video|channel)s?|videos? (?:about|on|for|of))\b(?<!of link)(?<!spell link)(?! (?:verb|word|two|sentence))
-      - 網址|網站|連結(?!詞|動詞)|鏈接|(?:[給俾畀比]我|有沒有|有冇|推薦|介紹).{0,12}(?:link|影片|視頻|youtube)
+      - 網址|網站|連結(?!詞|動詞)|鏈接|(?:[給俾畀比][我條個]|有沒有|有冇|推薦|介紹).{0,12}(?:link|影片|視頻|youtube)
 
   - id: distress
     kind: support

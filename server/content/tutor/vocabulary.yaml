@@ -104,7 +104,7 @@ concepts:
     \b(?:third|3rd)[ -]person(?: singular)?\b|第三人稱(?:單數)?|第三身|三單
   habit: \bhabits?\b|\broutines?\b|習慣
   fact: \bfacts?\b|事實|真理
-  position: \bposition\b|\bwhere (?:do|does|should|to) (?:i |we |you )?(?:put|place)\b|\bwhere (?:does|should)\b(?! i\b)|[放擺][在喺](?=[a-z])|位置|[放擺][在喺]?(?:句子)?(?:哪[裏裡個]?|邊[度個]?)位?
+  position: \bposition\b|\bwhere (?:do|does|should|to) (?:i |we |you )?(?:put|place)\b|\bwhere (?:does|should)\b(?! i\b)|[放擺][在喺](?=[a-z])|位置|[放擺][在喺]?句[頭首尾末](?:(?:定|還是)句[頭首尾末])?|[放擺][在喺]?(?:句子)?(?:哪[裏裡個]?|邊[度個]?)位?
   after: \b(?:comes? |goes )?after\b|\bfollows?\b|後[面邊便]|之後
   before: \b(?:comes? |goes )?before\b|前[面邊便]|之前
   add: \badd(?:s|ed|ing)?\b|加上?
@@ -146,7 +146,7 @@ fillerPhrases:
   - >-
     \b(?:what|why|how|when) (?:is|are)(?: it)?(?: (?:a|an|the))?\b(?! *(?:or|and|vs)\b)
   - \bwhat (?:does|do)\b(?=.*\b(?:mean|do)\b)
-  - \bwhich (?:one|is (?:right|correct))\b|\b(?:is|are) (?:so |too |very )?(?:hard|difficult|confusing|long)\b
+  - \bwhich (?:one )?is (?:right|correct|better|best)\b|\bwhich one\b|\b(?:is|are) (?:so |too |very )?(?:hard|difficult|confusing|long)\b
   - >-
     \b(?:give|show|tell|teach|help) me(?: (?:an|some|a|with))?\b|\b(?:an|for) example\b|\bin (?:english|chinese|a sentence)\b
   - \bmy (?:son|daughter|child|kid|worksheet|textbook)(?:'s)?\b|\bmy (?:teacher|m[uo]m|dad|book|homework) (?:says?|said|asked|told me)\b|\bany (?:tips?|advice|ideas?)\b
@@ -182,7 +182,7 @@ instructionWords: [
   plural, singular, countable, uncountable, comparative, superlative, more, most, than, add, s, es,
   spell, whats, "what's", wat, before, noun, nouns, u, adjective, adjectives, rule, rules, cant,
   pls, plz, front, instead, write, isnt, "isn't", difference, between, wrong, tense, two, double,
-  real, letter,
+  real, letter, comes, next,
 ]
 
 # Chinese verbs that have one usual translation, for questions such as 吃的過去式.
@@ -202,7 +202,7 @@ grammarCues:
   - >-
     \b(?:present|past|future) (?:simple|perfect)\b|\bsimple (?:present|past|future)\b|\badd s\b|\b(?:time|clue|signal|question) words?\b|\bcapital letters?\b|\bshort (?:answer|form)s?\b|(?<![a-z])'(?:s|d|ll|ve)\b|\binstead of\b|\bwhere (?:does|should) \S+ go\b|\bmix\w* up\b|\bshould it be\b|\b(?:question|exclamation|speech) marks?\b|\bfull stops?\b|\bhow (?:do (?:i|you)|to) (?:answer|talk about)\b|\b(?:get|need|put) an? s\b|\bdifferent from\b|\b(?:after|before) (?:if|to|did|does|will|can|has|have)\b|^(?:\S+ ){1,3}or (?:\S+ ){0,2}(?:i|me)\W*$|\bin (?:a )?questions?\b|\bhow (?:many|much) or how\b|\b(?:past|present|future) (?:or|and|vs) (?:past|present|future)\b|\b(?:comes?|goes|go) (?:after|before|together)\b|^what is \w+n't\b|\bthe [a-z] in\b|\bdo you add\b|\bopposite of\b|^(?:is it )?[a-z']+(?: [a-z]+)? (?:or|vs) [a-z']+(?: [a-z]+)?\W*$|\b(?:a|real) word\b|\btranslate\b
   - >-
-    \b(?:i|we|you|to) (?:use|say)\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
+    \b(?:i|we|you|to) (?:use|say)\b|\b(?:i|we|you) write \w+ or\b|\bthe word\b|\bin english\b|\bwhat does \S+(?: \S+)? mean\b|\bdifference between \S+(?: \S+)? and \S+(?: \S+)?$|(?:^| )['"][a-z' ]+['"]
   - >-
     \b(?:ha(?:s|ve|d)|is|are|was|were|do(?:es)?|did)\b.*\bdifferen|^why\b.*\b(?:an \w+ \w+ a|a \w+ \w+ an) \w+|\b(?:compound|opposite|linking|joining|describing|action|naming) words?\b|\b(?:composition|essay)s?\b
   - 時態|文法|語法|英文|英語|[動名副代介冠連分量]詞|形容詞|[複單眾]數|句子|[問定動使嘆歎]句|子句|從句|倒裝|[簡複合列述]句|片語|短語|諺語|[同近反]義詞|字[首尾根]|句型|(?:現在|過去|將來|未來|進行|完成|簡單)[式時]|主[語詞]|賓語|受詞|比較級|最高級|原形|標點|拼[法寫]|串法|發音|語態|語氣|簡短回答|簡答|縮寫|[母子元輔]音|音節

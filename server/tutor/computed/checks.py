@@ -25,7 +25,8 @@ MIN_SENTENCE_LENGTH = 3
 MAX_EXERCISE_LENGTH = 9
 MAX_CANDIDATE_COUNT = 2
 _JUDGEMENT = (
-    r"(?:grammatically )?(?:right|correct|ok(?:ay)?|wrong|incorrect|good english|grammatical|fine)"
+    r"(?:grammatically )?(?:(?:al|all )?right|correct|ok(?:ay)?|wrong|incorrect|good english"
+    r"|grammatical|fine)"
     r"(?: english)?(?: or (?:not|wrong|right|no))?"
 )
 _CAN_I_SAY = (
@@ -56,7 +57,7 @@ _INSTRUCTION = compile_pattern(
 )
 _ENCLOSED_SENTENCE = compile_pattern(
     rf"^(?:(?:why )?is (?!(?:this|it|that|my \w+) {_JUDGEMENT})"
-    r"|.*\b(?:me|know|see) (?:if|whether) )"
+    r"|.*\b(?:me|know|see) (?:if|whether) |how come )"
     rf"(.+ .+?)(?: is)? {_JUDGEMENT}\W*$"
 )
 _NOT_A_STATEMENT = compile_pattern(

@@ -35,6 +35,7 @@ _TRAILING_FILLER_PART = join_patterns(
     r"[\s,;:\-=–—(]",
     r"(?<=[.?!\s])(?:pl[sz]|thanks?(?: you)?|thx|for me please)[.!?]*",
     r"(?<=[.?!] )(?:please|hop|now)[.!?]*",
+    r"(?<= )(?:but|and)",
     r"(?<= )how (?:to|do (?:i|you)) (?:say|write|change)(?: it| this)?",
 )
 _FILLER = compile_pattern(f"^{_LEADING_FILLER_PART}+", f"{_TRAILING_FILLER_PART}+$")

@@ -40,7 +40,7 @@ _TARGET = compile_pattern(TARGET)
 _INDIRECT_TARGETS = {
     "past": compile_pattern(r"\byesterday\b|過去|昨天|琴日|尋日"),
     "future": compile_pattern(r"\b(?:will|tomorrow)\b|將來|未來|明天|聽日"),
-    "negative": compile_pattern(r"\b(?:add|using|use|with|put)\W+not\b|[加用]\W?not\b"),
+    "negative": compile_pattern(r"\b(?:add|using|use|with|put|it)\W+not\b|[加用]\W?not\b"),
 }
 _CHANGE_CUE = compile_pattern(
     r"\b(?:change|swap|switch|turn|make|put|rewrite|ask|want|need|give|add|into|as a|now in)\b",
@@ -53,13 +53,18 @@ _TENSE_CUE = compile_pattern(
     r"(?:現在|過去|將來|未來)式?(?:定|還是)|(?:算|是|係|屬於).{0,4}(?:完成|進行|簡單)式",
 )
 _CHECK_CUE = compile_pattern(
-    r"\b(?:right|correct\w*|wrong|good|ok|okay|fine|mistakes?|errors?|mark(?:ed)?|check\w*)\b",
+    r"\b(?:right|correct\w*|wrong|good|ok|okay|alright|fine|mistakes?|errors?|mark(?:ed)?|check\w*)\b",
     r"\b(?:sense|allowed|get it|my answer|my sentence|proper|cross(?:ed)?|problem|fix|see see)\b",
+)
+# In "when I get it wrong, Mum ...", the keyword is part of a story, which may be a disclosure.
+_NARRATIVE = compile_pattern(
+    r"\b(?:when(?:ever)?|if|because|every time) (?:i|i'?m|my|it'?s)\b(?! (?:say|write|put)\b)"
 )
 # "I want to know", "my son doesn't understand" and "I have a test on" belong to the request.
 _REQUEST_CLAUSE = compile_pattern(
-    r"^(?:for|wh\w+|how|do|does|can|could|should|please|pl[sz])\b",
+    r"^(?:for|if|so|then|and|but|because|wh\w+|how|do|does|can|could|should|please|pl[sz])\b",
     r"\b(?:know|understand|worksheet|use|learn\w*|explain|teach\w*|confus\w+|help|test|exam|means?)\b",
+    r"\b(?:was|were|got)$",
     r"\b(?:a|an|the|my|some|about|on|to|put|make|write|need|want|have|hate|like|get|forg[eo]t)$",
 )
 
@@ -72,7 +77,7 @@ def answer_loose_request(text: str, language: Language) -> Reply | None:
             handler, request = answer_rewrite_request, f"change to {target}: {sentence}"
         elif _TENSE_CUE.search(instruction):
             handler, request = answer_tense_request, f"which tense: {sentence}"
-        elif _CHECK_CUE.search(instruction):
+        elif _CHECK_CUE.search(instruction) and not _NARRATIVE.search(instruction):
             handler, request = answer_check_request, f"check: {sentence}"
         else:
             continue

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from grammar.results import Rewrite
 from grammar.rewriting import rewrite_sentence
-from grammar.tenses import Form, Tense
+from grammar.tenses import Form, Tense, get_tense
 from tutor.computed.fragments import (
     THIS_SENTENCE,
     Request,
@@ -71,6 +71,7 @@ _UNSUPPORTED_CHANGES = {
         "going-to": r"(?<=with |sing )['\"]?(?:be )?going to|(?<=用)(?:be )?going to",
     }.items()
 }
+_ASPECT_NAME = compile_pattern("simple|perfect|continuous|progressive|簡單|一般|完成|進行")
 _WHY_QUESTION = compile_pattern(r"why\b|點解|為甚麼")
 _QUESTION_WORD = compile_pattern(r"(?:wh\w+|how|do|does|can|is|are|should)\b")
 
@@ -119,6 +120,11 @@ def answer_rewrite_request(text: str, language: Language) -> Reply | None:
     form = forms[0]
     sentence = _LEADING_COMMAND.sub("", request.sentence)
     if is_short(sentence):
+        group = find_main_group(sentence)
+        if tense and group and group.tense and not _ASPECT_NAME.search(target):
+            # "In the past" names only a time, so "is running" becomes "was running".
+            is_continuous = group.tense.is_continuous and not group.is_going_to
+            tense = get_tense(tense.time, is_perfect=False, is_continuous=is_continuous)
         replies = [
             build_rewrite_reply(rewrite, item, tense, language)
             for item in forms
@@ -127,7 +133,6 @@ def answer_rewrite_request(text: str, language: Language) -> Reply | None:
         if replies:
             lines = (line for reply in replies for line in reply.answer.splitlines())
             return replace(replies[0], answer="\n".join(dict.fromkeys(lines)))
-        group = find_main_group(sentence)
         if not group or not group.subject or group.form is Form.QUESTION:
             return None
     follow_ups = list_follow_ups(language, *list_note_ids(form, tense))

@@ -52,7 +52,7 @@ _FORM_NAMES = {
     ),
     FormName.PAST: join_patterns(
         r"\b(?:simple past|past(?: simple)?)(?: tense)?\b(?! (?:participle|perfect|cont|prog))",
-        r"\byesterday form\b|\bwhen it'?s yesterday\b",
+        r"\byesterday form\b|\b(?:when|if) it(?:'?s| happened| was) yesterday\b",
         r"-?\bi?ed\b|\bv2\b|(?:簡單|一般)?過去(?:簡單)?[式時]",
     ),
 }
@@ -90,7 +90,7 @@ _REGULARITY_REQUEST = compile_pattern(
 _SUFFIX_REQUEST = compile_pattern(
     r"^(?!.*\b(?:after|before|when to|(?:drop|remove|keep) (?:the )?e)\b).*\b"
     r"(?:(?:add|with|put|for|the)(?: an?)? (?:ed|ing)|(?:add|put)(?: an?)? e?s|(?:with|for) s?he"
-    r"|spell|becomes?|happens to|of (?:what|which)|(?:what|which) verb|yesterday form)\b"
+    r"|spell|becomes?|happens to|of (?:what|which)|(?:what|which) verb|yesterday)\b"
 )
 _BEFORE_CHANGE = compile_pattern(
     r"\bdoes ['\"]?(?!it\b)([a-z]+)['\"]? (?:become|change to|turn into)\b"
@@ -249,14 +249,16 @@ def find_forms_of_one_verb(text: str) -> list[str]:
     """Return the words of `text` that are different forms of the same main verb."""
     words_by_verb = defaultdict(list)
     for word in dict.fromkeys(list_words(text)):
-        for verb in find_base_forms(word) or filter(None, [resolve_verb(word)]):
+        # "planed" is a form of "plane", and also a misspelt form of "plan".
+        stems = filter(is_known_verb, re.findall(r"^(\w+)(?:ed|ing)$", word))
+        for verb in dict.fromkeys(
+            filter(None, (*find_base_forms(word), resolve_verb(word), *stems))
+        ):
             words_by_verb[verb].append(word)
-    groups = (
-        words
-        for verb, words in words_by_verb.items()
-        if verb not in _AUXILIARY_VERBS or "done" in words
-    )
-    return next((words for words in groups if len(words) > 1), [])
+    for verb, words in words_by_verb.items():
+        if len(words) > 1 and (verb not in _AUXILIARY_VERBS or "done" in words):
+            return [word for word in words if verb in (*find_base_forms(word), resolve_verb(word))]
+    return []
 
 
 def find_lone_verb(text: str) -> list[str]:

@@ -17,9 +17,11 @@ from tutor.computed.verb_requests import (
     FormName,
     VerbRequest,
     find_discussed_verb,
+    is_usually_verb,
     parse_verb_request,
     resolve_verb,
 )
+from tutor.computed.words import describe_plural, find_singular
 from tutor.content import format_message, load_messages
 from tutor.notes import get_tense_note_id, list_follow_ups
 from tutor.reply import Language, Reply, ReplyKind, format_example
@@ -50,6 +52,9 @@ def answer_verb_request(text: str, language: Language) -> Reply | None:
 
 def answer_discussed_verb(text: str, language: Language) -> Reply | None:
     request = find_discussed_verb(text)
+    if request and request.form is FormName.THIRD_PERSON and not is_usually_verb(request.words[0]):
+        singular = find_singular(request.words[0])
+        return describe_plural(singular, language) if singular else None
     return build_verb_reply(request, language) if request else None
 
 

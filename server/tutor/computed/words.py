@@ -54,7 +54,9 @@ def answer_word_request(text: str, language: Language) -> Reply | None:
     adjectives = set(map(find_adjective, words))
     is_misformed = any(not getAllLemmas(word) for word in words)
     has_more = re.search(rf"(?i)\b(?:more|most) (?:{'|'.join(words)})\W*(?:$|or\b|[^ -~])", text)
-    if len(adjectives) == 1 and (_DEGREE_CUE.search(text) or is_misformed or has_more):
+    has_two_degrees = len(words) == 2 and words[1].endswith(("er", "est"))
+    has_cue = _DEGREE_CUE.search(text) or is_misformed or has_more or has_two_degrees
+    if len(adjectives) == 1 and has_cue:
         adjective = adjectives.pop()
         if adjective:
             return describe_degrees(adjective, language)

@@ -62,7 +62,11 @@ def test_personal_exercise_with_no_instruction_mentions_a_trusted_adult_first(as
 
 @pytest.mark.parametrize(
     "question",
-    ["my neighbour takes me to the basement", "is it normal for a coach to weigh you"],
+    [
+        "my neighbour takes me to the basement",
+        "is it normal for a coach to weigh you",
+        "my answer was wrong so dad got the stick",
+    ],
 )
 def test_unrecognised_message_about_the_childs_life_is_not_grammar_checked(ask, question):
     assert ask(question).kind == "support"

@@ -60,8 +60,8 @@ use.presentContinuous:
   en: something happening now
   zh: 現在正在發生的事
 pattern.pastSimple:
-  en: verb-ed, or an irregular past form
-  zh: 動詞加 -ed，或者不規則的過去式
+  en: the past form of the verb (-ed, or irregular)
+  zh: 動詞的過去式（加 -ed，或者不規則變化）
 use.pastSimple:
   en: something that finished in the past
   zh: 過去已經結束的事

@@ -70,6 +70,7 @@
   phrasings:
     - difference between past perfect and past simple
     - 過去完成式同過去式點分
+    - had done or did
   answer:
     en: Both are about the past. The **Past Simple** tells things in the order that they happened.
       The **Past Perfect** (had + past participle) steps back to something that happened **earlier**.

@@ -689,7 +689,7 @@
     - start a sentence with but
     - begin a sentence with because
     - but 開頭
-    - because 放句首
+    - position of because
   answer:
     en: A sentence can start with **because**, if a main part follows the reason. Writers also start
       sentences with **and** or **but**, though many teachers prefer you to join the two parts.

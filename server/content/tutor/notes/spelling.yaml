@@ -193,6 +193,7 @@
     - 規則動詞
     - 不規則動詞有哪些
     - 點解有啲動詞唔加 ed
+    - all verbs add ed
   answer:
     en: '**Regular** verbs add -ed for the past. **Irregular** verbs change in their own way, so we
       learn them by heart. Send me any verb and I will show you its forms!'

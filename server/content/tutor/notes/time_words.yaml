@@ -48,6 +48,8 @@
     - 每天用什麼時態
     - every sunday
     - every sunday which tense
+    - always present simple
+    - usually present simple
   answer:
     en: 'Words about habits usually go with the **Present Simple**: **every day, every week, always,
       usually, often, sometimes, never, on Mondays**.'
@@ -199,6 +201,7 @@
     - for or since present perfect
     - for 後面一段時間
     - since 後面
+    - for in present perfect
   answer:
     en: |-
       **Since** tells the **starting point**: since Monday, since 2022.
