@@ -231,6 +231,8 @@ def _find_tags(
     is_listed_name = word in nouns.NAMES or word in nouns.TITLES
     if is_calendar_name or is_listed_name or (not primary_tag and has_name_reading(word)):
         tags[Tag.NAME] = 0.0
+    if not primary_tag and tag_lexicon.get(word.capitalize()) == "NNPS":
+        tags[Tag.PLURAL] = 0.0
     return tags
 
 

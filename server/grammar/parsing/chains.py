@@ -80,6 +80,8 @@ def _can_continue_chain(context: Context, chain: Chain, verb: ChainVerb) -> bool
     if verb.word in FINITE_BE_FORMS and chain.verbs[-1].base == "do":
         # Without a subject or "not" between them, "do" ends a clause: "What we do is play".
         return chain.end > first.position + 1
+    if verb.word in FINITE_BE_FORMS and first.base in MODALS:
+        return len(chain.verbs) == 1
     return not (verb.has_slot(Slot.FINITE) or verb.word.startswith("'"))
 
 

@@ -30,6 +30,7 @@ from grammar.parsing.tails import parse_tails
 from grammar.results import Rule
 from grammar.tenses import Person
 from grammar.words.function_words import (
+    DETERMINERS,
     NOUN_POSTMODIFIERS,
     PERSONAL_PRONOUNS,
     PREPOSITIONS,
@@ -107,7 +108,7 @@ def parse_relative_clauses(context: Context, antecedent: NounPhrase) -> Iterator
         clauses += parse_predicates(context, start + 1, pronoun)
     if word in RELATIVE_PRONOUNS or word in {"where", "whom"}:
         clauses += parse_statements(context, start + 1, has_gap=True)
-    elif word in PERSONAL_PRONOUNS and word != "it":
+    elif word in PERSONAL_PRONOUNS and word != "it" and not _is_name(context, antecedent):
         for clause in parse_statements(context, start, has_gap=True):
             is_gapped = clause.tail.first_object is None or clause.verb in TRANSFER_VERBS
             doubts = () if is_gapped else (Finding(start, clause.end),)
@@ -115,6 +116,11 @@ def parse_relative_clauses(context: Context, antecedent: NounPhrase) -> Iterator
             clauses.append(clause._replace(cost=cost, findings=clause.findings + doubts))
     for clause in clauses:
         yield clause._replace(role=Role.RELATIVE, cost=clause.cost + PREFERENCE_COST)
+
+
+def _is_name(context: Context, phrase: NounPhrase) -> bool:
+    has_determiner = context.words[phrase.head - 1] in DETERMINERS
+    return Tag.NAME in context.tokens[phrase.head].tags and not has_determiner
 
 
 @memoize

@@ -132,7 +132,10 @@ def _is_verb_like(context: Context, index: int) -> bool:
         return False
     subject_words = {"i", "you", "he", "she"}.intersection(context.words[:index][-3:])
     is_gerund = following.word.endswith("ing") and bool(following.verbs)
-    is_generic = Tag.PLURAL in following.tags or following.word in nouns.SUBSTANCE_NOUNS
+    is_modifier = not following.tags.keys().isdisjoint({Tag.NOUN, Tag.ADJECTIVE})
+    head = context.tokens[index + 2] if is_modifier else following
+    is_plural = Tag.PLURAL in following.tags or Tag.PLURAL in head.tags
+    is_generic = is_plural or following.word in nouns.SUBSTANCE_NOUNS
     return is_gerund or (is_generic and bool(subject_words))
 
 
@@ -191,6 +194,9 @@ def _parse_time_phrases(context: Context, start: int) -> Iterator[Phrase]:
             yield Phrase(end + 2, phrase.cost, phrase.findings)
         elif word in _TIME_DETERMINERS or head.word == "times" or word in {"these", "some", "most"}:
             yield Phrase(end, phrase.cost, phrase.findings)
+        elif word in nouns.TITLES:
+            # "Auntie May" is a person.
+            continue
         elif not phrase.is_bare_singular and (phrase.head > start or head.word in WEEKDAYS):
             yield Phrase(end, phrase.cost + SECONDARY_COST, phrase.findings)
 

@@ -168,9 +168,9 @@ def _append_mistake(
     tags = context.tokens[first.position].tags
     is_other_class = 0 in (tags.get(Tag.NOUN), tags.get(Tag.ADJECTIVE))
     is_possible_object = finding.rule is Rule.ING_AFTER_WORD and (
-        Tag.ADJECTIVE in tags or (Tag.NOUN in tags and finding.trigger == "of")
+        Tag.ADJECTIVE in tags or (Tag.NOUN in tags and finding.trigger in {"of", "for", "with"})
     )
-    if first.base not in verbs.COMMON_VERBS and (is_other_class or is_possible_object):
+    if first.base not in verbs.ACTION_VERBS and (is_other_class or is_possible_object):
         doubt = Finding(finding.start, finding.end)
         return _append_chain(tail, chain, slot, IMPLAUSIBLE_COST + SECONDARY_COST, doubt)
     return _append_chain(tail, chain, slot, MISTAKE_COST, finding)

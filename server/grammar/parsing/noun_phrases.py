@@ -6,6 +6,7 @@ from grammar.inflection import MODALS
 from grammar.lexicon import SECONDARY_COST, Slot, Tag
 from grammar.parsing.context import Context, keep_cheapest, memoize
 from grammar.parsing.noun_rules import check_determiner, check_object, is_mass_noun
+from grammar.parsing.pronouns import parse_pronouns
 from grammar.parsing.syntax import (
     DOUBT_COST,
     IMPLAUSIBLE_COST,
@@ -37,7 +38,7 @@ def parse_noun_phrases(context: Context, start: int) -> list[NounPhrase]:
     token = context.tokens[start]
     if not token.word[:1].isalnum() and not token.tags:
         return []
-    phrases = list(_parse_pronouns(context, start))
+    phrases = list(parse_pronouns(context, start))
     for modifier_start in _parse_determiners(context, start):
         phrases += parse_nominals(context, start, modifier_start)
     for phrase in phrases:
@@ -63,37 +64,6 @@ def parse_nominals(context: Context, start: int, modifier_start: int) -> Iterato
             return
         cost += modifier.cost
         findings += modifier.findings
-
-
-def _parse_pronouns(context: Context, start: int) -> Iterator[NounPhrase]:
-    word, following = context.words[start], context.words[start + 1]
-    end = start + 1
-    if person := words.PERSONAL_PRONOUNS.get(words.SUBJECT_CASE.get(word, word)):
-        yield NounPhrase(start, end, start, person)
-        if word in {"you", "we"} and following in {"two", "three", "guys", "boys", "girls", "kids"}:
-            yield NounPhrase(start, end + 1, start, person, PREFERENCE_COST)
-    elif (word, following) == ("a", "few"):
-        yield NounPhrase(start, end + 1, end, Person.THEY, SECONDARY_COST)
-    elif (word, following) in {("no", "one"), ("each", "other"), ("one", "another")}:
-        yield NounPhrase(start, end + 1, end, Person.HE)
-    elif word in words.SINGULAR_PRONOUNS or word in words.REFLEXIVE_PRONOUNS:
-        yield NounPhrase(start, end, start, Person.HE, PREFERENCE_COST)
-        is_modified = following == "else" or Tag.ADJECTIVE in context.tokens[end].tags
-        if word in words.INDEFINITE_PRONOUNS and is_modified:
-            yield NounPhrase(start, end + 1, start, Person.HE, SECONDARY_COST)
-    elif _is_determiner_of_plural(context, start):
-        return
-    elif word in words.PLURAL_PRONOUNS:
-        yield NounPhrase(start, end, start, Person.THEY, SECONDARY_COST)
-    elif word in words.NUMBER_NEUTRAL_PRONOUNS:
-        yield NounPhrase(start, end, start, Person.HE, SECONDARY_COST, is_number_neutral=True)
-
-
-def _is_determiner_of_plural(context: Context, index: int) -> bool:
-    """Recognise "all plans", which is not the pronoun "all" with the verb "plans"."""
-    following = context.tokens[index + 1]
-    is_plural = Tag.PLURAL in following.tags and not following.entry.is_mainly_verb
-    return is_plural and context.words[index] in words.DETERMINERS
 
 
 def _parse_determiners(context: Context, start: int) -> Iterator[int]:
@@ -134,7 +104,7 @@ def _parse_heads(
         yield NounPhrase(
             start, end, head - 1, Person.HE, PREFERENCE_COST, (), previous.word != "one"
         )
-    if head > start and token.word in {"one", "can"}:
+    if head > start and (token.word == "one" or _is_noun_can(context, head)):
         # "I like red one" lacks a determiner.
         yield NounPhrase(
             start, head + 1, head, Person.HE, SECONDARY_COST, (), False, not has_determiner
@@ -155,6 +125,13 @@ def _parse_heads(
     for tag in _HEAD_TAGS:
         if tag in tags and not (token.word in DEICTIC_DAYS and head > start):
             yield from _build_phrases(context, start, modifier_start, head, tag, tags[tag])
+
+
+def _is_noun_can(context: Context, index: int) -> bool:
+    """Tell "The can fell" and "The paint can is red" from the modal of "My sister can plays"."""
+    follows_noun = bool(context.tokens[index - 1].tags.keys() - {Tag.ADJECTIVE, Tag.NUMBER})
+    has_main_verb = any(verb.base != "be" for verb in context.tokens[index + 1].verbs)
+    return context.words[index] == "can" and not (follows_noun and has_main_verb)
 
 
 def _build_phrases(

@@ -74,6 +74,10 @@ def is_implausible(context: Context, subject: NounPhrase | None, chain: Chain, t
 def _ends_before_main_verb(context: Context, chain: Chain, tail: Tail) -> bool:
     """Recognise a clause that stops at an auxiliary although its main verb comes next."""
     last = chain.verbs[-1]
+    if last.base == "do" and len(chain.verbs) == 1:
+        # After its subject or "not", "do" is an auxiliary: "Does it rains?"
+        is_operator = chain.end > last.position + 1
+        return is_operator and tail.end > chain.end and bool(context.tokens[chain.end].verbs)
     if tail.end > chain.end or not (last.base in MODALS or last.base == "be"):
         return False
     slot = Slot.PRESENT_PARTICIPLE if last.base == "be" else Slot.BASE
@@ -95,6 +99,10 @@ def lacks_complement(
     if main.base in MODALS or (is_operator and main.base in {"do", "have"} and not fault):
         return tail.end > chain.end or has_gap or is_inverted
     is_stranded = tail.end > chain.end and context.words[tail.end - 1] in _TRANSITIVE_PREPOSITIONS
+    is_bare_infinitive = main.word == "going" and context.words[chain.end : tail.end] == ["to"]
+    if is_bare_infinitive and chain.negation is not None:
+        # "No, we are not going to."
+        return False
     if is_stranded and not (
         has_gap or is_passive(chain) or tail.non_finite_start or following in WH_WORDS
     ):
@@ -127,11 +135,11 @@ def get_clitic_cost(context: Context, subject: NounPhrase, chain: Chain, tail: T
         # "He's go to school" lacks an -ing more often than a past participle.
         return cost + SECONDARY_COST
     is_active = (
-        (tail.complement in {Complement.OBJECT, Complement.VERB} and main.base != "call")
+        tail.complement in {Complement.OBJECT, Complement.VERB}
         or main.base in INTRANSITIVE_VERBS
         or (main.word == "done" and subject.start > chain.start)
         or chain.verbs[1].base in {"be", "get", "have"}
         or has_perfect_adverb
     )
-    is_state = main.word in {"supposed", "used", "allowed"}
+    is_state = main.word in {"supposed", "used", "allowed", "called"}
     return cost + (-PREFERENCE_COST if is_active and not is_state else SECONDARY_COST)

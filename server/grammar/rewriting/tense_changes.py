@@ -44,8 +44,7 @@ def _plan_main_clause(scope: Scope, tense: Tense) -> VerbPlan | None:
         return _plan_modal(plan, tense)
     if plan.tense is tense:
         return plan
-    is_birth = "born" in (main_word, *scope.tail_words)
-    if is_birth or describe_clause(scope).is_going_to or _has_future_interval(scope):
+    if scope.is_birth or describe_clause(scope).is_going_to or _has_future_interval(scope):
         return None
     has_got = main_word == "got" and plan.tense is Tense.PRESENT_PERFECT
     if has_got and scope.clause.tail.complement in {Complement.OBJECT, Complement.VERB}:

@@ -77,6 +77,10 @@ class Scope:
         return self.clause.verb == "have" and self.object_noun in POSSESSIONS
 
     @property
+    def is_birth(self) -> bool:
+        return "born" in (self.clause.chain.verbs[-1].word, *self.tail_words[:1])
+
+    @property
     def is_visit(self) -> bool:
         """Whether the verb is that of "have been to Japan", whose other tenses use "go"."""
         has_destination = (

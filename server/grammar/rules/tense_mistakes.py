@@ -62,7 +62,9 @@ def _repair_future(scope: Scope, plan: VerbPlan) -> Repair | None:
         future = plan.with_tense(Tense.FUTURE_SIMPLE)
         return Repair(future, Rule.FUTURE_TIME, scope.cues[Cue.FUTURE].text)
     is_condition = clause.role is Role.ADVERBIAL and clause.connector in FUTURE_BARRING_CONNECTORS
-    is_request = clause.connector == "if" and scope.subject_word == "you"
+    # "If you will wait, I will fetch it" is a polite request.
+    has_other_subject = all(other.subject_word != "you" for other in scope.others)
+    is_request = clause.connector == "if" and scope.subject_word == "you" and has_other_subject
     has_future_result = any(
         other.clause.role is Role.MAIN and other.plan.time is Time.FUTURE for other in scope.others
     )
@@ -174,6 +176,9 @@ def _find_past_anchor(scope: Scope, plan: VerbPlan) -> Scope | None:
     is_action = not plan.modal and (is_brief or plan.verb not in verbs.STATE_OR_ACTION_VERBS)
     is_event = is_action and plan.tense is Tense.PRESENT_SIMPLE
     for other in scope.others:
+        # A date of birth begins no story: "I was born in 2016 and I play the flute".
+        if other.is_birth and other.clause.role is Role.MAIN:
+            continue
         is_dated = _is_dated(other, Cue.FINISHED)
         if other.plan.modal or not (other.plan.time is Time.PAST or is_dated):
             continue

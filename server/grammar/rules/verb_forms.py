@@ -56,6 +56,8 @@ def repair_verb_form(scope: Scope) -> Repair:
         case Rule.BASE_AFTER_DO if main.has_slot(Slot.PAST_PARTICIPLE) and _needs_perfect(scope):
             perfect = replace(plan, time=Time.PRESENT, is_perfect=True)
             return Repair(perfect, Rule.WRONG_AUXILIARY, trigger)
+        case Rule.BASE_AFTER_DO if _is_state_participle(scope):
+            return Repair(replace(plan, is_passive=True), Rule.WRONG_AUXILIARY, trigger)
         case Rule.BASE_AFTER_DO if is_ing and _is_in_progress(scope):
             return Repair(replace(plan, is_continuous=True), Rule.WRONG_AUXILIARY, trigger)
         case Rule.NEGATION if "yet" in scope.tail_words and not plan.modal:
@@ -99,6 +101,12 @@ def _needs_perfect(scope: Scope) -> bool:
     return is_finished or has_adverb or scope.is_visit
 
 
+def _is_state_participle(scope: Scope) -> bool:
+    """Recognise "We don't allowed to run" and "I don't scared", which need "be"."""
+    is_state = scope.clause.chain.verbs[-1].word in EMOTION_PARTICIPLES | {"allowed", "supposed"}
+    return is_state and scope.clause.tail.first_object is None
+
+
 def _is_in_progress(scope: Scope) -> bool:
     is_present = scope.plan.time is Time.PRESENT and scope.clause.subject is not None
     return is_present and not (scope.may_be_state or scope.has_cue(Cue.HABIT, Cue.FINISHED))
@@ -137,7 +145,8 @@ def _repair_extra_be(scope: Scope, trigger: str) -> Repair:
     plan = replace(scope.plan, is_passive=False)
     if chain.verbs[1].base in MODALS:
         return Repair(plan, Rule.EXTRA_BE, trigger)
-    if chain.verbs[1].has_slot(Slot.PAST) and len(chain.verbs) == 2:
+    is_result = chain.verbs[1].has_slot(Slot.PAST_PARTICIPLE) and _needs_perfect(scope)
+    if chain.verbs[1].has_slot(Slot.PAST) and len(chain.verbs) == 2 and not is_result:
         plan = replace(plan, time=Time.PAST)
     elif chain.verbs[0].base == "be" and chain.verbs[1].has_slot(Slot.PAST_PARTICIPLE):
         return Repair(replace(plan, is_perfect=True), Rule.WRONG_AUXILIARY, trigger)

@@ -73,8 +73,10 @@ def _has_doubtful_adverb(scope: Scope) -> bool:
 
 
 def _has_doubtful_collocation(scope: Scope) -> bool:
-    """Recognise "arrive to", "afraid from" and "eat medicine"."""
-    verb = scope.plan.verb
+    """Recognise "arrive to", "afraid from", "eat medicine" and "spend an hour to do"."""
+    verb, tail = scope.plan.verb, scope.clause.tail
+    if verb == "spend" and tail.non_finite_start:
+        return scope.context.words[tail.non_finite_start] == "to"
     return (verb, scope.object_noun) in collocations.MISMATCHED_OBJECTS or any(
         pair in collocations.MISMATCHED_PREPOSITIONS for pair in pairwise([verb, *scope.tail_words])
     )

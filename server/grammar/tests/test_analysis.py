@@ -78,6 +78,7 @@ def test_text_without_a_verb_has_no_group(text):
         ("Our ferry, always a slow boat, will leave at six.", Tense.FUTURE_SIMPLE),
         ("Lanterns made of paper have been hung up.", Tense.PRESENT_PERFECT),
         ("Sandy's riding a pony.", Tense.PRESENT_CONTINUOUS),
+        ("Ben you've dropped a sock.", Tense.PRESENT_PERFECT),
         ("We sure did.", Tense.PAST_SIMPLE),
         ("They were singing, weren't they?", Tense.PAST_CONTINUOUS),
         ("I hurt my toe.", Tense.PAST_SIMPLE),

@@ -19,6 +19,7 @@ def assert_corrected(sentence, expected):
         ("Flowers needs water.", "Flowers need water."),
         ("The Wongs owns a boat.", "The Wongs own a boat."),
         ("Mia or Ben feed the fish.", "Mia or Ben feeds the fish."),
+        ("Aunt June live nearby.", "Aunt June lives nearby."),
         ("The twins giggles.", "The twins giggle."),
         ("Today, Mia want soup.", "Today, Mia wants soup."),
         ("They is close to the pier.", "They are close to the pier."),
@@ -40,6 +41,7 @@ def test_short_answer_keeps_only_its_auxiliary(sentence, expected):
     ("sentence", "expected"),
     [
         ("Do they can skate?", "Can they skate?"),
+        ("We will are late.", "We will be late."),
         ("She is must rest.", "She must rest."),
         ("Does it is cold?", "Is it cold?"),
     ],
@@ -51,6 +53,7 @@ def test_second_finite_verb_replaces_the_auxiliary(sentence, expected):
 @pytest.mark.parametrize(
     ("sentence", "expected"),
     [
+        ("They don't allowed to dive.", "They aren't allowed to dive."),
         ("What does Ben eating?", "What is Ben eating?"),
         ("Did she ever been to Macau?", "Has she ever been to Macau?"),
     ],
@@ -68,6 +71,7 @@ def test_do_is_replaced_when_the_verb_needs_another_auxiliary(sentence, expected
         ("The puppy is bark.", "The puppy is barking."),
         ("Ben's feed the cat.", "Ben is feeding the cat."),
         ("My kite stolen yesterday.", "My kite was stolen yesterday."),
+        ("She was fell over.", "She fell over."),
         ("We were danced at the party.", "We danced at the party."),
     ],
 )
@@ -127,6 +131,8 @@ def test_extra_preposition_is_removed(sentence, expected):
     ("sentence", "expected"),
     [
         ("Before go to bed, I read.", "Before going to bed, I read."),
+        ("Does it snows a lot?", "Does it snow a lot?"),
+        ("My uncle can bakes bread.", "My uncle can bake bread."),
         ("Let's singing.", "Let's sing."),
         ("We are going to visiting Macau.", "We are going to visit Macau."),
     ],
@@ -169,6 +175,7 @@ def test_past_perfect_correction_cites_the_other_clause():
     [
         "The smell of onions and garlic is strong.",
         "Maria is my cousin.",
+        "Canadians like hockey.",
         "Ben can skate, can't he?",
         "We go to skating lessons.",
         "She has a white hair on her sleeve.",
@@ -194,6 +201,7 @@ def test_right_sentence_that_resembles_a_mistake_is_confirmed(sentence):
         "The dog ran home, its tail wagging.",
         "After we baked all those buns.",
         "Off we go.",
+        "Mia was born in 2018 and she plays chess.",
         "We moved last year, so I take the bus.",
         "I play the flute and won a medal.",
     ],
@@ -212,6 +220,7 @@ def test_unusual_right_sentence_is_not_corrected(sentence):
         "Ben is the most fastest runner.",
         "Ben is the fastest than me.",
         "We have any eggs.",
+        "We spent a day to paint it.",
         "I want a two apples.",
         "Most of children like it.",
         "We leave on six o'clock.",

@@ -79,7 +79,7 @@ NEGATIVE_WORDS = split_words("never nobody nothing none no hardly seldom rarely 
 # Adverbs that can stand before the main verb, besides those in -ly.
 MEDIAL_ADVERBS = FREQUENCY_ADVERBS | split_words(
     "already just ever still also even all both now then soon once almost first therefore sure"
-    " nevertheless"
+    " nevertheless likely kinda"
 )
 ADVERBS_BEFORE_NEGATION = split_words("still probably certainly definitely sometimes also")
 DEGREE_ADVERBS = split_words(

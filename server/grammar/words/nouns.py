@@ -52,7 +52,8 @@ MASCOT_NAME = "hop"
 # Words that are names even in lower case.
 NAMES = split_words(
     """mum mom mummy mommy dad daddy grandma grandpa granny grandad mother father santa peter tom
-    ben jack john sam bob max nick sue ken lily daisy ruby ivy amy mary tim jenny kitty billy"""
+    ben jack john sam bob max nick sue ken lily daisy ruby ivy amy mary tim jenny kitty billy
+    minecraft roblox youtube pokemon disneyland"""
 )
 
 # Nouns that are grammatical in the singular without a determiner.
@@ -133,7 +134,7 @@ ACTIVITY_NOUNS = split_words("hobby hobbies job sport activity pastime dream exe
 PLURAL_MODIFIERS = split_words("sports clothes games arts sales drinks savings")
 POSSESSIONS = split_words(
     "brother sister dog cat pet rabbit book pen pencil bag toy bike car computer house hair eye"
-    " nose leg tail ear"
+    " nose leg tail ear bicycle schoolbag phone watch hamster cousin"
 )
 # Each subject maps to the verbs that state a fact of nature about it.
 NATURAL_SUBJECTS = {

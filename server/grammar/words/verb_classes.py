@@ -89,7 +89,7 @@ COMMON_VERBS = split_words(
 # Words whose other dictionary uses ("a like", "I am broke") would hide a learner's mistake.
 VERB_ONLY_WORDS = split_words(
     """like likes broke go goes eat eats see sees know knows come comes live studied learned
-    collect pretend scare"""
+    collect pretend scare fell"""
 )
 # Spellings of rare words that are far more often a misspelt -ing form.
 MISSPELLING_HOMOGRAPHS = split_words("siting wining planing writting begining ringed haves dos")
@@ -115,12 +115,13 @@ PASSIVE_PRONE_VERBS = split_words(
 # Verbs for events that are too brief to be interrupted.
 PUNCTUAL_VERBS = split_words(
     """arrive start begin stop finish end fall break drop hit lose find see meet open close ring
-    leave scream shout jump wake get go come say tell give buy win hurt cut call smile laugh"""
+    leave scream shout jump wake get go come say tell give buy win hurt cut call smile laugh
+    put"""
 )
 # "By" after one of these gives a place, not an agent: "walk by the river".
 MOTION_VERBS = split_words("walk run stand play pass stop jog cycle be")
 # A person is almost never the subject of their passive: "I was played with my friends".
-ACTIVITY_VERBS = split_words("play dance sing cook jump study climb work learn win")
+ACTIVITY_VERBS = split_words("play dance sing cook jump study climb work learn win feel")
 # After "never", these usually report an experience rather than a habit.
 EXPERIENCE_VERBS = split_words("see meet hear try visit")
 # After "be", a bare form of one of these is more often a verb without its -ing than a noun.
