@@ -24,6 +24,7 @@ export default function Button({
   variant = 'filled',
   palette = palettes.blue,
   isCompact = false,
+  textVariant = isCompact ? 'label' : 'heading',
   isDisabled = false,
   isLoading = false,
   faceStyle,
@@ -51,11 +52,7 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={text} />}
       {!isLoading && icon && <Icon name={icon} size={22} color={text} />}
-      <AppText
-        variant={isCompact ? 'label' : 'heading'}
-        color={text}
-        style={styles.label}
-      >
+      <AppText variant={textVariant} color={text} style={styles.label}>
         {label}
       </AppText>
       {children}

@@ -43,9 +43,23 @@ export default function TenseComparisonScreen({ navigation }) {
   const createSetter = key => value =>
     setSelection({ ...selection, [key]: value });
 
+  const header = (
+    <ScreenHeader title={t('comparison.title')}>
+      <Button
+        isCompact
+        variant="outlined"
+        textVariant="screenSubtitle"
+        icon="ear-hearing"
+        label={t('listening.shortTitle')}
+        aria-label={t('listening.title')}
+        onPress={() => navigation.navigate('ListeningRound')}
+      />
+    </ScreenHeader>
+  );
+
   return (
     <Screen
-      header={<ScreenHeader title={t('comparison.title')} />}
+      header={header}
       hasColumns
       contentStyle={isWide && styles.wideContent}
     >
@@ -94,13 +108,6 @@ export default function TenseComparisonScreen({ navigation }) {
             value={sceneId}
             palette={palette}
             onChange={createSetter('sceneId')}
-          />
-          <Button
-            isCompact
-            variant="outlined"
-            icon="ear-hearing"
-            label={t('listening.title')}
-            onPress={() => navigation.navigate('ListeningRound')}
           />
         </>
       </Columns>
