@@ -56,10 +56,6 @@ const STACKS = [
     [openParentSettings, 'Credits'],
     ['Credits', 'ParentCorner'],
   ],
-  [
-    ['Time machine', 'Listening game'],
-    ['ListeningRound', 'TenseComparison'],
-  ],
 ].map(([steps, routeNames]) => ({ steps, routeNames }));
 
 const ROUNDS = [
@@ -69,6 +65,11 @@ const ROUNDS = [
     routeName: 'VerbTest',
     steps: ['Verbs', 'Test me'],
     destination: 'IrregularVerbs',
+  },
+  {
+    routeName: 'ListeningRound',
+    steps: ['Time machine', 'Listening game'],
+    destination: 'TenseComparison',
   },
 ];
 

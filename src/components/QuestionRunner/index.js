@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { colors } from '../../config/theme';
 import { gradeAnswer } from '../../utils/grading';
-import { Screen } from '../shared';
-import LeaveConfirmation from './LeaveConfirmation';
 import QuestionPage from './QuestionPage';
-import RoundHeader from './RoundHeader';
+import RoundScreen from './RoundScreen';
 
 /**
  * Asks `questions` one at a time.
@@ -47,16 +44,11 @@ export default function QuestionRunner({
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      backgroundColor={colors.card}
-      header={
-        <RoundHeader
-          questionNumber={questionIndex + 1}
-          answeredCount={results.length}
-          total={questions.length}
-        />
-      }
+    <RoundScreen
+      questionNumber={questionIndex + 1}
+      answeredCount={results.length}
+      total={questions.length}
+      leaveMessage={leaveMessage}
     >
       <QuestionPage
         key={question.id}
@@ -65,10 +57,6 @@ export default function QuestionRunner({
         onCheck={checkAnswer}
         onContinue={continueRound}
       />
-      <LeaveConfirmation
-        isRequired={results.length < questions.length}
-        message={leaveMessage}
-      />
-    </Screen>
+    </RoundScreen>
   );
 }

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RoundHeader from '../../../components/QuestionRunner/RoundHeader';
+import RoundScreen from '../../../components/QuestionRunner/RoundScreen';
 import RoundSummary from '../../../components/RoundSummary';
-import { Screen } from '../../../components/shared';
-import { colors } from '../../../config/theme';
 import ListeningQuestion from './ListeningQuestion';
 
 export default function ListeningRound({ sentences }) {
@@ -21,16 +19,11 @@ export default function ListeningRound({ sentences }) {
     );
   }
   return (
-    <Screen
-      isScrollable={false}
-      backgroundColor={colors.card}
-      header={
-        <RoundHeader
-          questionNumber={sentenceIndex + 1}
-          answeredCount={results.length}
-          total={sentences.length}
-        />
-      }
+    <RoundScreen
+      questionNumber={sentenceIndex + 1}
+      answeredCount={results.length}
+      total={sentences.length}
+      leaveMessage={t('listening.leaveMessage')}
     >
       <ListeningQuestion
         key={sentenceIndex}
@@ -41,6 +34,6 @@ export default function ListeningRound({ sentences }) {
         }
         onContinue={() => setSentenceIndex(sentenceIndex + 1)}
       />
-    </Screen>
+    </RoundScreen>
   );
 }
