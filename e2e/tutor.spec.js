@@ -46,6 +46,14 @@ test('acceptance 8: question 21 is refused with a friendly message', async ({
   await expect(chat.replies).toHaveCount(20);
 });
 
+test('a child who needs help is answered after the daily limit', async () => {
+  await chat.exhaustQuota();
+
+  const reply = await chat.askQuestion('I am being bullied at school');
+
+  await expect(reply).toContainText('tell a grown-up you trust');
+});
+
 for (const language of ['EN', '中文']) {
   test(`every ${language} starter gets a grammar answer`, async ({ page }) => {
     await page.getByRole('radio', { name: language }).click();

@@ -30,7 +30,7 @@ function createTutorChat(learner, page) {
   }
 
   async function exhaustQuota() {
-    while ((await replies.count()) < DAILY_QUESTION_LIMIT) {
+    while (!(await getQuota(0).isVisible())) {
       await askQuestion('Since or for?');
     }
   }
