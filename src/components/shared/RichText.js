@@ -3,10 +3,12 @@ import { fonts } from '../../config/theme';
 import AppText from './AppText';
 
 const WORD_JOINER = '\u2060';
+// Matches the hyphen of "-ed" and "verb-ing", but not that of "grown-up".
+const SUFFIX_HYPHEN = /(^|[^a-z]|verb)-(?=[a-z])/gi;
 
 /** Renders `text` with **bold** spans, and keeps a suffix such as -ed on one line. */
 export default function RichText({ text, ...textProps }) {
-  const spans = text.replace(/-(?=[a-z])/g, `-${WORD_JOINER}`).split('**');
+  const spans = text.replace(SUFFIX_HYPHEN, `$&${WORD_JOINER}`).split('**');
   return (
     <AppText {...textProps}>
       {spans.map((span, index) => (

@@ -17,14 +17,13 @@ export default function ConversationEnd() {
   if (lastMessage?.status === 'sending') {
     return <ThinkingBubble />;
   }
+  if (lastMessage?.kind === 'support') {
+    return null;
+  }
   if (isLimitReached) {
     return <LimitCard />;
   }
-  if (
-    !isOnline ||
-    lastMessage?.status === 'failed' ||
-    lastMessage?.kind === 'support'
-  ) {
+  if (!isOnline || lastMessage?.status === 'failed') {
     return null;
   }
   return <Suggestions key={lastMessage?.id} />;
