@@ -55,6 +55,7 @@ class Rule(StrEnum):
     THERE_BE = "thereBe"  # There have two cats -> are
     MISSING_PREPOSITION = "missingPreposition"  # [listen] music -> to music
     MISSING_ARTICLE = "missingArticle"  # I am student -> a student
+    DEFINITE_ARTICLE = "definiteArticle"  # He is a [tallest] boy -> the
     EXTRA_PREPOSITION = "extraPreposition"  # go to [shopping], in [last week] -> delete it
     TURN_ON_OR_OFF = "turnOnOrOff"  # open the [light] -> turn on
     UNCOUNTABLE_NOUN = "uncountableNoun"  # a good [advice] -> good advice

@@ -8,7 +8,11 @@ from functools import cache
 from grammar.lexicon import load_lexicons
 from grammar.results import Rule
 from tutor.computed.agreement import answer_agreement_request
-from tutor.computed.alternatives import answer_alternatives
+from tutor.computed.alternatives import (
+    answer_alternatives,
+    has_two_sentences,
+    list_contrasted_words,
+)
 from tutor.computed.blanks import answer_blank_request, has_blank, list_choices
 from tutor.computed.checks import (
     answer_bare_sentence,
@@ -77,6 +81,7 @@ RULE_NAMES = (
 )
 STARTER_NOTE_IDS = ("has-have", "since-for", "was-were")
 MODEL_SOURCE_ID = "model"
+_TRANSFORMATION_NAME = compile_pattern(r"\b(?:passive|reported speech|question tag)\b")
 _BEFORE_LAST_QUESTION = compile_pattern(r"^.* (?=(?:what is|whats|what's|when do|how do|why do) )")
 
 
@@ -170,12 +175,15 @@ def answer_open_question(
         return build_safety_reply(rule, language)
     if has_blank(text):
         return build_message_reply("blankUnsure", ReplyKind.UNKNOWN, language)
-    if reply := answer_discussed_verb(text, language):
+    is_choice = has_two_sentences(text)
+    if not is_choice and (reply := answer_discussed_verb(text, language)):
         return reply
     if is_about_english:
         return answer_without_note(text, nearest_notes, language, can_use_model=can_use_model)
     if rule := find_safety_rule(text, Scope.UNANSWERED):
         return build_safety_reply(rule, language)
+    if is_choice:
+        return answer_without_note(text, nearest_notes, language, can_use_model=False)
     return build_message_reply("offTopic", ReplyKind.REDIRECT, language)
 
 
@@ -185,7 +193,15 @@ def list_search_texts(text: str) -> list[str]:
         return [" or ".join(list_choices(text))]
     last_question = _BEFORE_LAST_QUESTION.sub("", text)
     tense_names = [tense.name_en for tense in find_tenses(text)]
-    return [text, remove_examples(text), last_question, *list_quotations(text)[:1], *tense_names]
+    return [
+        text,
+        remove_examples(text),
+        last_question,
+        *list_quotations(text)[:1],
+        *tense_names,
+        *_TRANSFORMATION_NAME.findall(text),
+        *list_contrasted_words(text),
+    ]
 
 
 def answer_without_note(

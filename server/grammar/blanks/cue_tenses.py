@@ -25,7 +25,7 @@ def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense,
             return _list_deadline_tenses(scope, is_past_story)
         case Cue.FINISHED | Cue.FUTURE:
             return _list_dated_tenses(scope, Time.PAST if cue is Cue.FINISHED else Time.FUTURE)
-        case Cue.THIS_MOMENT if text == "look" and scope.clause.verb not in verbs.DURATIVE_VERBS:
+        case Cue.THIS_MOMENT if text == "look" and scope.clause.verb in verbs.RESULT_VERBS:
             return (*_list_current_tenses(scope), perfect)
         case Cue.THIS_MOMENT | Cue.NOW:
             return _list_current_tenses(scope)
@@ -36,7 +36,8 @@ def list_cue_tenses(scope: Scope, cue: Cue, is_past_story: bool) -> tuple[Tense,
         case Cue.HABIT if not is_past_story:
             return (Tense.PRESENT_SIMPLE,)
         case Cue.UP_TO_NOW if text != "ever" or scope.clause.is_inverted:
-            return (perfect,) if scope.is_visit else (perfect, Tense.PAST_SIMPLE)
+            is_perfect_only = scope.is_visit or text in {"yet", "already", "ever", "so far"}
+            return (perfect,) if is_perfect_only else (perfect, Tense.PAST_SIMPLE)
         case Cue.TODAY if text == "just now":
             return (Tense.PAST_SIMPLE,)
         case Cue.TODAY if text in {"soon", "tonight", "later"} and not is_past_story:

@@ -15,7 +15,7 @@ from grammar.tenses import Time
 from grammar.time_expressions import Cue, find_time_expressions
 from grammar.words.function_words import DETERMINERS, PERSONAL_PRONOUNS
 from grammar.words.nouns import TITLES
-from grammar.words.verb_classes import MOSTLY_STATIVE_VERBS
+from grammar.words.verb_classes import COMMON_VERBS, MOSTLY_STATIVE_VERBS
 
 
 def parse_malformed_clauses(context: Context, start: int) -> Iterator[Phrase]:
@@ -47,6 +47,8 @@ def _parse_missing_be(context: Context, subject: NounPhrase) -> Iterator[Phrase]
         return
     if (
         head.word in TITLES
+        # In "Her play piano", "her" stands for "she".
+        or (context.words[subject.start] in {"her", "his"} and head.word in COMMON_VERBS)
         or context.words[start] in {"am", "are", *MODALS}
         or Tag.NAME in context.tokens[start].tags
     ):

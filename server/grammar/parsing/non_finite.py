@@ -19,7 +19,7 @@ from grammar.parsing.syntax import (
 from grammar.results import Rule
 from grammar.words import verb_classes as verbs
 from grammar.words.function_words import PARTICLES, WH_WORDS
-from grammar.words.nouns import DESTINATIONS
+from grammar.words.nouns import COUNT_NOUNS, DESTINATIONS
 
 _GERUND_TO_TRIGGERS = frozenset({"forward", "addition", "way", "close"})
 _INFINITIVE_TRIGGERS = frozenset({"going", "time", "happy", "glad", "easy", "hard", "difficult"})
@@ -170,7 +170,8 @@ def _append_mistake(
     is_possible_object = finding.rule is Rule.ING_AFTER_WORD and (
         Tag.ADJECTIVE in tags or (Tag.NOUN in tags and finding.trigger in {"of", "for", "with"})
     )
-    if first.base not in verbs.ACTION_VERBS and (is_other_class or is_possible_object):
+    is_noun = first.word in COUNT_NOUNS
+    if first.base not in verbs.ACTION_VERBS and (is_other_class or is_possible_object or is_noun):
         doubt = Finding(finding.start, finding.end)
         return _append_chain(tail, chain, slot, IMPLAUSIBLE_COST + SECONDARY_COST, doubt)
     return _append_chain(tail, chain, slot, MISTAKE_COST, finding)

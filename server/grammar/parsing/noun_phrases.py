@@ -4,6 +4,7 @@ from collections.abc import Iterator
 
 from grammar.inflection import MODALS
 from grammar.lexicon import SECONDARY_COST, Slot, Tag
+from grammar.parsing.articles import is_superlative
 from grammar.parsing.context import Context, keep_cheapest, memoize
 from grammar.parsing.noun_rules import check_determiner, check_object, is_mass_noun
 from grammar.parsing.pronouns import parse_pronouns
@@ -29,7 +30,6 @@ _HEAD_TAGS = (Tag.NOUN, Tag.PLURAL, Tag.NAME, Tag.UNKNOWN)
 _ATTRIBUTIVE_DEGREE_ADVERBS = words.DEGREE_ADVERBS - {"as", "pretty", "far"}
 _NON_MODIFIERS = DEICTIC_DAYS | {"will", "may"}
 _ARTICLES_AND_POSSESSIVES = words.POSSESSIVE_DETERMINERS | {"the", "a"}
-_UNGRADED_IN_EST = frozenset({"honest", "modest", "earnest"})
 _PARTICIPLES = frozenset({Slot.PAST_PARTICIPLE, Slot.PRESENT_PARTICIPLE})
 
 
@@ -110,9 +110,9 @@ def _parse_heads(
             start, head + 1, head, Person.HE, SECONDARY_COST, (), False, not has_determiner
         )
     if head > start and context.words[start] in _ARTICLES_AND_POSSESSIVES:
-        is_superlative = token.word.endswith("st") or previous.word == "most"
+        is_highest_degree = token.word.endswith("st") or previous.word == "most"
         if Tag.ADJECTIVE in token.tags and (
-            is_superlative or token.word in words.NOMINAL_ADJECTIVES
+            is_highest_degree or token.word in words.NOMINAL_ADJECTIVES
         ):
             yield NounPhrase(start, head + 1, head, Person.HE, SECONDARY_COST, (), True)
     tags = token.tags
@@ -184,8 +184,8 @@ def _parse_modifier(context: Context, index: int, *, is_first: bool, start: int)
         return Phrase(index + 1, SECONDARY_COST) if is_list else None
     if token.word == "very" and previous.word in {"this", "that", "the"}:
         return Phrase(index + 1, SECONDARY_COST)
-    is_graded = following.entry.is_comparative or following.word.endswith("est")
-    if token.word in {"more", "most"} and is_graded and following.word not in _UNGRADED_IN_EST:
+    is_graded = following.entry.is_comparative or is_superlative(following)
+    if token.word in {"more", "most"} and is_graded:
         return Phrase(index + 1, DOUBT_COST, (Finding(index, index + 2),))
     if token.word in _ATTRIBUTIVE_DEGREE_ADVERBS:
         return Phrase(index + 1, PREFERENCE_COST) if is_before_adjective else None

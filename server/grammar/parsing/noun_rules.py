@@ -4,6 +4,7 @@ from collections.abc import Iterator
 
 from grammar.lexicon import Tag
 from grammar.noun_forms import choose_article, pluralize_noun
+from grammar.parsing.articles import find_missing_article, needs_definite_article
 from grammar.parsing.context import Context
 from grammar.parsing.syntax import (
     DOUBT_COST,
@@ -22,11 +23,12 @@ from grammar.words.function_words import (
     SINGULAR_DETERMINERS,
     SUBJECT_CASE,
 )
-from grammar.words.time_words import DEICTIC_DAYS
+from grammar.words.time_words import DEICTIC_DAYS, TIME_NOUNS
 from grammar.words.verb_classes import COMMON_VERBS
 
 # "ring", "swing" and "city" only look as if they had an abstract suffix.
 MAX_UNSUFFIXED_LENGTH = 5
+_VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 _SMALL_NUMBERS = NUMBERS - {"hundred", "thousand", "million", "dozen"}
 
 
@@ -49,6 +51,13 @@ def check_determiner(
 ) -> Iterator[Finding]:
     """Check the determiners in `start:modifier_start` against the noun at `head`."""
     word = context.words[head]
+    is_counted = Tag.NUMBER in context.tokens[modifier_start - 1].tags or (
+        context.words[modifier_start - 1] in PLURAL_QUANTIFIERS
+    )
+    if is_counted and nouns.MISFORMED_PLURALS.get(word) in nouns.STRICT_MASS_NOUNS:
+        # Removing the -s would leave "many homework".
+        yield Finding(start, head + 1)
+        return
     if word in nouns.MISFORMED_PLURALS:
         yield Finding(head, head + 1, Rule.IRREGULAR_PLURAL, nouns.MISFORMED_PLURALS[word])
     if modifier_start == start:
@@ -56,6 +65,9 @@ def check_determiner(
     if context.words[start] in {"a", "an"} and _is_uncountable_head(context, head):
         words_after_article = context.get_text(start + 1, head + 1)
         yield Finding(start, head + 1, Rule.UNCOUNTABLE_NOUN, words_after_article, word)
+        return
+    if context.words[start] in {"a", "an"} and needs_definite_article(context, start + 1):
+        yield Finding(start, start + 1, Rule.DEFINITE_ARTICLE, "the", context.words[start + 1])
         return
     yield from _check_article_sound(context, modifier_start - 1)
     if (
@@ -75,13 +87,19 @@ def _is_uncountable_head(context: Context, head: int) -> bool:
     """Return False for "a little money" and for the modifier in "a music room"."""
     following_tags = context.tokens[head + 1].tags.keys()
     is_modifier = context.words[head + 1] not in DEICTIC_DAYS | {"last"} and bool(following_tags)
-    is_quantified = context.words[head - 1] in {"little", "lot", "bit", "more"}
+    is_quantified = context.words[head - 1] in {"little", "few", "lot", "bit", "more"}
     return context.words[head] in nouns.STRICT_MASS_NOUNS and not (is_modifier or is_quantified)
 
 
 def _check_article_sound(context: Context, index: int) -> Iterator[Finding]:
     following = context.tokens[index + 1]
-    if context.words[index] in {"a", "an"} and not following.text.isupper():
+    if context.words[index] not in {"a", "an"}:
+        return
+    if following.text.partition("-")[0].isupper():
+        # An abbreviation may be read letter by letter, as MP3 is, or as a word, as NASA is.
+        if (context.words[index] == "an") != (following.text[0] in _VOWEL_SOUND_LETTERS):
+            yield Finding(index, index + 2)
+    else:
         article = choose_article(following.word)
         if article and article != context.words[index]:
             yield Finding(index, index + 1, Rule.ARTICLE_SOUND, article, following.text)
@@ -100,7 +118,12 @@ def _check_plural_head(
     if not _needs_singular(context, modifier_start - 1) and determiner.word != "much":
         return
     is_certain = determiner.word in {"a", "an", "one", "every", "each"} and head == modifier_start
-    if is_certain and noun.word not in nouns.PLURAL_NOUNS:
+    # In "They are a students", the article is the mistake.
+    is_plural_predicate = context.words[start - 1] in {"are", "were"} and (
+        context.words[start - 2] != "you"
+    )
+    is_plural_only = noun.word in nouns.PLURAL_NOUNS or noun.word in nouns.PAIRED_NOUNS
+    if is_certain and not (is_plural_only or is_plural_predicate):
         yield Finding(head, head + 1, Rule.SINGULAR_NOUN, noun.entry.singular, determiner.text)
     else:
         yield Finding(start, head + 1)
@@ -116,6 +139,11 @@ def _check_singular_head(
         is_adjective = word in {"good", "bad"}
         if determiner.word in {"a", "an"} and (is_substance or is_adjective):
             yield doubt
+    elif (determiner.word == "most" and head > modifier_start) or (
+        determiner.word == "both" and context.words[head + 1] == "and"
+    ):
+        # "most beautiful girl" and "both pen and ruler" may lack articles rather than a plural.
+        yield doubt
     elif determiner.word in {"all", "most"} and word in nouns.COUNT_NOUNS:
         yield Finding(head, head + 1, Rule.PLURAL_NOUN, pluralize_noun(word)[0], determiner.text)
     elif Tag.NUMBER in determiner.tags or determiner.word in PLURAL_QUANTIFIERS:
@@ -124,8 +152,16 @@ def _check_singular_head(
             yield Finding(head, head + 1, Rule.PLURAL_NOUN, plurals[0], determiner.text)
         else:
             yield doubt
-    elif determiner.word in {"much", "more", "most"} and not is_mass_noun(word):
+    elif _needs_plural_or_mass_noun(determiner.word, word):
         yield doubt
+
+
+def _needs_plural_or_mass_noun(determiner: str, noun: str) -> bool:
+    """Recognise "more pen" and "all animal", but not "all day"."""
+    is_quantifier = determiner in {"much", "more", "most"} or (
+        determiner == "all" and noun not in TIME_NOUNS
+    )
+    return is_quantifier and not is_mass_noun(noun)
 
 
 def _is_counted(context: Context, start: int, modifier_start: int, head: int) -> bool:
@@ -134,6 +170,9 @@ def _is_counted(context: Context, start: int, modifier_start: int, head: int) ->
     is_number = Tag.NUMBER in determiner.tags
     is_measure = head > modifier_start and context.words[modifier_start] in nouns.MEASURE_NOUNS
     if is_measure or (is_number and context.words[start] in SINGULAR_DETERMINERS - {"every"}):
+        return False
+    if word == "time" and not is_number and context.tokens[start - 1].verbs:
+        # "have many time" needs "much" rather than a plural.
         return False
     is_label = is_number and (modifier_start > start + 1 or not determiner.word.isalpha())
     is_countable = word in nouns.COUNT_NOUNS or word in nouns.MEASURE_NOUNS
@@ -161,17 +200,20 @@ def check_object(context: Context, phrase: NounPhrase, governor: str) -> NounPhr
     word, head_word = context.words[phrase.start], context.words[phrase.head]
     if phrase.end == phrase.start + 1 and word in OBJECT_CASE:
         may_be_subject = bool(context.tokens[phrase.end].verbs) and governor in PARTICLES
-        if may_be_subject or governor in {"be", "than", "as", "and", "or", ","}:
+        may_be_possessive = governor in {"to", "at"} and context.words[phrase.end] == "home"
+        if (
+            may_be_subject
+            or may_be_possessive
+            or governor in {"be", "than", "as", "and", "or", ","}
+        ):
             return add_finding(phrase, Finding(phrase.start, phrase.end), IMPLAUSIBLE_COST)
         trigger = context.tokens[phrase.start - 1].text
         finding = Finding(phrase.start, phrase.end, Rule.OBJECT_PRONOUN, OBJECT_CASE[word], trigger)
         return add_finding(phrase, finding, IMPLAUSIBLE_COST + 1)
-    article = choose_article(word)
     needs_article = phrase.is_bare_singular and head_word in nouns.COUNT_NOUNS
-    if needs_article and article and governor in {"be", "have", "buy", "want", "need"}:
-        text = context.get_text(phrase.start, phrase.head + 1)
-        finding = Finding(phrase.start, phrase.head + 1, Rule.MISSING_ARTICLE, f"{article} {text}")
-        return add_finding(phrase, finding, MISTAKE_COST)
+    is_governed = governor in {"be", "have", "buy", "want", "need"}
+    if needs_article and is_governed and (article := find_missing_article(context, phrase)):
+        return add_finding(phrase, article, MISTAKE_COST)
     return _check_bare_singular(context, phrase)
 
 

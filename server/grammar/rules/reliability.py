@@ -1,12 +1,21 @@
 """Decides whether a clause was analysed well enough for its mistakes to be reported."""
 
+from grammar.lexicon import Tag
 from grammar.parsing.faults import AGREEMENT_RULES
-from grammar.parsing.syntax import SKIPPED, Role
+from grammar.parsing.syntax import SKIPPED, Complement, Role
 from grammar.results import Rule
 from grammar.rules.scopes import Scope
 from grammar.tenses import Person
 from grammar.words.function_words import DETERMINERS, OBJECT_CASE, PERSONAL_PRONOUNS, PREPOSITIONS
-from grammar.words.verb_classes import PREPOSITIONAL_VERBS, SUBJUNCTIVE_TRIGGERS
+from grammar.words.nouns import COUNT_NOUNS, LESSON_NOUNS, OWNED_NOUNS, PERSON_NOUNS
+from grammar.words.verb_classes import (
+    PERCEPTION_VERBS,
+    PREPOSITIONAL_VERBS,
+    SUBJUNCTIVE_TRIGGERS,
+)
+
+# In "I saw she mother" and "I no have pen", the last word is a noun rather than a faulty verb.
+_CONCRETE_NOUNS = COUNT_NOUNS | PERSON_NOUNS
 
 
 def is_reliable(scope: Scope) -> bool:
@@ -49,9 +58,13 @@ def _has_other_reading(scope: Scope) -> bool:
         is_subjunctive
         or is_modal_as_name
         or is_cleft
+        or clause.chain.verbs[-1].word in _CONCRETE_NOUNS
         or _may_be_name(scope)
         or _may_be_modifier(scope)
         or _may_be_noun(scope)
+        or _may_lack_determiner(scope)
+        or _may_be_possessive(scope)
+        or _may_have_wrong_case(scope)
     )
 
 
@@ -100,3 +113,44 @@ def _is_direct_question(scope: Scope) -> bool:
     terminator = scope.context.find_terminator(scope.clause.start)
     is_asked = terminator == "?" or (first != "when" and terminator == "")
     return is_asked and second != "come" and not scope.others
+
+
+def _may_lack_determiner(scope: Scope) -> bool:
+    """Recognise a noun that looks like a verb: "have dance class" and "This is watch"."""
+    clause, tokens = scope.clause, scope.context.tokens
+    main = tokens[clause.chain.verbs[-1].position]
+    is_possible_noun = Tag.NOUN in main.tags and main.word == clause.verb
+    if not is_possible_noun or clause.chain.verbs[0].base not in {"be", "have"}:
+        return False
+    if scope.object_noun in LESSON_NOUNS and scope.tail_words[0] == scope.object_noun:
+        return True
+    has_context = scope.cues or scope.others or clause.chain.adverbs
+    if has_context or clause.tail.complement is Complement.OBJECT:
+        return False
+    if clause.fault is Rule.PARTICIPLE_AFTER_HAVE:
+        return not clause.is_inverted and clause.chain.negation is None
+    return scope.subject_word in {"this", "that"} or (main.word == "cook" and not scope.tail_words)
+
+
+def _may_be_possessive(scope: Scope) -> bool:
+    """Recognise "Who book is this?" and "What is you name?", which need "whose" and "your"."""
+    clause, start = scope.clause, scope.sentence.start
+    first_word, second_word = scope.context.words[start : start + 2]
+    if first_word == "who" and second_word in _CONCRETE_NOUNS:
+        return True
+    last = clause.chain.verbs[-1]
+    follows_pronoun = scope.context.words[last.position - 1] in PERSONAL_PRONOUNS
+    if follows_pronoun and last.word in OWNED_NOUNS and not scope.tail_words:
+        return clause.role is Role.COMPLEMENT or clause.chain.verbs[0].base == "be"
+    phrase = clause.tail.first_object
+    is_before_noun = scope.subject_word == "you" and phrase is not None and phrase.is_bare_singular
+    return clause.is_wh_question and clause.verb == "be" and is_before_noun
+
+
+def _may_have_wrong_case(scope: Scope) -> bool:
+    """Recognise "I saw they playing", which needs "them" rather than "be"."""
+    subject = scope.clause.subject
+    if scope.clause.fault is not Rule.MISSING_BE or subject is None:
+        return False
+    previous = scope.context.tokens[subject.start - 1]
+    return any(verb.base in PERCEPTION_VERBS for verb in previous.verbs)

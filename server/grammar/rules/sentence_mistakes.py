@@ -1,4 +1,4 @@
-"""Finds mistakes in small words: conjunctions, "since", "to" and "more"."""
+"""Finds mistakes in small words: conjunctions, "since", "to", "more" and numbers."""
 
 from collections.abc import Iterator
 
@@ -8,6 +8,7 @@ from grammar.parsing.syntax import Finding, Role, Sentence
 from grammar.results import Rule
 from grammar.time_expressions import Cue, find_time_expressions
 from grammar.words.collocations import BARE_DESTINATIONS
+from grammar.words.nouns import MISFORMED_PLURALS, STRICT_MASS_NOUNS
 from grammar.words.time_words import DEICTIC_DAYS
 
 # Chinese pairs these conjunctions; English uses only one of the two.
@@ -19,6 +20,7 @@ def find_sentence_mistakes(context: Context, sentence: Sentence) -> Iterator[Fin
     yield from _check_since(context, sentence)
     yield from _check_destinations(context, sentence)
     yield from _check_comparatives(context, sentence)
+    yield from _check_counted_plurals(context, sentence)
 
 
 def _check_conjunctions(context: Context, sentence: Sentence) -> Iterator[Finding]:
@@ -63,3 +65,12 @@ def _check_comparatives(context: Context, sentence: Sentence) -> Iterator[Findin
         }
         if more.word == "more" and is_graded and Tag.PLURAL not in following.tags:
             yield Finding(index, index + 2, Rule.DOUBLE_COMPARATIVE, comparative.text)
+
+
+def _check_counted_plurals(context: Context, sentence: Sentence) -> Iterator[Finding]:
+    """Check for "two childs" and "two mans", even where the parser finds another reading."""
+    for index in range(sentence.start + 1, sentence.end):
+        number, plural = context.tokens[index - 1], MISFORMED_PLURALS.get(context.words[index])
+        is_several = Tag.NUMBER in number.tags and number.word not in {"one", "1"}
+        if is_several and plural and plural not in STRICT_MASS_NOUNS:
+            yield Finding(index, index + 1, Rule.IRREGULAR_PLURAL, plural)

@@ -4,6 +4,8 @@ from itertools import pairwise
 
 from grammar.lexicon import Tag
 from grammar.parsing.syntax import Complement, Role
+from grammar.rules.pattern_doubts import has_doubtful_pattern
+from grammar.rules.phrase_doubts import has_doubtful_phrase
 from grammar.rules.scopes import Scope
 from grammar.rules.verb_forms import needs_passive
 from grammar.tenses import Person, Time
@@ -24,6 +26,8 @@ def has_doubtful_wording(scope: Scope) -> bool:
             _has_doubtful_comparison,
             _has_doubtful_participle,
             _may_hide_verb,
+            has_doubtful_pattern,
+            has_doubtful_phrase,
         )
     )
 
@@ -43,7 +47,9 @@ def _has_doubtful_polarity(scope: Scope) -> bool:
     )
     if negation_count == 0:
         return is_assertion and needs_negation
-    return negation_count > 1 or (is_assertion and first == "some" and second != "of")
+    needs_either = scope.tail_words[-1:] == ["too"] or "also" in adverbs
+    needs_any = first == "some" and second != "of"
+    return negation_count > 1 or (is_assertion and (needs_any or needs_either))
 
 
 def _has_doubtful_coordination(scope: Scope) -> bool:
@@ -88,7 +94,10 @@ def _has_doubtful_comparison(scope: Scope) -> bool:
         return False
     end = scope.clause.chain.end + scope.tail_words.index("than")
     earlier_words = scope.context.words[scope.clause.chain.start : end]
-    return not any(word.endswith("er") or word in words.COMPARATIVES for word in earlier_words)
+    return not any(
+        word in words.COMPARATIVES or (word.endswith("er") and word not in {"prefer", "water"})
+        for word in earlier_words
+    )
 
 
 def _has_doubtful_participle(scope: Scope) -> bool:

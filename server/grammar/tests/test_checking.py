@@ -45,6 +45,7 @@ CORRECTIONS = [
     (Rule.THERE_BE, "There have many people here.", "There are many people here."),
     (Rule.MISSING_PREPOSITION, "We listen the radio.", "We listen to the radio."),
     (Rule.MISSING_ARTICLE, "My aunt is nurse.", "My aunt is a nurse."),
+    (Rule.DEFINITE_ARTICLE, "Ben is oldest boy here.", "Ben is the oldest boy here."),
     (Rule.EXTRA_PREPOSITION, "We went to fishing.", "We went fishing."),
     (Rule.TURN_ON_OR_OFF, "Dad closed the radio.", "Dad turned off the radio."),
     (Rule.UNCOUNTABLE_NOUN, "Mum gave me an advice.", "Mum gave me advice."),

@@ -158,3 +158,24 @@ EMOTION_PARTICIPLES = split_words(
 # Words that license "than" without ending in -er.
 COMPARATIVES = split_words("more less worse different else")
 PERFECT_ADVERBS = split_words("already just never ever yet")
+UNGRADED_IN_EST = split_words("honest dishonest modest earnest west northwest southwest")
+# Modifiers that usually take "the" or a possessive, and only sometimes "a".
+IDENTIFYING_MODIFIERS = split_words(
+    """first second third fourth fifth last next only other most least best favourite favorite main
+    head top right wrong whole own"""
+)
+REFLEXIVES_BY_SUBJECT = {
+    "i": "myself",
+    "you": "yourself",
+    "he": "himself",
+    "she": "herself",
+    "we": "ourselves",
+    "they": "themselves",
+}
+# Adjectives that describe a task rather than the person who does it.
+TASK_ADJECTIVES = split_words("difficult easy hard convenient inconvenient possible impossible fun")
+COLOUR_ADJECTIVES = split_words("red blue green yellow black white pink purple brown grey")
+SIZE_AND_AGE_ADJECTIVES = split_words("big small little large long short tall new old beautiful")
+# Adjectives whose adverb ends in -ly in a primary-school exercise.
+MANNER_ADJECTIVES = split_words("quick slow bad quiet careful happy clear soft easy")
+UNGRADED_IN_ER = split_words("clever eager bitter tender proper slender other")

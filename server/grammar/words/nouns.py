@@ -103,8 +103,11 @@ COUNT_NOUNS = split_words(
     """student pupil teacher doctor nurse driver farmer singer dancer pilot policeman fireman boy
     girl friend brother sister dog cat rabbit bird hamster turtle pet book pen pencil ruler bag
     schoolbag ball toy robot doll kite bike car computer apple banana egg sandwich umbrella letter
-    picture photo story song film movie present card hat coat house"""
+    picture photo story song film movie present card hat coat house elephant lion tiger monkey
+    panda bear"""
 )
+# Nouns that the name of an activity can modify: "dance class".
+LESSON_NOUNS = split_words("class lesson teacher club practice team room test")
 DESTINATIONS = split_words(
     "school bed church work park library beach zoo supermarket market cinema"
 )
@@ -122,6 +125,8 @@ STRICT_MASS_NOUNS = split_words(
     """homework housework advice information furniture luggage news money music weather bread rice
     equipment rubbish traffic luck fun jewellery stationery baggage"""
 )
+# Plurals that name a pair, so "a shoes" may mean "a pair of shoes".
+PAIRED_NOUNS = split_words("shoes glasses socks gloves boots trainers sandals slippers pants")
 # Uncountable, except for portions and kinds: "two waters, please".
 SUBSTANCE_NOUNS = split_words(
     """water milk juice tea coffee soup butter sugar salt flour honey oil air sand snow rain ice mud
@@ -136,6 +141,7 @@ POSSESSIONS = split_words(
     "brother sister dog cat pet rabbit book pen pencil bag toy bike car computer house hair eye"
     " nose leg tail ear bicycle schoolbag phone watch hamster cousin"
 )
+OWNED_NOUNS = POSSESSIONS | split_words("name face hand head dress smile")
 # Each subject maps to the verbs that state a fact of nature about it.
 NATURAL_SUBJECTS = {
     "water": ("boil", "freeze"),

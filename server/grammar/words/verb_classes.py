@@ -134,3 +134,13 @@ ERGATIVE_VERBS = split_words("boil burn melt freeze change bake dry shake roll s
 NARRATIVE_VERBS = (PUNCTUAL_VERBS - {"come"}) | split_words("eat take brush wash walk sit pick")
 # With "for ... years", these describe something that began in the past.
 LASTING_VERBS = split_words("know live learn study work play teach")
+# The listener or the other person is never their direct object.
+NO_PERSON_OBJECT_VERBS = split_words(
+    "suggest recommend explain say hope insist demand propose speak"
+)
+# The other person is their direct object, with no "to".
+PERSON_OBJECT_VERBS = split_words("ask tell call phone help answer visit meet thank love")
+# Verbs that take no clause directly after them.
+NO_CLAUSE_VERBS = split_words("want tell like enjoy need let make")
+# After "Look!", these can point at a visible result: "Look! He has broken it".
+RESULT_VERBS = split_words("break drop lose find finish arrive stop win spill")

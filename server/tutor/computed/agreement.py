@@ -8,7 +8,7 @@ from tutor.notes import list_follow_ups
 from tutor.reply import Language, Reply
 from tutor.text import compile_pattern
 
-# For each set of auxiliaries: words that complete a sentence, and the note on that set.
+# For each set of auxiliaries: words that complete a test sentence, and the note on that set.
 AUXILIARY_SETS = {
     ("am", "is", "are"): ("here", "am-is-are"),
     ("was", "were"): ("here", "was-were"),
@@ -44,7 +44,7 @@ def answer_agreement_request(text: str, language: Language) -> Reply | None:
         "agreement.plural" if answers[0] in PLURAL_AUXILIARIES else "agreement.singular",
         subject=subject,
         auxiliary=answers[0],
-        example=tidy_sentence(f"{subject} **{answers[0]}** {complement}."),
+        example=tidy_sentence(f"{subject} **{answers[0]}** …"),
     )
     return Reply(
         answer, "rule:agreement", follow_ups=list_follow_ups(language, note_id, "and-subject")

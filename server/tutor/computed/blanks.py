@@ -4,14 +4,16 @@ import re
 
 from grammar.blanks import fill_blanks
 from grammar.lexicon import Tag, look_up_word
+from grammar.parsing.articles import is_superlative
 from grammar.results import BlankAnswer, BlankReason, BlankResult
 from grammar.tenses import Tense
+from grammar.tokens import tokenize_text
 from tutor.computed.fragments import is_short, list_fragments, list_quotations, tidy_sentence
 from tutor.computed.word_blanks import fill_word_blank
 from tutor.computed.wording import format_tense_name
 from tutor.computed.words import describe_article, describe_degrees, describe_plural, find_adjective
 from tutor.content import format_message
-from tutor.notes import get_tense_note_id, list_follow_ups
+from tutor.notes import build_note_reply, get_tense_note_id, list_follow_ups, load_notes
 from tutor.reply import Language, Reply, format_example
 from tutor.tense_names import TENSE_NAME, find_tenses
 from tutor.text import compile_pattern, list_words
@@ -109,6 +111,8 @@ def answer_word_blank(text: str, language: Language) -> Reply | None:
     """Answer a blank for an article, an adjective before "than", or a noun after a number."""
     choices = {choice.strip().lower() for choice in list_choices(text)}
     if choices == {"a", "an"} and (match := _ARTICLE_BLANK.search(text)):
+        if is_superlative(tokenize_text(match[1].lower())[0]):
+            return build_note_reply(load_notes()["superlatives"], language)
         return describe_article(match[1].lower(), language)
     if (match := _DEGREE_BLANK.search(text)) and (
         adjective := find_adjective((match[1] or match[2]).lower())

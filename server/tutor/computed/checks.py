@@ -85,6 +85,7 @@ RULE_NOTE_IDS = {
     Rule.QUESTION_ORDER: "questions",
     Rule.THERE_BE: "there-is-vs-have",
     Rule.ARTICLE_SOUND: "a-an",
+    Rule.DEFINITE_ARTICLE: "a-the",
     Rule.PLURAL_NOUN: "plurals",
 }
 

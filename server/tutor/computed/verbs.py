@@ -157,7 +157,7 @@ def describe_briefly(forms: VerbForms, name: FormName, language: Language) -> li
     return (
         [format_principal_parts(forms)]
         if name is FormName.ALL
-        else describe_form(forms, name, language)[:1]
+        else describe_form(forms, name, language)[:2]
     )
 
 

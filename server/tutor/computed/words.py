@@ -42,6 +42,7 @@ _IRREGULAR_DEGREES = {
     "little": ("less", "least"),
 }
 _ANALYTIC_ADJECTIVES = frozenset({"real", "right", "wrong", "fun", "ill"})
+_UNGRADABLE_ADJECTIVES = frozenset({"dead", "alive", "main", "only", "same", "perfect", "unique"})
 
 
 def answer_word_request(text: str, language: Language) -> Reply | None:
@@ -94,6 +95,8 @@ def find_adjective(word: str) -> str | None:
 
 
 def describe_degrees(word: str, language: Language) -> Reply | None:
+    if word in _UNGRADABLE_ADJECTIVES:
+        return None
     inflections = getAllInflections(word, "ADJ")
     if word in _IRREGULAR_DEGREES:
         (comparative, superlative), rule_key = _IRREGULAR_DEGREES[word], "spelling.irregular"

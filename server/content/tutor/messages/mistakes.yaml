@@ -120,6 +120,9 @@ mistake.doubleConjunction:
 mistake.missingPreposition:
   en: A small word (a preposition) is needed here.
   zh: 這裏少了一個介詞。
+mistake.definiteArticle:
+  en: '"{trigger}" points to just one, so it needs "the".'
+  zh: '{trigger} 指的是特定的那一個，所以前面要用 the。'
 mistake.missingArticle:
   en: One thing that you can count needs "a" or "an".
   zh: 單數的可數名詞前面要加 a 或 an。
