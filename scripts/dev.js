@@ -29,7 +29,7 @@ concurrently(
   [
     {
       name: 'api',
-      command: `.venv/bin/python manage.py runserver ${API_HOST}:${API_PORT}`,
+      command: `.venv/bin/python -m gunicorn --config dev/gunicorn_config.py --bind ${API_HOST}:${API_PORT}`,
       cwd: SERVER_DIRECTORY,
       env: serverEnvironment,
     },
