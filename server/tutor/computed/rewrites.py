@@ -120,8 +120,8 @@ def answer_rewrite_request(text: str, language: Language) -> Reply | None:
     form = forms[0]
     sentence = _LEADING_COMMAND.sub("", request.sentence)
     if is_short(sentence):
-        group = find_main_group(sentence)
-        if tense and group and group.tense and not _ASPECT_NAME.search(target):
+        is_time_only = not _ASPECT_NAME.search(target)
+        if tense and is_time_only and (group := find_main_group(sentence)) and group.tense:
             # "In the past" names only a time, so "is running" becomes "was running".
             is_continuous = group.tense.is_continuous and not group.is_going_to
             tense = get_tense(tense.time, is_perfect=False, is_continuous=is_continuous)
@@ -133,6 +133,7 @@ def answer_rewrite_request(text: str, language: Language) -> Reply | None:
         if replies:
             lines = (line for reply in replies for line in reply.answer.splitlines())
             return replace(replies[0], answer="\n".join(dict.fromkeys(lines)))
+        group = find_main_group(sentence)
         if not group or not group.subject or group.form is Form.QUESTION:
             return None
     follow_ups = list_follow_ups(language, *list_note_ids(form, tense))
