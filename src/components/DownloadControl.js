@@ -6,6 +6,7 @@ import { palettes, sizes, spacing } from '../config/theme';
 import { downloadPack } from '../state/packThunks';
 import { selectIsOnline } from '../state/selectors/network';
 import { selectPackDownload } from '../state/selectors/packs';
+import OfflineDownloadNotice from './OfflineDownloadNotice';
 import { AppText, Button, Notice, ProgressBar } from './shared';
 
 function DownloadProgress({ progress, palette }) {
@@ -46,13 +47,7 @@ export default function DownloadControl({ tenseId, variant = 'filled' }) {
     return null;
   }
   if (!isOnline) {
-    return (
-      <Notice
-        icon="wifi-off"
-        message={t('download.offline')}
-        palette={palettes.neutral}
-      />
-    );
+    return <OfflineDownloadNotice />;
   }
   const label = t(getActionKey(download));
   return (

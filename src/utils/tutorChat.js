@@ -1,3 +1,5 @@
+import { removeBoldMarkers } from './markup';
+
 export const MAX_QUESTION_LENGTH = 300;
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -29,7 +31,7 @@ export function parseReply(reply) {
 
 export function removeReplyMarkup(reply) {
   return parseReply(reply)
-    .map(line => line.text.replace(/\*\*/g, ''))
+    .map(line => removeBoldMarkers(line.text))
     .join('\n');
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { BLANK_MARKER } from '../../config/constants';
 import { fonts } from '../../config/theme';
 import useContentLanguage from '../../hooks/useContentLanguage';
+import { removeBoldMarkers } from '../../utils/markup';
 import { AppText, RichText } from '../shared';
 import AnswerDifference from './AnswerDifference';
 import FeedbackSheet from './FeedbackSheet';
@@ -23,7 +24,7 @@ export default function QuestionFeedback({ question, result, onContinue }) {
       isCorrect={isCorrect}
       tenseId={question.tenseId}
       audioUrl={question.audioUrl}
-      announcement={`${textBefore}${answer}${textAfter} ${reason.replaceAll('**', '')}`}
+      announcement={`${textBefore}${answer}${textAfter} ${removeBoldMarkers(reason)}`}
       onWhy={question.answerTenseId && (() => setIsHelpOpen(true))}
       onContinue={onContinue}
     >

@@ -5,6 +5,7 @@ import { colors, fonts, palettes, sizes, spacing } from '../../config/theme';
 import useAccessibilityFocus from '../../hooks/useAccessibilityFocus';
 import useContentLanguage from '../../hooks/useContentLanguage';
 import useIsWideLayout from '../../hooks/useIsWideLayout';
+import { removeBoldMarkers } from '../../utils/markup';
 import Mascot from '../Mascot';
 import { AppText, Card, RichText, Row } from '../shared';
 
@@ -50,7 +51,7 @@ export default function QuestionPrompt({
       <RichText
         ref={heading}
         role="heading"
-        aria-label={`${instruction.replaceAll('**', '')}. ${spokenPrompt}`}
+        aria-label={`${removeBoldMarkers(instruction)}. ${spokenPrompt}`}
         variant={isCompact ? 'detail' : 'body'}
         color={palettes.neutral.edge}
         text={instruction}

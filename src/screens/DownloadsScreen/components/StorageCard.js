@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import OfflineDownloadNotice from '../../../components/OfflineDownloadNotice';
 import {
   AppText,
   Button,
@@ -34,13 +35,7 @@ function DownloadAll({ hasEveryPack }) {
     );
   }
   if (!isOnline) {
-    return (
-      <Notice
-        icon="wifi-off"
-        message={t('download.offline')}
-        palette={palettes.neutral}
-      />
-    );
+    return <OfflineDownloadNotice />;
   }
   return (
     <Button
